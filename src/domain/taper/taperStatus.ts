@@ -1,0 +1,49 @@
+import { toEpochDay, type EpochDay } from '../dates/epochDay';
+import { getInjectionDay } from '../records/injection';
+import type { Journal } from '../records/journal';
+import type { TaperPlan, TaperStep } from '../records/taperPlan';
+
+/** `resumed` is a completed plan with an injection after its stop date. */
+export type TaperStatus = 'planned' | 'active' | 'completed' | 'resumed' | 'cancelled';
+
+export type DoseHistory = Pick<Journal, 'injections' | 'taperPlans'>;
+
+export interface CurrentTaper {
+  plan: TaperPlan;
+  status: TaperStatus;
+  /** Defined only while the plan is active. */
+  currentStep: TaperStep | undefined;
+}
+
+function getTaperStatus(
+  plan: TaperPlan,
+  injections: DoseHistory['injections'],
+  today: EpochDay,
+): TaperStatus {
+  if (plan.cancelledAt !== undefined) {
+    return 'cancelled';
+  }
+  if (today < toEpochDay(plan.steps[0].startDate)) {
+    return 'planned';
+  }
+  const stopDay = toEpochDay(plan.stopDate);
+  if (today < stopDay) {
+    return 'active';
+  }
+  const lastInjection = injections.at(-1);
+  return lastInjection && getInjectionDay(lastInjection) > stopDay ? 'resumed' : 'completed';
+}
+
+/** Returns the most recently created plan with its status on `today`. */
+export function getCurrentTaper(
+  { injections, taperPlans }: DoseHistory,
+  today: EpochDay,
+): CurrentTaper | undefined {
+  const plan = taperPlans.at(-1);
+  if (!plan) {
+    return undefined;
+  }
+  const status = getTaperStatus(plan, injections, today);
+  const latestStartedStep = plan.steps.findLast((step) => toEpochDay(step.startDate) <= today);
+  return { plan, status, currentStep: status === 'active' ? latestStartedStep : undefined };
+}

@@ -1,0 +1,62 @@
+import { toEpochDay } from '../dates/epochDay';
+import { clampValue, EPSILON } from '../math';
+import type { Profile } from '../records/profile';
+import { getWeighInDay, type WeighIn } from '../records/weighIn';
+import { findLowerBound } from '../sortedArrays';
+
+const MIN_HEALTHY_BMI = 18.5;
+
+/** -1 when progress means losing weight, 1 when it means gaining. */
+export type GoalDirection = -1 | 1;
+
+export type MaintenancePosition = 'below' | 'within' | 'above';
+
+export function isGoalBelowHealthyBmi({
+  goalKg,
+  heightCm,
+}: Pick<Profile, 'goalKg' | 'heightCm'>): boolean {
+  if (goalKg === undefined || heightCm === undefined) {
+    return false;
+  }
+  return goalKg / (heightCm / 100) ** 2 < MIN_HEALTHY_BMI - EPSILON;
+}
+
+/** Returns the first weigh-in on or after the profile's start date. `weighIns` is oldest first. */
+export function findStartWeighIn(
+  weighIns: readonly WeighIn[],
+  { startDate }: Pick<Profile, 'startDate'>,
+): WeighIn | undefined {
+  const startDay = startDate === undefined ? -Infinity : toEpochDay(startDate);
+  return weighIns[findLowerBound(weighIns, (weighIn) => getWeighInDay(weighIn) >= startDay)];
+}
+
+/** The direction is downward unless the goal is above the start weight. */
+export function getGoalDirection(
+  startKg: number | undefined,
+  goalKg: number | undefined,
+): GoalDirection {
+  return startKg !== undefined && goalKg !== undefined && goalKg > startKg ? 1 : -1;
+}
+
+/** Returns a whole percentage from 0 to 100. It is 100 only when the goal is reached. */
+export function computeGoalPercent(startKg: number, currentKg: number, goalKg: number): number {
+  const isReached = (currentKg - goalKg) * getGoalDirection(startKg, goalKg) >= 0;
+  if (isReached) {
+    return 100;
+  }
+  if (startKg === goalKg) {
+    return 0;
+  }
+  return clampValue(Math.round(((currentKg - startKg) / (goalKg - startKg)) * 100), 0, 99);
+}
+
+export function getMaintenancePosition(
+  currentKg: number,
+  goalKg: number,
+  rangeKg: number,
+): MaintenancePosition {
+  if (Math.abs(currentKg - goalKg) <= rangeKg + EPSILON) {
+    return 'within';
+  }
+  return currentKg < goalKg ? 'below' : 'above';
+}
