@@ -1,0 +1,40 @@
+import type { SqlDriver } from '../../src/services/SqlDriver';
+
+export interface SqlFaultInjector {
+  openSqlDriver: () => Promise<SqlDriver>;
+  /** Rejects the first statement from now on for which `shouldFail` returns true. */
+  failStatementOnce: (shouldFail: (sql: string) => boolean) => void;
+  /** Rejects the next transaction at its COMMIT, after all of its writes. */
+  failNextWrite: () => void;
+}
+
+/** Wraps a real SQLite driver so that chosen statements fail. */
+export function createSqlFaultInjector(openDriver: () => Promise<SqlDriver>): SqlFaultInjector {
+  let shouldFailStatement: ((sql: string) => boolean) | undefined;
+
+  return {
+    openSqlDriver: async () => {
+      const driver = await openDriver();
+      return {
+        closeConnection: driver.closeConnection,
+        executeStatement: async (sql, parameters) => {
+          if (shouldFailStatement?.(sql)) {
+            shouldFailStatement = undefined;
+            throw new Error(`Injected SQLITE_IOERR in: ${sql}`);
+          }
+          return driver.executeStatement(sql, parameters);
+        },
+      };
+    },
+    failStatementOnce: (shouldFail) => {
+      shouldFailStatement = shouldFail;
+    },
+    failNextWrite: () => {
+      let hasBegunWrite = false;
+      shouldFailStatement = (sql) => {
+        hasBegunWrite ||= sql === 'BEGIN IMMEDIATE';
+        return hasBegunWrite && sql === 'COMMIT';
+      };
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import type { RxDocumentData, RxStorageChangeEvent } from 'rxdb/plugins/core';
+import {
+  COLLECTION_NAMES,
+  compareRecords,
+  EMPTY_JOURNAL,
+  type CollectionName,
+  type Journal,
+  type RecordByCollection,
+} from '../domain/records/journal';
+import { insertSorted } from '../domain/sortedArrays';
+import type { Collections, StoredRecord } from './openConnection';
+
+type StoredDocument = RxDocumentData<StoredRecord>;
+
+export interface JournalCache {
+  /** Includes the writes of a transaction that is still open. */
+  getJournal: () => Journal;
+}
+
+/** Removes rxdb's metadata. Records are validated when they are written, not when they are read. */
+function toRecord<Name extends CollectionName>(document: StoredDocument): RecordByCollection[Name] {
+  const { _attachments, _deleted, _meta, _rev, ...record } = document;
+  return record as RecordByCollection[Name];
+}
+
+/** Loads each collection as sorted plain records, and follows rxdb's change events from then on. */
+export async function createJournalCache(collections: Collections): Promise<JournalCache> {
+  let journal = EMPTY_JOURNAL;
+
+  function setRecords<Name extends CollectionName>(
+    name: Name,
+    unchangedRecords: readonly RecordByCollection[Name][],
+    writtenDocuments: readonly StoredDocument[],
+  ): void {
+    const records = insertSorted(
+      unchangedRecords,
+      writtenDocuments.filter((document) => !document._deleted).map(toRecord<Name>),
+      (first, second) => compareRecords(name, first, second),
+    );
+    journal = { ...journal, [name]: records };
+  }
+
+  function applyEvents(name: CollectionName, events: RxStorageChangeEvent<StoredRecord>[]): void {
+    const changedIds = new Set(events.map((event) => event.documentId));
+    setRecords(
+      name,
+      journal[name].filter((record) => !changedIds.has(record.id)),
+      events.map((event) => event.documentData),
+    );
+  }
+
+  for (const name of COLLECTION_NAMES) {
+    const collection = collections[name];
+    // RxQuery.exec() would also create and retain an RxDocument for every record.
+    const { documents } = await collection.storageInstance.query(
+      collection.find().getPreparedQuery(),
+    );
+    setRecords(name, [], documents);
+    collection.eventBulks$.subscribe(({ events }) => applyEvents(name, events));
+  }
+  return { getJournal: () => journal };
+}

@@ -1,0 +1,4 @@
+export interface Haptics {
+  playConfirmation: () => void;
+  playSelection: () => void;
+}

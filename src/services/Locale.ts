@@ -1,0 +1,5 @@
+import type { RegionSettings } from '../domain/format/region';
+
+export interface Locale {
+  getRegionSettings: () => RegionSettings;
+}

@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+import type { Services } from './Services';
+import { useRequiredContext } from './useRequiredContext';
+
+export const ServicesContext = createContext<Services | undefined>(undefined);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}
