@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '../../src/domain/dates/epochDay';
 import type { Clock } from '../../src/services/Clock';
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '../../src/services/createEmitter';
 import { createNamedTimeZone } from './createNamedTimeZone';
 
 export interface FakeClock extends Clock {

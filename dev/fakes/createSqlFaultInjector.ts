@@ -6,17 +6,23 @@ export interface SqlFaultInjector {
   failStatementOnce: (shouldFail: (sql: string) => boolean) => void;
   /** Rejects the next transaction at its COMMIT, after all of its writes. */
   failNextWrite: () => void;
+  hasOpenConnection: () => boolean;
 }
 
 /** Wraps a real SQLite driver so that chosen statements fail. */
 export function createSqlFaultInjector(openDriver: () => Promise<SqlDriver>): SqlFaultInjector {
   let shouldFailStatement: ((sql: string) => boolean) | undefined;
+  let openConnectionCount = 0;
 
   return {
     openSqlDriver: async () => {
       const driver = await openDriver();
+      openConnectionCount += 1;
       return {
-        closeConnection: driver.closeConnection,
+        closeConnection: async () => {
+          await driver.closeConnection();
+          openConnectionCount -= 1;
+        },
         executeStatement: async (sql, parameters) => {
           if (shouldFailStatement?.(sql)) {
             shouldFailStatement = undefined;
@@ -26,6 +32,7 @@ export function createSqlFaultInjector(openDriver: () => Promise<SqlDriver>): Sq
         },
       };
     },
+    hasOpenConnection: () => openConnectionCount > 0,
     failStatementOnce: (shouldFail) => {
       shouldFailStatement = shouldFail;
     },

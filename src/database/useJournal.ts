@@ -37,3 +37,9 @@ export function useWeightSeries(): WeightSeries {
   seriesByWeighIns.set(weighIns, series);
   return series;
 }
+
+/** Renders again after every commit. A screen uses useRecords instead. */
+export function useJournal(): Journal {
+  const { getJournal, subscribeToCommits } = useDatabase();
+  return useSyncExternalStore(subscribeToCommits, getJournal);
+}

@@ -7,13 +7,16 @@ import type { CryptoProvider } from './CryptoProvider';
 import type { Display } from './Display';
 import type { FileStore } from './FileStore';
 import type { Haptics } from './Haptics';
+import type { HealthStore } from './HealthStore';
 import type { Locale } from './Locale';
+import type { Notifications } from './Notifications';
 import type { PhotoLibrary } from './PhotoLibrary';
 import type { ScreenReader } from './ScreenReader';
 import type { ShareSheet } from './ShareSheet';
 import type { SqlDriver } from './SqlDriver';
 import type { TimePicker } from './TimePicker';
 import type { ViewCapture } from './ViewCapture';
+import type { Widgets } from './Widgets';
 
 /** Everything that the app needs from the device. The entry point chooses the implementations. */
 export interface Services {
@@ -24,8 +27,10 @@ export interface Services {
   display: Display;
   fileStore: FileStore;
   haptics: Haptics;
+  healthStore: HealthStore;
   linking: AppLinking;
   locale: Locale;
+  notifications: Notifications;
   openSqlDriver: () => Promise<SqlDriver>;
   photoLibrary: PhotoLibrary;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
@@ -33,4 +38,5 @@ export interface Services {
   shareSheet: ShareSheet;
   timePicker: TimePicker;
   viewCapture: ViewCapture;
+  widgets: Widgets;
 }

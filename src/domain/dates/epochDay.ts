@@ -32,3 +32,7 @@ export function isDayInRange(day: EpochDay, { startDay, endDay }: DayRange): boo
 export function listDays({ startDay, endDay }: DayRange): EpochDay[] {
   return Array.from({ length: endDay - startDay + 1 }, (_, index) => startDay + index);
 }
+
+export function doRangesOverlap(first: DayRange, second: DayRange): boolean {
+  return first.startDay <= second.endDay && second.startDay <= first.endDay;
+}

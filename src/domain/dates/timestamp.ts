@@ -1,4 +1,4 @@
-import { MS_PER_DAY, type LocalDate } from './epochDay';
+import { MS_PER_DAY, toLocalDate, type EpochDay, type LocalDate } from './epochDay';
 
 /** Wall-clock time with the UTC offset at which it was entered: `2027-01-08T07:00:00+00:00`. */
 export type Timestamp = string;
@@ -53,14 +53,9 @@ export function createTimestampAtLocalTime(
   return wallClockText + formatUtcOffset(offsetMinutes);
 }
 
-/** Returns `timestamp` itself, with its seconds and offset, if `date` and `time` are unchanged. */
-export function updateTimestamp(
-  timestamp: Timestamp,
-  { date, time }: { date: LocalDate; time: LocalTime },
-  timeZone: TimeZone,
-): Timestamp {
-  const isUnchanged = date === getLocalDate(timestamp) && time === getLocalTime(timestamp);
-  return isUnchanged ? timestamp : createTimestampAtLocalTime(date, time, timeZone);
+/** Returns the instant at which `day` begins in `timeZone`. */
+export function getDayStartEpochMs(day: EpochDay, timeZone: TimeZone): number {
+  return toEpochMs(createTimestampAtLocalTime(toLocalDate(day), '00:00', timeZone));
 }
 
 export function getLocalDate(timestamp: Timestamp): LocalDate {

@@ -1,6 +1,11 @@
 import { DAYS_PER_WEEK, type EpochDay } from '../dates/epochDay';
-import { computeMean, computeMedian, EPSILON } from '../math';
-import { getDailyMeans, type DailyWeight, type WeightSeries } from './weightSeries';
+import { computeMedian, EPSILON } from '../math';
+import {
+  computeCentroid,
+  getDailyMeans,
+  type DailyWeight,
+  type WeightSeries,
+} from './weightSeries';
 
 const MAX_LATEST_AGE_DAYS = 6;
 const WINDOW_DAYS = 14;
@@ -19,13 +24,6 @@ function removeOutliers(dailyMeans: readonly DailyWeight[]): DailyWeight[] {
   return dailyMeans.filter(
     ({ weightKg }) => Math.abs(weightKg - medianKg) <= medianKg * OUTLIER_FRACTION + EPSILON,
   );
-}
-
-function computeCentroid(dailyMeans: readonly DailyWeight[]): DailyWeight {
-  return {
-    day: computeMean(dailyMeans.map(({ day }) => day)),
-    weightKg: computeMean(dailyMeans.map(({ weightKg }) => weightKg)),
-  };
 }
 
 /** Each endpoint averages three days, because single readings vary with water weight. */

@@ -1,4 +1,5 @@
 import { DAYS_PER_WEEK, toEpochDay, type DayRange, type EpochDay } from '../dates/epochDay';
+import { computeMean } from '../math';
 import type { WeighIn } from '../records/weighIn';
 import { sliceByDayRange } from '../sortedArrays';
 
@@ -66,4 +67,12 @@ export function listSevenDayAverages(series: WeightSeries, range: DayRange): Dai
     }
   }
   return averages;
+}
+
+/** Returns the mean weight at the mean day, which can be fractional. */
+export function computeCentroid(weights: readonly DailyWeight[]): DailyWeight {
+  return {
+    day: computeMean(weights.map(({ day }) => day)),
+    weightKg: computeMean(weights.map(({ weightKg }) => weightKg)),
+  };
 }

@@ -1,0 +1,35 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme/tokens';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface InfoCardProps {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+}
+
+export function InfoCard({ icon, title, message }: InfoCardProps): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Icon icon={icon} color="primary" />
+        <Text role="heading" preset="bodyStrong" style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      <Text preset="detail" color="textMuted">
+        {message}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useServices } from '../services/useServices';
+import { Chip } from './Chip';
+import { ListRow } from './ListRow';
+import { TextButton } from './TextButton';
+
+interface PermissionRowProps {
+  icon: LucideIcon;
+  title: string;
+  reason: string;
+  status: 'undetermined' | 'granted' | 'denied';
+  onRequest: () => void;
+}
+
+/** A ListGroup row that offers one optional permission with its reason. */
+export function PermissionRow({
+  icon,
+  title,
+  reason,
+  status,
+  onRequest,
+}: PermissionRowProps): ReactNode {
+  const { linking } = useServices();
+  const accessories = {
+    undetermined: (
+      <TextButton label="Allow" accessibilityLabel={`Allow ${title}`} onPress={onRequest} />
+    ),
+    granted: <Chip label="On" icon={Check} tone="primary" />,
+    denied: (
+      <TextButton
+        label="Settings"
+        accessibilityLabel={`Allow ${title} in Settings`}
+        onPress={linking.openSystemSettings}
+      />
+    ),
+  };
+  return <ListRow icon={icon} title={title} subtitle={reason} accessory={accessories[status]} />;
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
+import { Text } from './Text';
+
+interface TabHeaderProps {
+  title: string;
+  overline?: string;
+  /** IconButtons. */
+  actions?: ReactNode;
+}
+
+export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        {overline !== undefined && (
+          <Text preset="label" color="textMuted" maxScale={1.3}>
+            {overline}
+          </Text>
+        )}
+        <Text role="heading" preset="title">
+          {title}
+        </Text>
+      </View>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+  titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ColorName, TextPreset } from '../theme/tokens';
+import { useFontStyle, useTheme } from '../theme/useTheme';
+
+export interface TextProps extends NativeTextProps {
+  preset?: TextPreset;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Limits the system text size where the container cannot grow. */
+  maxScale?: number;
+}
+
+export function Text({
+  preset = 'body',
+  color = 'text',
+  align,
+  maxScale,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const fontStyle = useFontStyle(preset, maxScale);
+  return (
+    <NativeText
+      allowFontScaling={false}
+      style={[fontStyle, { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

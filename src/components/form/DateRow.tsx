@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import {
+  toEpochDay,
+  toLocalDate,
+  type EpochDay,
+  type LocalDate,
+} from '../../domain/dates/epochDay';
+import { useFormatter } from '../../services/useFormatter';
+import type { CalendarTone } from '../calendar/DayCell';
+import { ListRow } from '../ListRow';
+import { useDatePicker } from '../sheets/useDatePicker';
+
+interface DateRowProps {
+  title: string;
+  value: LocalDate;
+  onChange: (date: LocalDate) => void;
+  minDay?: EpochDay;
+  maxDay?: EpochDay;
+  tone?: CalendarTone;
+}
+
+/** A ListGroup row that opens the calendar. */
+export function DateRow({ title, value, onChange, ...calendarProps }: DateRowProps): ReactNode {
+  const pickDate = useDatePicker();
+  const { formatDateWithYear } = useFormatter();
+  const selectedDay = toEpochDay(value);
+
+  async function changeDate(): Promise<void> {
+    const day = await pickDate({ title, selectedDay, ...calendarProps });
+    if (day !== undefined) {
+      onChange(toLocalDate(day));
+    }
+  }
+  return <ListRow title={title} value={formatDateWithYear(selectedDay)} onPress={changeDate} />;
+}

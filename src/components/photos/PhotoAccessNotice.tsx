@@ -1,0 +1,43 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { useServices } from '../../services/useServices';
+import { Notice } from '../Notice';
+import type { PhotoAccess } from './usePhotoPermission';
+
+/** Explains any photo permission other than full access. */
+export function PhotoAccessNotice({ permission, requestPermission }: PhotoAccess): ReactNode {
+  const { linking } = useServices();
+  const settingsAction = { label: 'Open Settings', onPress: linking.openSystemSettings };
+
+  switch (permission) {
+    case 'undetermined':
+      return (
+        <Notice
+          icon={Images}
+          tone="primary"
+          message="Link a photo to your weigh-in. Photos stay in your library and are never copied."
+          action={{ label: 'Allow photo access', onPress: requestPermission }}
+        />
+      );
+    case 'denied':
+      return (
+        <Notice
+          icon={ImageOff}
+          message="Photo access is off, so the journal can’t suggest or show your photos."
+          action={settingsAction}
+        />
+      );
+    case 'limited':
+      return (
+        <Notice
+          icon={Images}
+          tone="neutral"
+          message="The journal sees only the photos you’ve chosen to share with it."
+          action={settingsAction}
+        />
+      );
+    default:
+      return null;
+  }
+}

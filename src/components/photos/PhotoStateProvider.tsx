@@ -1,0 +1,59 @@
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { useProfile } from '../../database/useJournal';
+import type { PhotoReference } from '../../domain/records/weighIn';
+import { useRequiredContext } from '../../services/useRequiredContext';
+import { useServices } from '../../services/useServices';
+
+const NO_ASSET_IDS: ReadonlySet<string> = new Set();
+
+interface PhotoState {
+  /** True once a load has failed. The stored reference is never dropped automatically. */
+  isPhotoMissing: (photo: PhotoReference) => boolean;
+  isPhotoBlurred: (photo: PhotoReference) => boolean;
+  markPhotoMissing: (photo: PhotoReference) => void;
+  revealPhoto: (photo: PhotoReference) => void;
+  retryMissingPhotos: () => void;
+}
+
+const PhotoStateContext = createContext<PhotoState | undefined>(undefined);
+
+export function usePhotoState(): PhotoState {
+  return useRequiredContext(PhotoStateContext, 'PhotoStateContext');
+}
+
+/** Each return to the foreground retries missing photos and blurs revealed ones again. */
+export function PhotoStateProvider({ children }: PropsWithChildren): ReactNode {
+  const { appLifecycle, photoLibrary } = useServices();
+  const { blurPhotos } = useProfile();
+  const [missingIds, setMissingIds] = useState(NO_ASSET_IDS);
+  const [revealedIds, setRevealedIds] = useState(NO_ASSET_IDS);
+
+  useEffect(
+    () =>
+      appLifecycle.subscribeToForeground(() => {
+        setMissingIds(NO_ASSET_IDS);
+        setRevealedIds(NO_ASSET_IDS);
+      }),
+    [appLifecycle],
+  );
+
+  const photoState = useMemo<PhotoState>(
+    () => ({
+      isPhotoMissing: ({ assetId }) =>
+        missingIds.has(assetId) || photoLibrary.getImageUri(assetId) === undefined,
+      isPhotoBlurred: ({ assetId }) => blurPhotos && !revealedIds.has(assetId),
+      markPhotoMissing: ({ assetId }) => setMissingIds((ids) => new Set(ids).add(assetId)),
+      revealPhoto: ({ assetId }) => setRevealedIds((ids) => new Set(ids).add(assetId)),
+      retryMissingPhotos: () => setMissingIds(NO_ASSET_IDS),
+    }),
+    [blurPhotos, missingIds, photoLibrary, revealedIds],
+  );
+  return <PhotoStateContext value={photoState}>{children}</PhotoStateContext>;
+}

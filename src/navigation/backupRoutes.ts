@@ -1,0 +1,1 @@
+export type BackupRoute = { name: 'restore' } | { name: 'coach' };

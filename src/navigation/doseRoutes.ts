@@ -1,0 +1,2 @@
+export type DoseRoute =
+  { name: 'injectionEditor'; injectionId?: string } | { name: 'taperCheckInEditor' };

@@ -1,0 +1,1 @@
+export type StoryRoute = { name: 'story'; chapterId?: string };

@@ -1,0 +1,43 @@
+import { createContext } from 'react';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import type { ColorScheme } from '../services/Display';
+import { useRequiredContext } from '../services/useRequiredContext';
+import { COLORS_BY_SCHEME, TYPOGRAPHY, type Colors, type TextPreset } from './tokens';
+
+export interface Theme {
+  colorScheme: ColorScheme;
+  colors: Colors;
+  fontScale: number;
+}
+
+export interface FontStyle {
+  fontFamily: string;
+  fontSize: number;
+  lineHeight: number;
+}
+
+export const ThemeContext = createContext<Theme | undefined>(undefined);
+
+export function useTheme(): Theme {
+  return useRequiredContext(ThemeContext, 'ThemeContext');
+}
+
+/** The result includes the system text size, so use it with `allowFontScaling={false}`. */
+export function useFontStyle(preset: TextPreset, maxScale?: number): FontStyle {
+  const { fontFamily, fontSize, lineHeight, maxScale: presetMaxScale } = TYPOGRAPHY[preset];
+  const scale = Math.min(useTheme().fontScale, maxScale ?? presetMaxScale);
+  return { fontFamily, fontSize: fontSize * scale, lineHeight: Math.round(lineHeight * scale) };
+}
+
+/** Returns a hook for styles that depend on colors. They are created once per color scheme. */
+export function createThemedStyles<
+  const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
+>(createStyles: (colors: Colors) => Styles): () => Styles {
+  const stylesByScheme = {
+    light: StyleSheet.create(createStyles(COLORS_BY_SCHEME.light)),
+    dark: StyleSheet.create(createStyles(COLORS_BY_SCHEME.dark)),
+  };
+  return function useStyles() {
+    return stylesByScheme[useTheme().colorScheme];
+  };
+}
