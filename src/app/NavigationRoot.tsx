@@ -1,0 +1,39 @@
+import { useMemo, useReducer, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useProfile } from '../database/useJournal';
+import { INITIAL_NAVIGATION_STATE, reduceNavigation } from '../navigation/reduceNavigation';
+import { NavigationContext, type Navigation } from '../navigation/useNavigation';
+import { JournalTasks } from './backgroundTasks';
+import { ModalHost } from './ModalHost';
+import { Onboarding } from './Onboarding';
+import { TabNavigator } from './TabNavigator';
+
+export function NavigationRoot(): ReactNode {
+  const { isOnboarded } = useProfile();
+  const [{ tabKey, modals }, dispatchAction] = useReducer(
+    reduceNavigation,
+    INITIAL_NAVIGATION_STATE,
+  );
+  const navigation = useMemo<Navigation>(
+    () => ({
+      openModal: (route) => {
+        Keyboard.dismiss();
+        dispatchAction({ type: 'openModal', route });
+      },
+      selectTab: (selectedTabKey) => {
+        Keyboard.dismiss();
+        dispatchAction({ type: 'selectTab', tabKey: selectedTabKey });
+      },
+    }),
+    [],
+  );
+
+  return (
+    <NavigationContext value={navigation}>
+      {isOnboarded && <JournalTasks />}
+      <ModalHost modals={modals} dispatchAction={dispatchAction}>
+        {isOnboarded ? <TabNavigator tabKey={tabKey} /> : <Onboarding />}
+      </ModalHost>
+    </NavigationContext>
+  );
+}

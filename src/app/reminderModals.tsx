@@ -1,0 +1,7 @@
+import { RemindersScreen } from '../features/reminders/RemindersScreen';
+import type { ReminderRoute } from '../navigation/reminderRoutes';
+import type { ModalScreens } from './modalScreens';
+
+export const REMINDER_MODALS: Pick<ModalScreens, ReminderRoute['name']> = {
+  reminders: { Screen: RemindersScreen, presentation: 'detail' },
+};

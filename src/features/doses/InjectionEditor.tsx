@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function InjectionEditor(): ReactNode {
+  return null;
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { AddWeighInButton } from '../../components/AddWeighInButton';
+import { ButtonRow } from '../../components/ButtonRow';
+import { EmptyState } from '../../components/EmptyState';
+import { ListGroup } from '../../components/ListGroup';
+import { SceneFan } from '../../components/photos/SceneFan';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { TabHeader } from '../../components/TabHeader';
+import { useRecords } from '../../database/useJournal';
+import { useFormatter } from '../../services/useFormatter';
+import { useToday } from '../../services/useToday';
+import { LatestWeightCard } from './LatestWeightCard';
+import { MaintenanceOffer } from './MaintenanceOffer';
+import { ProgressCard } from './ProgressCard';
+import { WeightAlert } from './WeightAlert';
+
+/** What other features contribute. Each element renders nothing when it does not apply. */
+interface HomeScreenProps {
+  headerActions: ReactNode;
+  medicationButtons: ReactNode;
+  medicationCards: ReactNode;
+  /** ListRows that bring in history, for the empty state. */
+  historyRows: ReactNode;
+  closingSections: ReactNode;
+}
+
+function EmptyHome({
+  medicationButtons,
+  medicationCards,
+  historyRows,
+}: HomeScreenProps): ReactNode {
+  return (
+    <>
+      <EmptyState
+        illustration={<SceneFan />}
+        title="Log your first weigh-in."
+        message={'It opens your first chapter.\nA photo is optional.'}
+      >
+        <ButtonRow>
+          <AddWeighInButton isInRow />
+          {medicationButtons}
+        </ButtonRow>
+      </EmptyState>
+      {medicationCards}
+      <Section title="Already have a history?">
+        <ListGroup>{historyRows}</ListGroup>
+      </Section>
+    </>
+  );
+}
+
+export function HomeScreen(slots: HomeScreenProps): ReactNode {
+  const latestWeighIn = useRecords('weighIns').at(-1);
+  const overline = useFormatter().formatDateWithWeekday(useToday());
+  const actions = latestWeighIn && slots.headerActions;
+
+  return (
+    <Screen header={<TabHeader title="Today" overline={overline} actions={actions} />}>
+      {latestWeighIn ? (
+        <>
+          <LatestWeightCard weighIn={latestWeighIn} />
+          <ButtonRow>
+            <AddWeighInButton isInRow />
+            {slots.medicationButtons}
+          </ButtonRow>
+          <WeightAlert />
+          <ProgressCard latestWeighIn={latestWeighIn} />
+          {slots.medicationCards}
+          <MaintenanceOffer latestWeighIn={latestWeighIn} />
+          {slots.closingSections}
+        </>
+      ) : (
+        <EmptyHome {...slots} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,148 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PhotoButton } from '../../components/photos/PhotoButton';
+import { usePhotoState } from '../../components/photos/PhotoStateProvider';
+import { Scrim } from '../../components/photos/Scrim';
+import { ScrimPill } from '../../components/photos/ScrimPill';
+import { Quantity } from '../../components/Quantity';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
+import { Touchable } from '../../components/Touchable';
+import { TrendLine } from '../../components/TrendLine';
+import { useRecords, useWeightSeries } from '../../database/useJournal';
+import { findChapter } from '../../domain/chapters/findChapter';
+import { getLocalTime } from '../../domain/dates/timestamp';
+import { listWeighInPhotos, type WeighInPhoto } from '../../domain/photos/photoLists';
+import { getWeighInDay, type WeighIn } from '../../domain/records/weighIn';
+import { getDailyMeans } from '../../domain/weight/weightSeries';
+import { useNavigation } from '../../navigation/useNavigation';
+import { useFormatter } from '../../services/useFormatter';
+import { useToday } from '../../services/useToday';
+import { RADII, SPACING } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+
+const TREND_DAY_COUNT = 90;
+
+export function LatestWeightCard({ weighIn }: { weighIn: WeighIn }): ReactNode {
+  const { isPhotoMissing } = usePhotoState();
+  const cover = listWeighInPhotos([weighIn]).find(({ photo }) => !isPhotoMissing(photo));
+  return cover ? <PhotoCard cover={cover} /> : <TrendCard weighIn={weighIn} />;
+}
+
+function LatestWeight({
+  weighIn,
+  isOnPhoto,
+}: {
+  weighIn: WeighIn;
+  isOnPhoto?: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  const { formatRelativeDate, formatTime, formatWeight, getWeightParts } = useFormatter();
+  const day = getWeighInDay(weighIn);
+  const showsTime = day === useToday() && !weighIn.isDateOnly;
+  const dateText = showsTime
+    ? formatTime(getLocalTime(weighIn.measuredAt))
+    : formatRelativeDate(day);
+  return (
+    <View
+      accessible
+      role="group"
+      style={styles.latestWeight}
+      aria-label={`Latest: ${formatWeight(weighIn.weightKg)}, ${dateText}`}
+    >
+      <Text preset="label" color={isOnPhoto ? 'onScrim' : 'primary'}>
+        Latest · {dateText}
+      </Text>
+      <Quantity
+        preset="display"
+        color={isOnPhoto ? 'onScrim' : 'text'}
+        parts={getWeightParts(weighIn.weightKg)}
+      />
+    </View>
+  );
+}
+
+function PhotoCard({ cover: { key, weighIn, photo } }: { cover: WeighInPhoto }): ReactNode {
+  const styles = useStyles();
+  const { openModal } = useNavigation();
+  const chapter = findChapter(useRecords('chapters'), getWeighInDay(weighIn));
+  return (
+    <View style={styles.photoCard}>
+      <PhotoButton
+        photo={photo}
+        fit="banner"
+        label="Latest photo"
+        onPress={() => openModal({ name: 'photoViewer', photoKey: key })}
+        style={StyleSheet.absoluteFill}
+      />
+      <Scrim style={styles.photoCaption}>
+        <LatestWeight isOnPhoto weighIn={weighIn} />
+        {chapter && (
+          <Touchable
+            aria-label={`Open chapter ${chapter.title}`}
+            onPress={() => openModal({ name: 'chapter', chapterId: chapter.id })}
+            style={styles.chapterLink}
+          >
+            <ScrimPill label={chapter.title} trailingIcon={ChevronRight} />
+          </Touchable>
+        )}
+      </Scrim>
+    </View>
+  );
+}
+
+function TrendCard({ weighIn }: { weighIn: WeighIn }): ReactNode {
+  const styles = useStyles();
+  const { openModal } = useNavigation();
+  const endDay = getWeighInDay(weighIn);
+  const weights = getDailyMeans(useWeightSeries(), { startDay: endDay - TREND_DAY_COUNT, endDay });
+  return (
+    <View style={styles.trendCard}>
+      <LatestWeight weighIn={weighIn} />
+      {weights.length > 1 ? (
+        <TrendLine hasEndDot weights={weights} height={52} />
+      ) : (
+        <Text preset="detail" color="textMuted">
+          Weigh in on another day to see your trend here.
+        </Text>
+      )}
+      <View style={styles.photoAction}>
+        <TextButton
+          icon={ImagePlus}
+          label="Add a photo to this weigh-in"
+          onPress={() => openModal({ name: 'weighInEditor', weighInId: weighIn.id })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  latestWeight: { pointerEvents: 'none' },
+  photoCard: {
+    minHeight: 272,
+    justifyContent: 'flex-end',
+    borderRadius: RADII.card,
+    overflow: 'hidden',
+  },
+  photoCaption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
+  chapterLink: { maxWidth: '100%', justifyContent: 'center' },
+  trendCard: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xs,
+    borderRadius: RADII.card,
+    backgroundColor: colors.primaryMuted,
+  },
+  photoAction: { alignItems: 'flex-start' },
+}));

@@ -1,0 +1,55 @@
+import Anchor from 'lucide-react-native/icons/anchor';
+import type { ReactNode } from 'react';
+import { Notice } from '../../components/Notice';
+import { useAlertDismissal } from '../../components/useAlertDismissal';
+import { useProfile, useRecords } from '../../database/useJournal';
+import { useDoseHistory } from '../../database/useVisibleRecords';
+import type { WeighIn } from '../../domain/records/weighIn';
+import { getCurrentTaper } from '../../domain/taper/taperStatus';
+import { computeGoalPercent, findStartWeighIn } from '../../domain/weight/goal';
+import { useNavigation } from '../../navigation/useNavigation';
+import { useToday } from '../../services/useToday';
+
+function OfferNotice({ subject, title }: { subject: string; title: string }): ReactNode {
+  const { openModal } = useNavigation();
+  const { isDismissed, saveDismissal } = useAlertDismissal({ kind: 'maintenanceOffer', subject });
+  return (
+    !isDismissed && (
+      <Notice
+        icon={Anchor}
+        tone="primary"
+        title={title}
+        message="If holding steady is next, Home can show a comfortable range instead of a finish line."
+        action={{
+          label: 'Switch to Maintain',
+          onPress: () => openModal({ name: 'goalEditor', isStartingMaintenance: true }),
+        }}
+        onDismiss={saveDismissal}
+      />
+    )
+  );
+}
+
+/** Offers maintenance once for each reached goal and each completed taper. */
+export function MaintenanceOffer({ latestWeighIn }: { latestWeighIn: WeighIn }): ReactNode {
+  const profile = useProfile();
+  const startWeighIn = findStartWeighIn(useRecords('weighIns'), profile);
+  const taper = getCurrentTaper(useDoseHistory(), useToday());
+  const { goalKg, goalMode } = profile;
+  if (goalMode === 'maintain') {
+    return null;
+  }
+
+  const isGoalReached =
+    goalKg !== undefined &&
+    startWeighIn !== undefined &&
+    computeGoalPercent(startWeighIn.weightKg, latestWeighIn.weightKg, goalKg) === 100;
+  if (isGoalReached) {
+    return <OfferNotice subject={`goal-${goalKg}`} title="You reached your goal" />;
+  }
+  return (
+    taper?.status === 'completed' && (
+      <OfferNotice subject={`taper-${taper.plan.id}`} title="Your taper is complete" />
+    )
+  );
+}

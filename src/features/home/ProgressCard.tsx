@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { Card } from '../../components/Card';
+import { Stat, StatRow } from '../../components/Stat';
+import { Text } from '../../components/Text';
+import { useChangeColor } from '../../components/useChangeColor';
+import { useProfile, useRecords, useWeightSeries } from '../../database/useJournal';
+import type { WeighIn } from '../../domain/records/weighIn';
+import { findStartWeighIn } from '../../domain/weight/goal';
+import { computeRecentWeeklyTrend } from '../../domain/weight/weeklyTrend';
+import { getSevenDayAverage } from '../../domain/weight/weightSeries';
+import { useFormatter, useRegion } from '../../services/useFormatter';
+import { useToday } from '../../services/useToday';
+import { GoalProgress } from './GoalProgress';
+import { MaintenanceRange } from './MaintenanceRange';
+
+function getMissingFigureHint(hasAverage: boolean, hasTrend: boolean): string | undefined {
+  if (hasTrend) {
+    return hasAverage ? undefined : 'Weigh in on three days in a week to see a 7‑day average.';
+  }
+  return hasAverage
+    ? 'Weekly change appears once two weeks in a row have a weigh-in.'
+    : 'Three days of weigh-ins in a week give you an average, and two weeks in a row a weekly change.';
+}
+
+export function ProgressCard({ latestWeighIn }: { latestWeighIn: WeighIn }): ReactNode {
+  const today = useToday();
+  const profile = useProfile();
+  const series = useWeightSeries();
+  const getChangeColor = useChangeColor();
+  const { getWeightChangeParts, getWeightParts } = useFormatter();
+
+  const trend = computeRecentWeeklyTrend(series, today, useRegion().firstWeekday);
+  const averageKg = getSevenDayAverage(series, today);
+  const currentKg = latestWeighIn.weightKg;
+  const startKg = findStartWeighIn(useRecords('weighIns'), profile)?.weightKg ?? currentKg;
+  const hint = getMissingFigureHint(averageKg !== undefined, trend !== undefined);
+
+  return (
+    <Card>
+      <StatRow>
+        <Stat
+          label={trend?.isCurrentWeek === false ? 'Last week' : 'This week'}
+          value={trend && getWeightChangeParts(trend.changeKg)}
+          color={getChangeColor(trend?.changeKg)}
+        />
+        <Stat
+          label={averageKg === undefined ? 'Started at' : '7-day average'}
+          value={getWeightParts(averageKg ?? startKg)}
+        />
+        <Stat
+          label="Since start"
+          value={getWeightChangeParts(currentKg - startKg)}
+          color={getChangeColor(currentKg - startKg)}
+        />
+      </StatRow>
+      {hint !== undefined && (
+        <Text preset="caption" color="textMuted">
+          {hint}
+        </Text>
+      )}
+      {profile.goalMode === 'maintain' && profile.goalKg !== undefined ? (
+        <MaintenanceRange
+          currentKg={currentKg}
+          goalKg={profile.goalKg}
+          rangeKg={profile.maintenanceRangeKg}
+        />
+      ) : (
+        <GoalProgress startKg={startKg} currentKg={currentKg} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
+import type { Profile } from '../../domain/records/profile';
+import { SPACING } from '../../theme/tokens';
+
+export const STEP_COUNT = 3;
+
+export interface StepNavigation {
+  stepIndex: number;
+  showPreviousStep: () => void;
+  /** Saves `changes`, then shows the next step or ends onboarding. */
+  completeStep: (changes?: Partial<Profile>) => Promise<void>;
+}
+
+interface OnboardingStepProps {
+  navigation: StepNavigation;
+  title: string;
+  message: string;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+function StepHeader({ stepIndex, showPreviousStep, completeStep }: StepNavigation): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.headerStart}>
+        {stepIndex > 0 && <IconButton icon={ChevronLeft} label="Back" onPress={showPreviousStep} />}
+      </View>
+      <View style={styles.headerColumn}>
+        <ProgressBar
+          label={`Step ${stepIndex + 1} of ${STEP_COUNT}`}
+          percent={((stepIndex + 1) / STEP_COUNT) * 100}
+        />
+      </View>
+      <View style={styles.headerColumn}>
+        <TextButton label="Skip" onPress={() => completeStep({ isOnboarded: true })} />
+      </View>
+    </View>
+  );
+}
+
+export function OnboardingStep({
+  navigation,
+  title,
+  message,
+  footer,
+  children,
+}: OnboardingStepProps): ReactNode {
+  return (
+    <Screen header={<StepHeader {...navigation} />} footer={footer}>
+      <View style={styles.introduction}>
+        <Text role="heading" preset="title">
+          {title}
+        </Text>
+        <Text color="textMuted">{message}</Text>
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.sm,
+  },
+  headerStart: { flex: 1, alignItems: 'flex-start' },
+  headerColumn: { flex: 1 },
+  introduction: { gap: SPACING.sm, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Photo } from '../../components/photos/Photo';
+import { Scrim } from '../../components/photos/Scrim';
+import { ScrimPill } from '../../components/photos/ScrimPill';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { TrendLine } from '../../components/TrendLine';
+import { useChapterSummary } from '../../components/useChapterSummary';
+import type { Chapter } from '../../domain/records/chapter';
+import { useNavigation } from '../../navigation/useNavigation';
+import { useFormatter } from '../../services/useFormatter';
+import { RADII, SPACING } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+
+/** A chapter's heading in the Timeline: its photo, or its trend line on a tinted card. */
+export function ChapterCover({ chapter }: { chapter: Chapter }): ReactNode {
+  const styles = useStyles();
+  const { openModal } = useNavigation();
+  const { formatWeightChange } = useFormatter();
+  const { overline, changeKg, coverPhoto, dailyMeans } = useChapterSummary(chapter);
+  const changeText = changeKg === undefined ? undefined : formatWeightChange(changeKg);
+
+  const titles = (
+    <View style={styles.titles}>
+      <Text preset="caption" color={coverPhoto ? 'onScrim' : 'primary'}>
+        {overline}
+      </Text>
+      <Text preset="heading" color={coverPhoto ? 'onScrim' : 'text'} numberOfLines={2}>
+        {chapter.title}
+      </Text>
+    </View>
+  );
+
+  return (
+    <Touchable
+      aria-label={[chapter.title, overline, changeText].filter(Boolean).join(', ')}
+      onPress={() => openModal({ name: 'chapter', chapterId: chapter.id })}
+      style={[styles.cover, coverPhoto && styles.photoCover]}
+    >
+      {coverPhoto ? (
+        <>
+          <Photo photo={coverPhoto} fit="banner" style={StyleSheet.absoluteFill} />
+          <Scrim fadeHeight={56} style={styles.caption}>
+            {titles}
+            {changeText !== undefined && <ScrimPill label={changeText} />}
+          </Scrim>
+        </>
+      ) : (
+        <>
+          {dailyMeans.length > 1 && (
+            <View style={styles.trend}>
+              <TrendLine weights={dailyMeans} height={44} />
+            </View>
+          )}
+          <View style={styles.caption}>
+            {titles}
+            <Text preset="label" color="primary">
+              {changeText}
+            </Text>
+          </View>
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cover: {
+    justifyContent: 'flex-end',
+    marginBottom: SPACING.md,
+    paddingTop: SPACING.lg,
+    borderRadius: RADII.card,
+    backgroundColor: colors.primaryMuted,
+    overflow: 'hidden',
+  },
+  photoCover: { minHeight: 200 },
+  trend: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
+  titles: { flex: 1 },
+}));

@@ -1,0 +1,81 @@
+import Syringe from 'lucide-react-native/icons/syringe';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { Text } from '../../components/Text';
+import { useRecords } from '../../database/useJournal';
+import { useVisibleTags } from '../../database/useVisibleRecords';
+import { findChapter } from '../../domain/chapters/findChapter';
+import { selectTagsByIds } from '../../domain/tags/tagRules';
+import type { WeighInEntry } from '../../domain/timeline/buildTimelineEntries';
+import { useNavigation } from '../../navigation/useNavigation';
+import { useFormatter } from '../../services/useFormatter';
+import { SPACING } from '../../theme/tokens';
+import { EntryButton } from './EntryButton';
+import { RowThumbnails } from './RowThumbnails';
+
+interface WeighInRowProps {
+  entry: WeighInEntry;
+  needsMonth: boolean;
+  opensChapter: boolean;
+}
+
+export function WeighInRow({ entry, needsMonth, opensChapter }: WeighInRowProps): ReactNode {
+  const { day, weighIn, changeKg, injections } = entry;
+  const { openModal } = useNavigation();
+  const { formatDose, formatWeight, getWeightChangeParts } = useFormatter();
+  const chapters = useRecords('chapters');
+  const tags = selectTagsByIds(useVisibleTags(), weighIn.tagIds);
+  const weightText = formatWeight(weighIn.weightKg);
+  const changeText = changeKg === undefined ? undefined : getWeightChangeParts(changeKg)[0]?.value;
+  const descriptionParts = [
+    weightText,
+    changeText,
+    ...injections.map(({ doseMg }) => `shot of ${formatDose(doseMg)}`),
+    ...tags.map(({ label }) => label),
+  ];
+
+  function openEntry(): void {
+    const chapter = opensChapter ? findChapter(chapters, day) : undefined;
+    openModal(
+      chapter
+        ? { name: 'chapter', chapterId: chapter.id }
+        : { name: 'weighInEditor', weighInId: weighIn.id },
+    );
+  }
+
+  return (
+    <>
+      <EntryButton
+        day={day}
+        needsMonth={needsMonth}
+        description={descriptionParts.filter(Boolean).join(', ')}
+        note={weighIn.note}
+        onPress={openEntry}
+      >
+        <View style={styles.weightLine}>
+          <Text preset="bodyStrong">{weightText}</Text>
+          <Text preset="label" color="textMuted">
+            {changeText}
+          </Text>
+        </View>
+        {injections.length + tags.length > 0 && (
+          <View style={styles.chips}>
+            {injections.map(({ id, doseMg }) => (
+              <Chip key={id} icon={Syringe} tone="dose" label={formatDose(doseMg)} />
+            ))}
+            {tags.map(({ id, label }) => (
+              <Chip key={id} label={label} />
+            ))}
+          </View>
+        )}
+      </EntryButton>
+      {weighIn.photos.length > 0 && <RowThumbnails weighIn={weighIn} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  weightLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+});

@@ -1,0 +1,5 @@
+import type { HealthStore } from '../services/HealthStore';
+
+export function createNativeHealthStore(): HealthStore {
+  return {};
+}

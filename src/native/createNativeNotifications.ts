@@ -1,0 +1,5 @@
+import type { Notifications } from '../services/Notifications';
+
+export function createNativeNotifications(): Notifications {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Widgets } from '../services/Widgets';
+
+export function createNativeWidgets(): Widgets {
+  return {};
+}
