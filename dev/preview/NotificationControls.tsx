@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import type { FakeServices } from '../fakes/createFakeServices';
+
+export function NotificationControls(_props: { services: FakeServices }): ReactNode {
+  return null;
+}

@@ -1,0 +1,52 @@
+import type { Bytes, FileContent, PickedFile } from '../../src/services/FileStore';
+import type { PixelSize } from '../../src/services/ViewCapture';
+
+/** react-native-web's host instances are DOM elements. */
+function toElement(view: unknown): HTMLElement {
+  if (!(view instanceof HTMLElement)) {
+    throw new TypeError(`view must be an HTMLElement, got ${typeof view}`);
+  }
+  return view;
+}
+
+/** Leaves the focus in an input that the new screen has focused itself. */
+export function focusElement(view: unknown): void {
+  if (!document.activeElement?.matches('input, textarea')) {
+    toElement(view).focus({ preventScroll: true });
+  }
+}
+
+export async function captureElement(view: unknown, size: PixelSize): Promise<Bytes> {
+  const { default: renderToCanvas } = await import('html2canvas-pro');
+  const element = toElement(view);
+  const scale = size.width / element.getBoundingClientRect().width;
+  const rendering = await renderToCanvas(element, { scale, logging: false });
+
+  const canvas = new OffscreenCanvas(size.width, size.height);
+  canvas.getContext('2d')?.drawImage(rendering, 0, 0);
+  return new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer());
+}
+
+export function pickBrowserFile(): Promise<PickedFile | undefined> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    input.oncancel = () => resolve(undefined);
+    input.onchange = () => {
+      const file = input.files?.[0];
+      resolve(
+        file && {
+          name: file.name,
+          sizeBytes: file.size,
+          readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+        },
+      );
+    };
+    input.click();
+  });
+}
+
+export function downloadFile({ name, mimeType, bytes }: FileContent): void {
+  const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+}
