@@ -19,8 +19,16 @@ export function focusElement(view: unknown): void {
 export async function captureElement(view: unknown, size: PixelSize): Promise<Bytes> {
   const { default: renderToCanvas } = await import('html2canvas-pro');
   const element = toElement(view);
-  const scale = size.width / element.getBoundingClientRect().width;
-  const rendering = await renderToCanvas(element, { scale, logging: false });
+  const rendering = await renderToCanvas(element, {
+    scale: size.width / element.offsetWidth,
+    logging: false,
+    // A native capture ignores the transforms of ancestors, so the clone is moved out of them.
+    onclone: ({ body }, clone) => {
+      const width = `${element.offsetWidth}px`;
+      Object.assign(clone.style, { position: 'absolute', top: 0, left: 0, width });
+      body.append(clone);
+    },
+  });
 
   const canvas = new OffscreenCanvas(size.width, size.height);
   canvas.getContext('2d')?.drawImage(rendering, 0, 0);
