@@ -1,0 +1,113 @@
+import { unparse } from 'papaparse';
+import { getLocalDate, getUtcOffset, type Timestamp } from '../dates/timestamp';
+import { roundToDecimals } from '../math';
+import type { Injection } from '../records/injection';
+import type { Journal } from '../records/journal';
+import type { SideEffectLog } from '../records/sideEffectLog';
+import type { TaperCheckIn } from '../records/taperCheckIn';
+import type { WeighIn } from '../records/weighIn';
+import { compareStrings } from '../sortedArrays';
+import { selectTagsByIds } from '../tags/tagRules';
+import { convertFromKg } from '../weight/units';
+
+export const CSV_MIME_TYPE = 'text/csv';
+
+const BYTE_ORDER_MARK = '\uFEFF';
+const LIST_SEPARATOR = '; ';
+/** Leading apostrophes match too, so that removing one apostrophe always restores the text. */
+const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+
+const REQUIRED_COLUMNS = ['Type', 'Date', 'Time', 'UTC offset'] as const;
+const OPTIONAL_COLUMNS = [
+  'Weight (kg)',
+  'Weight (lb)',
+  'Body fat (%)',
+  'Lean mass (kg)',
+  'Drug',
+  'Dose (mg)',
+  'Site',
+  'Symptoms',
+  'Hunger',
+  'Stability',
+  'Tags',
+  'Note',
+] as const;
+
+type Column = (typeof REQUIRED_COLUMNS)[number] | (typeof OPTIONAL_COLUMNS)[number];
+type Row = Partial<Record<Column, string | number>> & { Date: string };
+
+/** A tag or symptom that is absent from `tags` is left out of its row. */
+export type CsvRecords = Pick<
+  Journal,
+  'weighIns' | 'injections' | 'sideEffectLogs' | 'taperCheckIns' | 'tags'
+>;
+
+function getTimeCells(timestamp: Timestamp, isDateOnly = false): Row {
+  return {
+    Date: getLocalDate(timestamp),
+    Time: isDateOnly ? '' : timestamp.slice(11, 19),
+    'UTC offset': `UTC${getUtcOffset(timestamp)}`,
+  };
+}
+
+function buildWeighInRow(weighIn: WeighIn, tags: CsvRecords['tags']): Row {
+  return {
+    ...getTimeCells(weighIn.measuredAt, weighIn.isDateOnly),
+    Type: 'Weigh-in',
+    'Weight (kg)': weighIn.weightKg,
+    'Weight (lb)': roundToDecimals(convertFromKg(weighIn.weightKg, 'lb'), 1),
+    'Body fat (%)': weighIn.bodyFatPct,
+    'Lean mass (kg)': weighIn.leanKg,
+    Tags: selectTagsByIds(tags, weighIn.tagIds)
+      .map(({ label }) => label)
+      .join(LIST_SEPARATOR),
+    Note: weighIn.note,
+  };
+}
+
+function buildInjectionRow(injection: Injection): Row {
+  return {
+    ...getTimeCells(injection.injectedAt, injection.isDateOnly),
+    Type: 'Shot',
+    Drug: injection.drug,
+    'Dose (mg)': injection.doseMg,
+    Site: injection.site,
+    Note: injection.note,
+  };
+}
+
+function buildSideEffectRow(log: SideEffectLog, tags: CsvRecords['tags']): Row {
+  const symptomTexts = log.symptoms.flatMap(({ key, severity }) =>
+    selectTagsByIds(tags, [key]).map(({ label }) => `${label}: ${severity}`),
+  );
+  return {
+    Type: 'Side effects',
+    Date: log.date,
+    Symptoms: symptomTexts.join(LIST_SEPARATOR),
+    Note: log.note,
+  };
+}
+
+function buildCheckInRow({ date, hunger, stability, note }: TaperCheckIn): Row {
+  return { Type: 'Taper check-in', Date: date, Hunger: hunger, Stability: stability, Note: note };
+}
+
+/**
+ * Returns CSV text with a byte order mark and one row per record, oldest date first. An optional
+ * column that is empty in every row is omitted, so records with empty notes have no Note column.
+ */
+export function formatJournalCsv(records: CsvRecords): string {
+  const rows = [
+    ...records.weighIns.map((weighIn) => buildWeighInRow(weighIn, records.tags)),
+    ...records.injections.map(buildInjectionRow),
+    ...records.sideEffectLogs.map((log) => buildSideEffectRow(log, records.tags)),
+    ...records.taperCheckIns.map(buildCheckInRow),
+  ].sort((first, second) => compareStrings(first.Date, second.Date));
+  const columns = [
+    ...REQUIRED_COLUMNS,
+    ...OPTIONAL_COLUMNS.filter((column) => rows.some((row) => (row[column] ?? '') !== '')),
+  ];
+
+  const table = [columns, ...rows.map((row) => columns.map((column) => row[column]))];
+  return BYTE_ORDER_MARK + unparse(table, { newline: '\r\n', escapeFormulae: FORMULA_PATTERN });
+}
