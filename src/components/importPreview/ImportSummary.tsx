@@ -1,0 +1,52 @@
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { UniqueRecords } from '../../domain/duplicates/removeDuplicates';
+import { useFormatter } from '../../services/useFormatter';
+import { Card } from '../Card';
+import { Stat, StatRow } from '../Stat';
+import { Text } from '../Text';
+import { formatRecordCounts, formatRecordRange } from './describeRecords';
+import { ImportChart } from './ImportChart';
+
+interface ImportSummaryProps {
+  /** The name of the file or of the health store. */
+  sourceName: string;
+  /** The result of removeDuplicates. */
+  records: UniqueRecords;
+  /** Omitted for a source that has no row errors. */
+  errorCount?: number;
+}
+
+/** The top of an import preview: headline, date range, chart and counts. A child of Screen. */
+export function ImportSummary({ sourceName, records, errorCount }: ImportSummaryProps): ReactNode {
+  const formatter = useFormatter();
+  const rangeText = useMemo(() => formatRecordRange(records, formatter), [formatter, records]);
+  const newCount = records.weighIns.length + records.injections.length;
+
+  return (
+    <>
+      <View>
+        <Text preset="label" color="textMuted">
+          {rangeText ? `${sourceName} · ${rangeText}` : sourceName}
+        </Text>
+        <Text role="heading" preset="title">
+          {newCount > 0 ? `${formatRecordCounts(records, formatter)} ready` : 'Nothing new'}
+        </Text>
+      </View>
+      <Card>
+        <ImportChart weighIns={records.weighIns} />
+        <StatRow>
+          <Stat label="New" value={formatter.formatInteger(newCount)} color="primary" />
+          <Stat label="Duplicates" value={formatter.formatInteger(records.duplicateCount)} />
+          {errorCount !== undefined && (
+            <Stat
+              label="Errors"
+              value={formatter.formatInteger(errorCount)}
+              color={errorCount > 0 ? 'danger' : 'text'}
+            />
+          )}
+        </StatRow>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { EpochDay } from '../dates/epochDay';
+import type { Injection } from '../records/injection';
+import { appendToBucket } from './appendToBucket';
+import { isSameTime, listIndexDays, toRecordTime, type RecordTime } from './recordTime';
+
+export type ComparableInjection = Pick<Injection, 'injectedAt' | 'isDateOnly' | 'drug' | 'doseMg'>;
+
+export interface InjectionIndex<Item> {
+  /** Returns the indexed injection with the time, drug (in any case) and dose of `candidate`. */
+  findDuplicate: (candidate: ComparableInjection) => Item | undefined;
+}
+
+function getBucketKey(day: EpochDay, { drug, doseMg }: ComparableInjection): string {
+  return `${day} ${doseMg} ${drug.trim().toLowerCase()}`;
+}
+
+/** Indexes all of `injections`, in any order, for duplicate lookups in constant time. */
+export function createInjectionIndex<Item extends ComparableInjection>(
+  injections: readonly Item[],
+): InjectionIndex<Item> {
+  const buckets = new Map<string, { injection: Item; time: RecordTime }[]>();
+  for (const injection of injections) {
+    const time = toRecordTime(injection.injectedAt, injection.isDateOnly);
+    for (const day of listIndexDays(time)) {
+      appendToBucket(buckets, getBucketKey(day, injection), { injection, time });
+    }
+  }
+
+  return {
+    findDuplicate: (candidate) => {
+      const time = toRecordTime(candidate.injectedAt, candidate.isDateOnly);
+      return listIndexDays(time)
+        .flatMap((day) => buckets.get(getBucketKey(day, candidate)) ?? [])
+        .find((entry) => isSameTime(entry.time, time))?.injection;
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import type { EpochDay } from '../dates/epochDay';
+import type { WeighIn } from '../records/weighIn';
+import { appendToBucket } from './appendToBucket';
+import { isSameTime, listIndexDays, toRecordTime, type RecordTime } from './recordTime';
+
+/** Weights are compared as integer hundredths of a kg, since 0.05 is inexact in binary. */
+const TOLERANCE_HUNDREDTHS = 5;
+/** A bucket holds one whole kilogram of one day. */
+const BUCKETS_PER_DAY = 512;
+
+export type ComparableWeighIn = Pick<
+  WeighIn,
+  'measuredAt' | 'isDateOnly' | 'weightKg' | 'externalId'
+>;
+
+export interface WeighInIndex<Item> {
+  /** Returns the indexed weigh-in that `candidate` duplicates. An `externalId` match comes first. */
+  findDuplicate: (candidate: ComparableWeighIn) => Item | undefined;
+  /** Indexes `weighIn` unless it duplicates an indexed one. Returns whether it was added. */
+  addIfUnique: (weighIn: Item) => boolean;
+}
+
+interface Entry<Item> {
+  weighIn: Item;
+  time: RecordTime;
+  hundredths: number;
+}
+
+function createEntry<Item extends ComparableWeighIn>(weighIn: Item): Entry<Item> {
+  return {
+    weighIn,
+    time: toRecordTime(weighIn.measuredAt, weighIn.isDateOnly),
+    hundredths: Math.round(weighIn.weightKg * 100),
+  };
+}
+
+function getBucketKey(day: EpochDay, hundredths: number): number {
+  return day * BUCKETS_PER_DAY + Math.floor(hundredths / 100);
+}
+
+/** Indexes all of `weighIns`, in any order, for duplicate lookups in constant time. */
+export function createWeighInIndex<Item extends ComparableWeighIn>(
+  weighIns: readonly Item[],
+): WeighInIndex<Item> {
+  const weighInByExternalId = new Map<string, Item>();
+  const buckets = new Map<number, Entry<Item>[]>();
+
+  function addEntry(entry: Entry<Item>): void {
+    if (entry.weighIn.externalId !== undefined) {
+      weighInByExternalId.set(entry.weighIn.externalId, entry.weighIn);
+    }
+    for (const day of listIndexDays(entry.time)) {
+      appendToBucket(buckets, getBucketKey(day, entry.hundredths), entry);
+    }
+  }
+
+  function findMatch({ weighIn, time, hundredths }: Entry<ComparableWeighIn>): Item | undefined {
+    if (weighIn.externalId !== undefined && weighInByExternalId.has(weighIn.externalId)) {
+      return weighInByExternalId.get(weighIn.externalId);
+    }
+    const isMatch = (entry: Entry<Item>): boolean =>
+      Math.abs(entry.hundredths - hundredths) <= TOLERANCE_HUNDREDTHS &&
+      isSameTime(entry.time, time);
+
+    for (const day of listIndexDays(time)) {
+      const lastKey = getBucketKey(day, hundredths + TOLERANCE_HUNDREDTHS);
+      for (let key = getBucketKey(day, hundredths - TOLERANCE_HUNDREDTHS); key <= lastKey; key++) {
+        const match = buckets.get(key)?.find(isMatch);
+        if (match) {
+          return match.weighIn;
+        }
+      }
+    }
+    return undefined;
+  }
+
+  weighIns.forEach((weighIn) => addEntry(createEntry(weighIn)));
+  return {
+    findDuplicate: (candidate) => findMatch(createEntry(candidate)),
+    addIfUnique: (weighIn) => {
+      const entry = createEntry(weighIn);
+      const isUnique = findMatch(entry) === undefined;
+      if (isUnique) {
+        addEntry(entry);
+      }
+      return isUnique;
+    },
+  };
+}
