@@ -9,6 +9,11 @@ export const healthSyncStateSchema = baseRecordSchema.extend({
   anchors: z.record(z.string(), z.string()),
   /** The `externalId` of each synced weigh-in that the user deleted. */
   deletedExternalIds: z.array(z.string()),
+  /**
+   * The id of each sample that was skipped as a duplicate. It stays skipped after the user edits
+   * or deletes the weigh-in that it matched.
+   */
+  duplicateExternalIds: z.array(z.string()).optional(),
   lastSyncedAt: timestampSchema.optional(),
 });
 

@@ -1,0 +1,1 @@
+export { createHealthConnectStore as createNativeHealthStore } from './health/createHealthConnectStore';

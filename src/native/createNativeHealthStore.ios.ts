@@ -1,0 +1,1 @@
+export { createHealthKitStore as createNativeHealthStore } from './health/createHealthKitStore';

@@ -1,5 +1,0 @@
-import type { HealthStore } from '../services/HealthStore';
-
-export function createNativeHealthStore(): HealthStore {
-  return {};
-}
