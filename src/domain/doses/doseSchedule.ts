@@ -24,10 +24,14 @@ export function getEffectiveStopDay(history: DoseHistory, today: EpochDay): Epoc
   return toEpochDay(taper.plan.stopDate);
 }
 
+export function createOffGlp1Counter(stopDay: EpochDay, today: EpochDay): DayCounter {
+  return { kind: 'offGlp1', startDay: stopDay, dayNumber: today - stopDay + 1 };
+}
+
 export function getDayCounter(history: DoseHistory, today: EpochDay): DayCounter | undefined {
   const stopDay = getEffectiveStopDay(history, today);
   if (stopDay !== undefined && today > stopDay) {
-    return { kind: 'offGlp1', startDay: stopDay, dayNumber: today - stopDay + 1 };
+    return createOffGlp1Counter(stopDay, today);
   }
   const lastInjection = history.injections.at(-1);
   if (!lastInjection) {

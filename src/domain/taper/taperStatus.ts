@@ -11,7 +11,7 @@ export type DoseHistory = Pick<Journal, 'injections' | 'taperPlans'>;
 export interface CurrentTaper {
   plan: TaperPlan;
   status: TaperStatus;
-  /** Defined only while the plan is active. */
+  /** Defined from the first step through the stop date, which can still be a shot day. */
   currentStep: TaperStep | undefined;
 }
 
@@ -45,5 +45,11 @@ export function getCurrentTaper(
   }
   const status = getTaperStatus(plan, injections, today);
   const latestStartedStep = plan.steps.findLast((step) => toEpochDay(step.startDate) <= today);
-  return { plan, status, currentStep: status === 'active' ? latestStartedStep : undefined };
+  const areStepsInEffect = status !== 'cancelled' && today <= toEpochDay(plan.stopDate);
+  return { plan, status, currentStep: areStepsInEffect ? latestStartedStep : undefined };
+}
+
+/** Daily check-ins are offered from the first step, and continue after the stop date. */
+export function isCheckInOffered(taper: CurrentTaper | undefined): boolean {
+  return taper?.status === 'active' || taper?.status === 'completed';
 }

@@ -1,0 +1,31 @@
+import type { EpochDay } from '../dates/epochDay';
+import { getInjectionDay, type Injection } from '../records/injection';
+
+const SITES = ['Left arm', 'Right arm', 'Left belly', 'Right belly', 'Left thigh', 'Right thigh'];
+
+export interface SiteUsage {
+  site: string;
+  lastUsedDay: EpochDay | undefined;
+  isLeastRecent: boolean;
+}
+
+/**
+ * Returns each site with its last use in `injections`, which must be oldest first. An unused site
+ * is less recent than any used one. No site is the least recent until one has been used.
+ */
+export function listSiteUsages(injections: readonly Injection[]): SiteUsage[] {
+  const usedSites = injections.map(({ site }) => site?.toLowerCase());
+  const getLastUseIndex = (site: string): number => usedSites.lastIndexOf(site.toLowerCase());
+  const lastUseIndexes = SITES.map(getLastUseIndex);
+  const hasUsedSite = lastUseIndexes.some((index) => index >= 0);
+  const leastRecentSite = SITES[lastUseIndexes.indexOf(Math.min(...lastUseIndexes))];
+
+  return SITES.map((site) => {
+    const lastInjection = injections[getLastUseIndex(site)];
+    return {
+      site,
+      lastUsedDay: lastInjection && getInjectionDay(lastInjection),
+      isLeastRecent: hasUsedSite && site === leastRecentSite,
+    };
+  });
+}

@@ -1,0 +1,73 @@
+import { toEpochDay, type EpochDay } from '../dates/epochDay';
+import { createOffGlp1Counter } from '../doses/doseSchedule';
+import { formatDayCounter, formatInterval } from '../doses/doseText';
+import type { Formatter } from '../format/createFormatter';
+import type { TaperPlan, TaperStep } from '../records/taperPlan';
+import type { CurrentTaper } from './taperStatus';
+
+export interface TaperDescription {
+  /** `Planned` or `Step 2 of 3`. */
+  statusLabel: string;
+  headline: string;
+  detail: string;
+}
+
+function describeStep(
+  plan: TaperPlan,
+  step: TaperStep,
+  today: EpochDay,
+  { formatDose, formatLongDate }: Formatter,
+): TaperDescription {
+  const stepIndex = plan.steps.indexOf(step);
+  const endDay = toEpochDay(plan.steps[stepIndex + 1]?.startDate ?? plan.stopDate);
+  const statusLabel = `Step ${stepIndex + 1} of ${plan.steps.length}`;
+  const doseText = formatDose(step.doseMg);
+  if (endDay === today) {
+    return { statusLabel, headline: 'Your taper ends today', detail: `Last step: ${doseText}` };
+  }
+  return {
+    statusLabel,
+    headline: `${doseText} until ${formatLongDate(endDay)}`,
+    detail: `Taper ${statusLabel.toLowerCase()} · ${formatInterval(step.intervalDays).toLowerCase()}`,
+  };
+}
+
+/** Returns the user-facing text for the state of `taper` on `today`. */
+export function describeTaper(
+  { plan, status, currentStep }: CurrentTaper,
+  today: EpochDay,
+  formatter: Formatter,
+): TaperDescription {
+  if (currentStep) {
+    return describeStep(plan, currentStep, today, formatter);
+  }
+  const { formatCount, formatLongDate } = formatter;
+  const stopDay = toEpochDay(plan.stopDate);
+  switch (status) {
+    case 'planned':
+      return {
+        statusLabel: 'Planned',
+        headline: `Taper starts ${formatLongDate(toEpochDay(plan.steps[0].startDate))}`,
+        detail: `${formatCount(plan.steps.length, 'step')} until ${formatLongDate(stopDay)}`,
+      };
+    case 'cancelled':
+      return {
+        statusLabel: 'Cancelled',
+        headline: 'Plans change',
+        detail:
+          'This plan no longer sets your schedule. Your shots and check-ins are all still here.',
+      };
+    case 'resumed':
+      return {
+        statusLabel: 'Shots resumed',
+        headline: 'Your story goes on',
+        detail: `You logged a shot after ${formatLongDate(stopDay)}, so Home counts from your last shot again. Your plan and check-ins stay here.`,
+      };
+    default:
+      return {
+        statusLabel: 'Completed',
+        headline: formatDayCounter(createOffGlp1Counter(stopDay, today), formatter),
+        detail: `Since ${formatLongDate(stopDay)}`,
+      };
+  }
+}
