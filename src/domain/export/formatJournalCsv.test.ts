@@ -2,16 +2,16 @@ import { parse } from 'papaparse';
 import { buildInjection, buildWeighIn, NOW } from '../../../test/builders';
 import { EMPTY_JOURNAL } from '../records/journal';
 import { BUILT_IN_TAGS } from '../tags/builtInTags';
-import { formatJournalCsv, type CsvRecords } from './formatJournalCsv';
+import { formatJournalCsv, type CsvColumn, type CsvRecords } from './formatJournalCsv';
 
 const DATED_RECORD = { id: '2027-01-07', date: '2027-01-07', note: '', updatedAt: NOW };
 
-function formatCsv(records: Partial<CsvRecords>) {
-  return formatJournalCsv({ ...EMPTY_JOURNAL, tags: BUILT_IN_TAGS, ...records });
+function formatCsv(records: Partial<CsvRecords>, omittedColumns?: CsvColumn[]) {
+  return formatJournalCsv({ ...EMPTY_JOURNAL, tags: BUILT_IN_TAGS, ...records }, omittedColumns);
 }
 
-function formatLines(records: Partial<CsvRecords>) {
-  return formatCsv(records).slice(1).split('\r\n');
+function formatLines(records: Partial<CsvRecords>, omittedColumns?: CsvColumn[]) {
+  return formatCsv(records, omittedColumns).slice(1).split('\r\n');
 }
 
 function formatFirstRow(records: Partial<CsvRecords>) {
@@ -67,6 +67,21 @@ describe('formatJournalCsv', () => {
     expect(formatLines({ weighIns: [buildWeighIn()] })[0]).toBe(
       'Type,Date,Time,UTC offset,Weight (kg),Weight (lb)',
     );
+  });
+
+  it('keeps only the rows that have a value outside omittedColumns', () => {
+    const weighIns = [buildWeighIn(), buildWeighIn({ note: 'Slept well' })];
+
+    expect(formatLines({ weighIns }, ['Weight (kg)', 'Weight (lb)'])).toEqual([
+      'Type,Date,Time,UTC offset,Note',
+      'Weigh-in,2027-01-08,07:00:00,UTC+00:00,Slept well',
+    ]);
+  });
+
+  it('writes a supplied 7-day average in both units', () => {
+    const row = formatFirstRow({ weighIns: [{ ...buildWeighIn(), sevenDayAverageKg: 90.7185 }] });
+
+    expect(row).toMatchObject({ '7-day average (kg)': '90.72', '7-day average (lb)': '200' });
   });
 
   it('leaves the time of a date-only record empty', () => {

@@ -21,6 +21,8 @@ const REQUIRED_COLUMNS = ['Type', 'Date', 'Time', 'UTC offset'] as const;
 const OPTIONAL_COLUMNS = [
   'Weight (kg)',
   'Weight (lb)',
+  '7-day average (kg)',
+  '7-day average (lb)',
   'Body fat (%)',
   'Lean mass (kg)',
   'Drug',
@@ -33,14 +35,24 @@ const OPTIONAL_COLUMNS = [
   'Note',
 ] as const;
 
-type Column = (typeof REQUIRED_COLUMNS)[number] | (typeof OPTIONAL_COLUMNS)[number];
-type Row = Partial<Record<Column, string | number>> & { Date: string };
+export type CsvColumn = (typeof REQUIRED_COLUMNS)[number] | (typeof OPTIONAL_COLUMNS)[number];
+type Row = Partial<Record<CsvColumn, string | number>> & { Date: string };
+
+interface CsvWeighIn extends WeighIn {
+  sevenDayAverageKg?: number;
+}
 
 /** A tag or symptom that is absent from `tags` is left out of its row. */
-export type CsvRecords = Pick<
+export interface CsvRecords extends Pick<
   Journal,
-  'weighIns' | 'injections' | 'sideEffectLogs' | 'taperCheckIns' | 'tags'
->;
+  'injections' | 'sideEffectLogs' | 'taperCheckIns' | 'tags'
+> {
+  weighIns: readonly CsvWeighIn[];
+}
+
+function convertToPounds(weightKg: number): number {
+  return roundToDecimals(convertFromKg(weightKg, 'lb'), 1);
+}
 
 function getTimeCells(timestamp: Timestamp, isDateOnly = false): Row {
   return {
@@ -50,12 +62,15 @@ function getTimeCells(timestamp: Timestamp, isDateOnly = false): Row {
   };
 }
 
-function buildWeighInRow(weighIn: WeighIn, tags: CsvRecords['tags']): Row {
+function buildWeighInRow(weighIn: CsvWeighIn, tags: CsvRecords['tags']): Row {
+  const { sevenDayAverageKg } = weighIn;
   return {
     ...getTimeCells(weighIn.measuredAt, weighIn.isDateOnly),
     Type: 'Weigh-in',
     'Weight (kg)': weighIn.weightKg,
-    'Weight (lb)': roundToDecimals(convertFromKg(weighIn.weightKg, 'lb'), 1),
+    'Weight (lb)': convertToPounds(weighIn.weightKg),
+    '7-day average (kg)': sevenDayAverageKg && roundToDecimals(sevenDayAverageKg, 2),
+    '7-day average (lb)': sevenDayAverageKg && convertToPounds(sevenDayAverageKg),
     'Body fat (%)': weighIn.bodyFatPct,
     'Lean mass (kg)': weighIn.leanKg,
     Tags: selectTagsByIds(tags, weighIn.tagIds)
@@ -92,20 +107,30 @@ function buildCheckInRow({ date, hunger, stability, note }: TaperCheckIn): Row {
   return { Type: 'Taper check-in', Date: date, Hunger: hunger, Stability: stability, Note: note };
 }
 
+function hasValue(row: Row, column: CsvColumn): boolean {
+  return row[column] !== undefined && row[column] !== '';
+}
+
 /**
- * Returns CSV text with a byte order mark and one row per record, oldest date first. An optional
- * column that is empty in every row is omitted, so records with empty notes have no Note column.
+ * Returns CSV text with a byte order mark and one row per record, oldest date first. It leaves out
+ * `omittedColumns`, each row that has no other optional value, and each empty optional column.
  */
-export function formatJournalCsv(records: CsvRecords): string {
+export function formatJournalCsv(
+  records: CsvRecords,
+  omittedColumns: readonly CsvColumn[] = [],
+): string {
+  const includedColumns = OPTIONAL_COLUMNS.filter((column) => !omittedColumns.includes(column));
   const rows = [
     ...records.weighIns.map((weighIn) => buildWeighInRow(weighIn, records.tags)),
     ...records.injections.map(buildInjectionRow),
     ...records.sideEffectLogs.map((log) => buildSideEffectRow(log, records.tags)),
     ...records.taperCheckIns.map(buildCheckInRow),
-  ].sort((first, second) => compareStrings(first.Date, second.Date));
+  ]
+    .filter((row) => includedColumns.some((column) => hasValue(row, column)))
+    .sort((first, second) => compareStrings(first.Date, second.Date));
   const columns = [
     ...REQUIRED_COLUMNS,
-    ...OPTIONAL_COLUMNS.filter((column) => rows.some((row) => (row[column] ?? '') !== '')),
+    ...includedColumns.filter((column) => rows.some((row) => hasValue(row, column))),
   ];
 
   const table = [columns, ...rows.map((row) => columns.map((column) => row[column]))];
