@@ -1,11 +1,16 @@
+import { useState } from 'react';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/app/App';
+import { createNativeNotifications } from './src/native/createNativeNotifications';
 import { createNativeServices } from './src/native/createNativeServices';
 
-const services = createNativeServices();
+// One per process: Android also sends notification events while no activity exists.
+const notifications = createNativeNotifications();
 
 function PhoneApp() {
+  // One per root view: each Android activity has its own launch link.
+  const [services] = useState(() => createNativeServices(notifications));
   return <App services={services} />;
 }
 

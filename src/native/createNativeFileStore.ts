@@ -1,0 +1,107 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
+import type {
+  Bytes,
+  CachedFile,
+  ExportOutcome,
+  FileContent,
+  FileStore,
+  PickedFile,
+} from '../services/FileStore';
+import { toFilePath, toFileUri } from './fileUri';
+
+const EXPORT_DIRECTORY_NAME = 'exports';
+/** keepLocalCopy puts each file in a new cache directory, named with a UUID. */
+const PICKED_DIRECTORY_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+
+async function resolveUnlessCancelled<Result>(
+  dialog: Promise<Result>,
+): Promise<Result | undefined> {
+  try {
+    return await dialog;
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+      return undefined;
+    }
+    throw error;
+  }
+}
+
+async function readFileBytes(path: string): Promise<Bytes> {
+  return new Uint8Array(toByteArray(String(await BlobUtil.fs.readFile(path, 'base64'))));
+}
+
+async function copyToCache(uri: string): Promise<string> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'picked' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  }
+  return toFilePath(copy.localUri);
+}
+
+async function createPickedFile(response: DocumentPickerResponse): Promise<PickedFile> {
+  const { size, uri } = response;
+  const name = response.name ?? 'Selected file';
+  if (Platform.OS === 'android' && size !== null) {
+    // Copies on demand, so an oversized file is never copied. keepLocalCopy refuses an empty one.
+    const readBytes = async (): Promise<Bytes> =>
+      size === 0 ? new Uint8Array() : readFileBytes(await copyToCache(uri));
+    return { name, sizeBytes: size, readBytes };
+  }
+  // iOS has already made a temporary copy. keepLocalCopy moves it to where clearCache deletes it.
+  const path = await copyToCache(uri);
+  const { size: sizeBytes } = await BlobUtil.fs.stat(path);
+  return { name, sizeBytes, readBytes: () => readFileBytes(path) };
+}
+
+async function pickFile(): Promise<PickedFile | undefined> {
+  const responses = await resolveUnlessCancelled(pick());
+  return responses && createPickedFile(responses[0]);
+}
+
+async function writeCacheFile({ name, mimeType, bytes }: FileContent): Promise<CachedFile> {
+  const path = `${BlobUtil.fs.dirs.CacheDir}/${EXPORT_DIRECTORY_NAME}/${name}`;
+  await BlobUtil.fs.writeFile(path, fromByteArray(bytes), 'base64');
+  return { name, mimeType, uri: toFileUri(path) };
+}
+
+async function saveFileCopy({ name, mimeType, uri }: CachedFile): Promise<ExportOutcome> {
+  const responses = await resolveUnlessCancelled(
+    saveDocuments({ sourceUris: [uri], fileName: name, mimeType, copy: true }),
+  );
+  // Android resolves, with `error` set, when it could not write the copy.
+  if (responses?.[0].error) {
+    throw new Error(`saveDocuments failed for ${name}: ${responses[0].error}`);
+  }
+  return responses ? 'completed' : 'cancelled';
+}
+
+async function clearCache(): Promise<void> {
+  const { CacheDir } = BlobUtil.fs.dirs;
+  const directoryNames = (await BlobUtil.fs.ls(CacheDir)).filter(
+    (name) => name === EXPORT_DIRECTORY_NAME || PICKED_DIRECTORY_PATTERN.test(name),
+  );
+  await Promise.all(directoryNames.map((name) => BlobUtil.fs.unlink(`${CacheDir}/${name}`)));
+}
+
+export function createNativeFileStore(): FileStore {
+  return {
+    pickFile,
+    writeCacheFile,
+    readCacheFile: ({ uri }) => readFileBytes(toFilePath(uri)),
+    saveFileCopy,
+    clearCache,
+  };
+}
