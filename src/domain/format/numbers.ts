@@ -4,10 +4,18 @@ import type { Region } from './region';
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const MINUS_SIGN = '−';
 
+/** Number pads type Arabic, Persian or full-width digits in the regions that use them. */
+function toAsciiDigits(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace('\u066b', '.');
+}
+
 /** Parses a typed, unsigned number. A point and a comma are both decimal marks in every region. */
 export function parseDecimal(text: string): number | undefined {
-  const trimmedText = text.trim();
-  return DECIMAL_PATTERN.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : undefined;
+  const asciiText = DECIMAL_PATTERN.test(text) ? text : toAsciiDigits(text).trim();
+  return DECIMAL_PATTERN.test(asciiText) ? Number(asciiText.replace(',', '.')) : undefined;
 }
 
 export interface NumberFormatter {

@@ -1,0 +1,48 @@
+import { buildWeighInSequence, getDateDaysAgo } from '../../../test/builders';
+import {
+  computeGoalPercent,
+  findStartWeighIn,
+  getMaintenancePosition,
+  isGoalBelowHealthyBmi,
+} from './goal';
+
+it.each([
+  [100, 90, 80, 50],
+  [100, 105, 80, 0],
+  [100, 80.01, 80, 99],
+  [100, 79, 80, 100],
+  [70, 70, 80, 0],
+  [70, 72.5, 80, 25],
+  [80, 81, 80, 0],
+])(
+  'from %d kg, now %d kg, a goal of %d kg is %i%% complete',
+  (startKg, currentKg, goalKg, expectedPercent) => {
+    expect(computeGoalPercent(startKg, currentKg, goalKg)).toBe(expectedPercent);
+  },
+);
+
+it.each([
+  [73.99, true],
+  [74, false],
+])('reports a goal of %d kg at 200 cm as below a BMI of 18.5: %s', (goalKg, expectedResult) => {
+  expect(isGoalBelowHealthyBmi({ goalKg, heightCm: 200 })).toBe(expectedResult);
+});
+
+it.each([
+  [undefined, 100],
+  [getDateDaysAgo(7), 95],
+  [getDateDaysAgo(6), 90],
+])('with start date %s, starts at %d kg', (startDate, expectedKg) => {
+  const weighIns = buildWeighInSequence([100, 95, 90], 7);
+
+  expect(findStartWeighIn(weighIns, { startDate }).weightKg).toBe(expectedKg);
+});
+
+it.each([
+  [75.1, 'below'],
+  [75.11, 'within'],
+  [79.11, 'within'],
+  [79.12, 'above'],
+])('reports %d kg as %s the range of 77.11 ± 2 kg', (currentKg, expectedPosition) => {
+  expect(getMaintenancePosition(currentKg, 77.11, 2)).toBe(expectedPosition);
+});
