@@ -77,7 +77,12 @@ function buildDailyScenario(
     getWeightKg: (dayOffset) => 84 + dayOffset / 200 + 4 * Math.sin(dayOffset / 150),
   });
   return {
-    profile: { glp1Mode: true, goalKg: 78, lastBackupAt: context.getTimestamp(3, '18:00') },
+    profile: {
+      glp1Mode: true,
+      doseIntervalDays: 1,
+      goalKg: 78,
+      lastBackupAt: context.getTimestamp(3, '18:00'),
+    },
     weighIns: addJournalDetails(context, weighIns).map((weighIn, index) => ({
       ...weighIn,
       measuredAt: weighIn.measuredAt.replace('T07:12', `T07:0${index % weighInsPerDay}`),

@@ -67,8 +67,11 @@ describe('onboarding', () => {
   });
 
   it('requests photo permission when it is allowed', async () => {
-    const { services } = await acceptDisclaimer();
-    services.photoLibrary.state.permission = 'undetermined';
+    const { services } = await acceptDisclaimer({
+      configureServices: ({ photoLibrary }) => {
+        photoLibrary.state.permission = 'undetermined';
+      },
+    });
 
     await pressButtons('Continue', 'Continue', 'Allow Photos');
 

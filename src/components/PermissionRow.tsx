@@ -12,6 +12,8 @@ interface PermissionRowProps {
   reason: string;
   status: 'undetermined' | 'granted' | 'denied';
   onRequest: () => void;
+  /** Defaults to opening this app's page in the system settings. */
+  onOpenSettings?: () => void;
 }
 
 /** A ListGroup row that offers one optional permission with its reason. */
@@ -21,6 +23,7 @@ export function PermissionRow({
   reason,
   status,
   onRequest,
+  onOpenSettings,
 }: PermissionRowProps): ReactNode {
   const { linking } = useServices();
   const accessories = {
@@ -32,7 +35,7 @@ export function PermissionRow({
       <TextButton
         label="Settings"
         accessibilityLabel={`Allow ${title} in Settings`}
-        onPress={linking.openSystemSettings}
+        onPress={onOpenSettings ?? linking.openSystemSettings}
       />
     ),
   };

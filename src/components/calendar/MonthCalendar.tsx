@@ -25,6 +25,8 @@ export interface MonthCalendarProps extends Pick<
   DayGridProps,
   'selectedDay' | 'onSelectDay' | 'getDayMarking' | 'tone'
 > {
+  /** The day whose month opens when no day is selected. Defaults to today. */
+  initialDay?: EpochDay;
   minDay?: EpochDay;
   maxDay?: EpochDay;
   /** Keeps the header in one position in a bottom sheet, whatever the month's number of weeks. */
@@ -33,6 +35,7 @@ export interface MonthCalendarProps extends Pick<
 
 /** A month of days. Pressing its title shows a grid for jumping to any month and year. */
 export function MonthCalendar({
+  initialDay,
   minDay = toEpochDay(MIN_DATE),
   maxDay = Infinity,
   hasFixedHeight = false,
@@ -41,7 +44,7 @@ export function MonthCalendar({
   const today = useToday();
   const { formatMonth } = useFormatter();
   const [visibleDay, setVisibleDay] = useState(
-    dayGridProps.selectedDay ?? clampValue(today, minDay, maxDay),
+    dayGridProps.selectedDay ?? clampValue(initialDay ?? today, minDay, maxDay),
   );
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
 

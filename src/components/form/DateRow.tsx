@@ -12,8 +12,9 @@ import { useDatePicker } from '../sheets/useDatePicker';
 
 interface DateRowProps {
   title: string;
-  value: LocalDate;
+  value: LocalDate | undefined;
   onChange: (date: LocalDate) => void;
+  initialDay?: EpochDay;
   minDay?: EpochDay;
   maxDay?: EpochDay;
   tone?: CalendarTone;
@@ -23,7 +24,8 @@ interface DateRowProps {
 export function DateRow({ title, value, onChange, ...calendarProps }: DateRowProps): ReactNode {
   const pickDate = useDatePicker();
   const { formatDateWithYear } = useFormatter();
-  const selectedDay = toEpochDay(value);
+  const selectedDay = value === undefined ? undefined : toEpochDay(value);
+  const valueText = selectedDay === undefined ? 'Choose' : formatDateWithYear(selectedDay);
 
   async function changeDate(): Promise<void> {
     const day = await pickDate({ title, selectedDay, ...calendarProps });
@@ -31,5 +33,5 @@ export function DateRow({ title, value, onChange, ...calendarProps }: DateRowPro
       onChange(toLocalDate(day));
     }
   }
-  return <ListRow title={title} value={formatDateWithYear(selectedDay)} onPress={changeDate} />;
+  return <ListRow title={title} value={valueText} onPress={changeDate} />;
 }

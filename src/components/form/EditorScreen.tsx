@@ -6,6 +6,7 @@ import { IconButton } from '../IconButton';
 import { ModalHeader } from '../ModalHeader';
 import { Screen } from '../Screen';
 import { useConfirmation } from '../sheets/useConfirmation';
+import { Text } from '../Text';
 import type { Form } from './useForm';
 
 export interface Deletion {
@@ -18,7 +19,7 @@ export interface Deletion {
 
 interface EditorScreenProps {
   title: string;
-  form: Pick<Form<unknown>, 'isDirty' | 'isSubmitting' | 'submitForm'>;
+  form: Pick<Form<unknown>, 'hasErrors' | 'isDirty' | 'isSubmitting' | 'submitForm'>;
   tone?: 'primary' | 'dose';
   /** Adds a Delete button that asks first. */
   deletion?: Deletion;
@@ -52,7 +53,19 @@ export function EditorScreen({
     <Screen
       header={<ModalHeader title={title} action={deletion && <DeleteButton {...deletion} />} />}
       footer={
-        <Button label="Save" variant={tone} isBusy={form.isSubmitting} onPress={form.submitForm} />
+        <>
+          {form.hasErrors && (
+            <Text preset="caption" color="danger" align="center">
+              Check what’s marked above, then save.
+            </Text>
+          )}
+          <Button
+            label="Save"
+            variant={tone}
+            isBusy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
       }
     >
       {children}

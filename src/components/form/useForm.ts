@@ -18,6 +18,8 @@ export interface Form<Values> {
   values: Values;
   isDirty: boolean;
   isSubmitting: boolean;
+  /** True while a submitted form is invalid. */
+  hasErrors: boolean;
   /** `error` is set only after the first submit, so a half-typed value shows no message. */
   getFieldProps: <Name extends keyof Values & string>(name: Name) => FieldProps<Values[Name]>;
   /** Changes several fields with one validation. */
@@ -47,6 +49,7 @@ export function useForm<Values extends FormikValues>({
     values: formik.values,
     isDirty: formik.dirty,
     isSubmitting: isRunning,
+    hasErrors: formik.submitCount > 0 && !formik.isValid,
     getFieldProps: (name) => ({
       value: formik.values[name],
       onChange: (value) => formik.setFieldValue(name, value),

@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useServices } from '../../services/useServices';
 import { Notice } from '../Notice';
-import type { PhotoAccess } from './usePhotoPermission';
+import type { PhotoAccess } from './PhotoStateProvider';
 
 /** Explains any photo permission other than full access. */
 export function PhotoAccessNotice({ permission, requestPermission }: PhotoAccess): ReactNode {

@@ -8,18 +8,25 @@ import {
 } from 'react';
 import { useProfile } from '../../database/useJournal';
 import type { PhotoReference } from '../../domain/records/weighIn';
+import type { PhotoPermission } from '../../services/PhotoLibrary';
+import { useDeviceQuery } from '../../services/useDeviceQuery';
 import { useRequiredContext } from '../../services/useRequiredContext';
 import { useServices } from '../../services/useServices';
 
 const NO_ASSET_IDS: ReadonlySet<string> = new Set();
 
-interface PhotoState {
+export interface PhotoAccess {
+  /** Undefined until the first reply. */
+  permission: PhotoPermission | undefined;
+  requestPermission: () => Promise<PhotoPermission>;
+}
+
+interface PhotoState extends PhotoAccess {
   /** True once a load has failed. The stored reference is never dropped automatically. */
   isPhotoMissing: (photo: PhotoReference) => boolean;
   isPhotoBlurred: (photo: PhotoReference) => boolean;
   markPhotoMissing: (photo: PhotoReference) => void;
   revealPhoto: (photo: PhotoReference) => void;
-  retryMissingPhotos: () => void;
 }
 
 const PhotoStateContext = createContext<PhotoState | undefined>(undefined);
@@ -32,6 +39,8 @@ export function usePhotoState(): PhotoState {
 export function PhotoStateProvider({ children }: PropsWithChildren): ReactNode {
   const { appLifecycle, photoLibrary } = useServices();
   const { blurPhotos } = useProfile();
+  const { value, hasFailed, reloadValue } = useDeviceQuery(photoLibrary.getPermission);
+  const permission = hasFailed ? 'undetermined' : value;
   const [missingIds, setMissingIds] = useState(NO_ASSET_IDS);
   const [revealedIds, setRevealedIds] = useState(NO_ASSET_IDS);
 
@@ -51,9 +60,15 @@ export function PhotoStateProvider({ children }: PropsWithChildren): ReactNode {
       isPhotoBlurred: ({ assetId }) => blurPhotos && !revealedIds.has(assetId),
       markPhotoMissing: ({ assetId }) => setMissingIds((ids) => new Set(ids).add(assetId)),
       revealPhoto: ({ assetId }) => setRevealedIds((ids) => new Set(ids).add(assetId)),
-      retryMissingPhotos: () => setMissingIds(NO_ASSET_IDS),
+      permission,
+      requestPermission: async () => {
+        const newPermission = await photoLibrary.requestPermission();
+        reloadValue();
+        setMissingIds(NO_ASSET_IDS);
+        return newPermission;
+      },
     }),
-    [blurPhotos, missingIds, photoLibrary, revealedIds],
+    [blurPhotos, missingIds, permission, photoLibrary, reloadValue, revealedIds],
   );
   return <PhotoStateContext value={photoState}>{children}</PhotoStateContext>;
 }

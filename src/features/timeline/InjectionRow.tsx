@@ -1,11 +1,11 @@
 import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactNode } from 'react';
 import { Chip, ChipRow } from '../../components/Chip';
+import { EntryButton } from '../../components/EntryButton';
 import { Text } from '../../components/Text';
 import type { InjectionEntry } from '../../domain/timeline/buildTimelineEntries';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useFormatter } from '../../services/useFormatter';
-import { EntryButton } from './EntryButton';
 
 interface InjectionRowProps {
   entry: InjectionEntry;

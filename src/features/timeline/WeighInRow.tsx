@@ -2,6 +2,7 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { EntryButton } from '../../components/EntryButton';
 import { Text } from '../../components/Text';
 import { useRecords } from '../../database/useJournal';
 import { useVisibleTags } from '../../database/useVisibleRecords';
@@ -11,7 +12,6 @@ import type { WeighInEntry } from '../../domain/timeline/buildTimelineEntries';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useFormatter } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
-import { EntryButton } from './EntryButton';
 import { RowThumbnails } from './RowThumbnails';
 
 interface WeighInRowProps {

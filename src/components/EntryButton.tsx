@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DateBadge } from '../../components/DateBadge';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import type { EpochDay } from '../../domain/dates/epochDay';
-import { useFormatter } from '../../services/useFormatter';
-import { SPACING } from '../../theme/tokens';
+import { DateBadge } from './DateBadge';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import type { EpochDay } from '../domain/dates/epochDay';
+import { useFormatter } from '../services/useFormatter';
+import { SPACING } from '../theme/tokens';
 
 interface EntryButtonProps {
   day: EpochDay;
@@ -17,6 +17,7 @@ interface EntryButtonProps {
   children: ReactNode;
 }
 
+/** A dated list row. */
 export function EntryButton({
   day,
   needsMonth,
