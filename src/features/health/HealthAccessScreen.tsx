@@ -1,0 +1,58 @@
+import Heart from 'lucide-react-native/icons/heart';
+import HeartOff from 'lucide-react-native/icons/heart-off';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconBadge } from '../../components/IconBadge';
+import type { HealthPermission } from '../../services/HealthStore';
+import { useServices } from '../../services/useServices';
+import { HealthScreen } from './HealthScreen';
+import { SyncRules } from './SyncRules';
+import { useHealthSettingsLink } from './useHealthSettingsLink';
+
+interface HealthAccessScreenProps {
+  permission: Exclude<HealthPermission, 'granted'>;
+  onRequest: () => void;
+}
+
+export function HealthAccessScreen({ permission, onRequest }: HealthAccessScreenProps): ReactNode {
+  const { displayName, permissionInstructions } = useServices().healthStore;
+  const openHealthSettings = useHealthSettingsLink();
+  const noAccessBadge = <IconBadge icon={HeartOff} tone="neutral" size={64} />;
+
+  switch (permission) {
+    case 'undetermined':
+      return (
+        <HealthScreen footer={<Button label="Continue" onPress={onRequest} />}>
+          <EmptyState
+            illustration={<IconBadge icon={Heart} size={64} />}
+            title={`Connect ${displayName}`}
+            message="Bring in weight, body fat, lean mass and heart rate from your scale, watch and other apps. Next, you choose what to allow."
+          />
+          <SyncRules />
+        </HealthScreen>
+      );
+    case 'denied':
+      return (
+        <HealthScreen
+          footer={<Button label={`Open ${displayName}`} onPress={openHealthSettings} />}
+        >
+          <EmptyState
+            illustration={noAccessBadge}
+            title="Access is off"
+            message={`You can still log weigh-ins by hand or import a file. Changed your mind? ${permissionInstructions}`}
+          />
+        </HealthScreen>
+      );
+    case 'unavailable':
+      return (
+        <HealthScreen>
+          <EmptyState
+            illustration={noAccessBadge}
+            title="Not available on this phone"
+            message="You can still log weigh-ins by hand or import a file."
+          />
+        </HealthScreen>
+      );
+  }
+}

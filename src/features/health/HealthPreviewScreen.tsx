@@ -1,0 +1,76 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useMemo, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { ImportSummary } from '../../components/importPreview/ImportSummary';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { useDatabase } from '../../database/useJournal';
+import type { HealthChanges } from '../../domain/health/healthChanges';
+import { planWeighInSync } from '../../domain/health/planWeighInSync';
+import { useFormatter } from '../../services/useFormatter';
+import { useServices } from '../../services/useServices';
+import { HealthDataRows } from './HealthDataRows';
+import { HealthScreen } from './HealthScreen';
+
+export interface ImportControls {
+  isImporting: boolean;
+  onImport: (changes: HealthChanges) => void;
+}
+
+interface HealthPreviewScreenProps extends ImportControls {
+  changes: HealthChanges;
+}
+
+export function HealthPreviewScreen({
+  changes,
+  isImporting,
+  onImport,
+}: HealthPreviewScreenProps): ReactNode {
+  const { displayName } = useServices().healthStore;
+  const database = useDatabase();
+  const { formatCount } = useFormatter();
+  const { invalidCount } = changes;
+  const { records, userDeletedCount } = useMemo(() => {
+    const plan = planWeighInSync(database.getJournal(), changes);
+    const duplicateCount =
+      changes.weighIns.length - plan.newWeighIns.length - plan.userDeletedCount;
+    return { ...plan, records: { weighIns: plan.newWeighIns, injections: [], duplicateCount } };
+  }, [changes, database]);
+  const newCount = records.weighIns.length;
+  const label = newCount > 0 ? `Import ${formatCount(newCount, 'weigh-in')}` : 'Turn on sync';
+
+  return (
+    <HealthScreen
+      footer={<Button label={label} isBusy={isImporting} onPress={() => onImport(changes)} />}
+    >
+      <ImportSummary sourceName={displayName} records={records} />
+      <Section title="What was found">
+        <HealthDataRows weighIns={changes.weighIns} heartRateDayCount={changes.heartRates.length} />
+      </Section>
+      {invalidCount + userDeletedCount > 0 && (
+        <Section title="Will be left out">
+          <ListGroup>
+            {invalidCount > 0 && (
+              <ListRow
+                icon={CircleAlert}
+                tone="notice"
+                title={formatCount(invalidCount, 'reading')}
+                subtitle="The weight or the date can’t be right."
+              />
+            )}
+            {userDeletedCount > 0 && (
+              <ListRow
+                icon={Trash2}
+                tone="neutral"
+                title={formatCount(userDeletedCount, 'weigh-in')}
+                subtitle="Deleted from your journal earlier."
+              />
+            )}
+          </ListGroup>
+        </Section>
+      )}
+    </HealthScreen>
+  );
+}
