@@ -4,6 +4,7 @@ import type { Journal } from '../../src/domain/records/journal';
 import { getCurrentTimestamp, type Clock } from '../../src/services/Clock';
 import { buildScenarioJournal, isScenarioName, SCENARIOS } from '../scenarios/scenarios';
 import { seedDatabase } from '../scenarios/seedDatabase';
+import { addSampleHealthHistory } from './addSampleHealthHistory';
 import { ControlPanel } from './ControlPanel';
 import { createPreviewClock, createPreviewServices } from './createPreviewServices';
 import { listLibraryPhotos } from './samplePhotos';
@@ -38,6 +39,7 @@ export async function startPreview(): Promise<void> {
   const journal = buildRequestedJournal(clock);
   const services = createPreviewServices({ clock, query, isPersistent: !journal });
   services.photoLibrary.state.photos = listLibraryPhotos(journal, clock);
+  addSampleHealthHistory(services, journal);
   window.previewServices = services;
 
   if (journal) {
