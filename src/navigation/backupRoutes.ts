@@ -1,1 +1,6 @@
-export type BackupRoute = { name: 'restore' } | { name: 'coach' };
+export type BackupRoute =
+  | { name: 'backup' }
+  | { name: 'restore' }
+  | { name: 'csvExport' }
+  | { name: 'erase' }
+  | { name: 'coach' };

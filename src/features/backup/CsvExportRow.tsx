@@ -1,5 +1,16 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
+import { ListRow } from '../../components/ListRow';
+import { useNavigation } from '../../navigation/useNavigation';
 
 export function CsvExportRow(): ReactNode {
-  return null;
+  const { openModal } = useNavigation();
+  return (
+    <ListRow
+      icon={FileSpreadsheet}
+      tone="neutral"
+      title="Export CSV"
+      onPress={() => openModal({ name: 'csvExport' })}
+    />
+  );
 }

@@ -1,0 +1,82 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/form/FieldError';
+import { useForm } from '../../components/form/useForm';
+import { ListGroup } from '../../components/ListGroup';
+import { ModalHeader } from '../../components/ModalHeader';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { MIN_PASSPHRASE_LENGTH, validateNewPassphrase } from '../../domain/backup/passphrase';
+import { useDiscardConfirmation } from '../../navigation/useNavigation';
+import { Headline } from './Headline';
+import { PassphraseField } from './PassphraseField';
+import { RestoreRow } from './RestoreRow';
+import { useLastBackupText } from './useLastBackupText';
+
+const FAILURE_MESSAGE =
+  'Couldn’t create the backup. Your journal is safe. If your phone is low on storage, free some up and try again.';
+
+interface BackupPassphraseStepProps {
+  /** A rejection is reported to the user, and the input is kept. */
+  onSubmit: (passphrase: string) => Promise<void>;
+}
+
+export function BackupPassphraseStep({ onSubmit }: BackupPassphraseStepProps): ReactNode {
+  const lastBackupText = useLastBackupText();
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const form = useForm({
+    initialValues: { passphrase: '', confirmation: '' },
+    validateValues: validateNewPassphrase,
+    onSubmit: ({ passphrase }) => {
+      setErrorMessage(undefined);
+      return onSubmit(passphrase).catch(() => setErrorMessage(FAILURE_MESSAGE));
+    },
+  });
+  useDiscardConfirmation(form.isDirty);
+
+  return (
+    <Screen
+      header={<ModalHeader title="Backup" />}
+      footer={
+        <>
+          <FieldError message={errorMessage} align="center" />
+          <Button
+            label={form.isSubmitting ? 'Encrypting…' : 'Create backup'}
+            isBusy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <Headline
+        overline={lastBackupText}
+        title="Keep your story safe"
+        message="There is no cloud copy. An encrypted backup is how your journal survives a lost phone or moves to a new one."
+      />
+      <PassphraseField
+        label="Passphrase"
+        hint={`At least ${MIN_PASSPHRASE_LENGTH} characters. A few words work well.`}
+        autoComplete="new-password"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => KeyboardController.setFocusTo('next')}
+        {...form.getFieldProps('passphrase')}
+      />
+      <PassphraseField
+        label="Repeat passphrase"
+        autoComplete="new-password"
+        {...form.getFieldProps('confirmation')}
+      />
+      <Notice
+        icon={TriangleAlert}
+        title="A passphrase cannot be recovered"
+        message="Nobody can open the backup without it. Write it down somewhere safe."
+      />
+      <ListGroup>
+        <RestoreRow />
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { formatRecordRange } from '../../components/importPreview/describeRecords';
+import { ImportChart } from '../../components/importPreview/ImportChart';
+import { Stat } from '../../components/Stat';
+import { Text } from '../../components/Text';
+import { listWeighInPhotos } from '../../domain/photos/photoLists';
+import type { Journal } from '../../domain/records/journal';
+import { useFormatter } from '../../services/useFormatter';
+import { SPACING } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+
+const MIN_CELL_WIDTH = 76;
+
+function CountCell({ label, count }: { label: string; count: number }): ReactNode {
+  const { formatInteger } = useFormatter();
+  const minWidth = MIN_CELL_WIDTH * useTheme().fontScale;
+  return (
+    <View style={[styles.cell, { minWidth }]}>
+      <Stat label={label} value={formatInteger(count)} />
+    </View>
+  );
+}
+
+interface JournalSummaryCardProps {
+  journal: Journal;
+  hasChart?: boolean;
+}
+
+/** What `journal` holds. Memoized, because screens with a text input show it. */
+export const JournalSummaryCard = memo(function JournalSummary({
+  journal,
+  hasChart = true,
+}: JournalSummaryCardProps): ReactNode {
+  const { chapters, injections, profiles, sideEffectLogs, taperCheckIns, weighIns } = journal;
+  const rangeText = formatRecordRange({ weighIns, injections: [] }, useFormatter());
+
+  return (
+    <Card>
+      {rangeText !== undefined && <Text preset="bodyStrong">{rangeText}</Text>}
+      {hasChart && <ImportChart weighIns={weighIns} />}
+      <View style={styles.grid}>
+        <CountCell label="Weigh-ins" count={weighIns.length} />
+        <CountCell label="Chapters" count={chapters.length} />
+        <CountCell label="Photo links" count={listWeighInPhotos(weighIns).length} />
+        {profiles[0]?.glp1Mode && (
+          <>
+            <CountCell label="Shots" count={injections.length} />
+            <CountCell label="Side effects" count={sideEffectLogs.length} />
+            <CountCell label="Check-ins" count={taperCheckIns.length} />
+          </>
+        )}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  cell: { width: '33.3%' },
+});

@@ -1,0 +1,90 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Images from 'lucide-react-native/icons/images';
+import { useCallback, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { PhotoAccessNotice } from '../../components/photos/PhotoAccessNotice';
+import { usePhotoPermission } from '../../components/photos/usePhotoPermission';
+import { useDatabase } from '../../database/useJournal';
+import { canReadPhotos } from '../../services/PhotoLibrary';
+import { useDeviceQuery } from '../../services/useDeviceQuery';
+import { useFormatter } from '../../services/useFormatter';
+import { useServices } from '../../services/useServices';
+import { useTheme } from '../../theme/useTheme';
+import { rematchPhotos, type PhotoMatchCounts } from './rematchPhotos';
+
+function MatchProgress(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <ListGroup>
+      <ListRow
+        icon={Images}
+        title="Finding your photos…"
+        subtitle="You can open your journal meanwhile"
+        accessory={<ActivityIndicator aria-hidden color={colors.primary} />}
+      />
+    </ListGroup>
+  );
+}
+
+function MatchCounts({ matchedCount, totalCount }: PhotoMatchCounts): ReactNode {
+  const { formatCount, formatInteger } = useFormatter();
+  const isComplete = matchedCount === totalCount;
+  return (
+    <Notice
+      icon={Images}
+      tone={isComplete ? 'primary' : 'notice'}
+      title={`${formatInteger(matchedCount)} of ${formatCount(totalCount, 'photo')} matched`}
+      message={
+        isComplete
+          ? 'Everything is linked to your photo library.'
+          : 'Your library may still be syncing. You can also tap a missing photo on the Timeline to relink it.'
+      }
+    />
+  );
+}
+
+function MatchStatus(): ReactNode {
+  const database = useDatabase();
+  const { photoLibrary } = useServices();
+  const { value, hasFailed, reloadValue } = useDeviceQuery(
+    useCallback(() => rematchPhotos(database, photoLibrary), [database, photoLibrary]),
+  );
+
+  if (hasFailed) {
+    return (
+      <Notice
+        icon={ImageOff}
+        title="Couldn’t look for your photos"
+        message="Every photo link is safe in your journal."
+        action={{ label: 'Try again', onPress: reloadValue }}
+      />
+    );
+  }
+  return value ? <MatchCounts {...value} /> : <MatchProgress />;
+}
+
+/** Matches the journal's photos with the library as soon as it is readable, and shows the count. */
+export function PhotoMatchNotice(): ReactNode {
+  const photoAccess = usePhotoPermission();
+
+  if (photoAccess.permission === 'undetermined') {
+    return (
+      <Notice
+        icon={Images}
+        tone="primary"
+        title="Find your photos"
+        message="A backup links to the photos in your library. Allow access to see them in your journal again."
+        action={{ label: 'Allow photo access', onPress: photoAccess.requestPermission }}
+      />
+    );
+  }
+  return (
+    <>
+      {canReadPhotos(photoAccess.permission) && <MatchStatus />}
+      <PhotoAccessNotice {...photoAccess} />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import FileLock from 'lucide-react-native/icons/file-lock';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { useForm } from '../../components/form/useForm';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { ModalHeader } from '../../components/ModalHeader';
+import { Screen } from '../../components/Screen';
+import { TextButton } from '../../components/TextButton';
+import type { Backup } from '../../domain/backup/backupPayload';
+import { useServices } from '../../services/useServices';
+import { decryptBackup } from './backupCipher';
+import type { PickedBackupFile } from './backupFiles';
+import { describeRestoreError } from './describeRestoreError';
+import { Headline } from './Headline';
+import { PassphraseField } from './PassphraseField';
+
+interface RestorePassphraseStepProps {
+  file: PickedBackupFile;
+  onDecrypted: (backup: Backup) => void;
+  onChangeFile: () => void;
+}
+
+export function RestorePassphraseStep({
+  file,
+  onDecrypted,
+  onChangeFile,
+}: RestorePassphraseStepProps): ReactNode {
+  const { crypto } = useServices();
+  const [decryptionError, setDecryptionError] = useState<string>();
+  const form = useForm({
+    initialValues: { passphrase: '' },
+    validateValues: ({ passphrase }) => (passphrase ? {} : { passphrase: 'Enter the passphrase.' }),
+    onSubmit: async ({ passphrase }) => {
+      setDecryptionError(undefined);
+      try {
+        onDecrypted(await decryptBackup(crypto, file.envelope, passphrase));
+      } catch (error) {
+        const { title, message } = describeRestoreError(error);
+        setDecryptionError(`${title}. ${message}`);
+      }
+    },
+  });
+  const fieldProps = form.getFieldProps('passphrase');
+
+  return (
+    <Screen
+      header={<ModalHeader title="Restore" />}
+      footer={
+        <Button
+          label={form.isSubmitting ? 'Unlocking…' : 'Unlock'}
+          isBusy={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }
+    >
+      <Headline
+        title="Unlock your backup"
+        message="Your journal stays as it is until you’ve seen what’s inside."
+      />
+      <ListGroup>
+        <ListRow
+          icon={FileLock}
+          title={file.name}
+          accessory={
+            <TextButton label="Change" accessibilityLabel="Change file" onPress={onChangeFile} />
+          }
+        />
+      </ListGroup>
+      <PassphraseField
+        autoFocus
+        label="Passphrase"
+        autoComplete="current-password"
+        onSubmitEditing={form.submitForm}
+        {...fieldProps}
+        error={fieldProps.error ?? decryptionError}
+      />
+    </Screen>
+  );
+}
