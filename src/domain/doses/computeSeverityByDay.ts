@@ -4,6 +4,7 @@ import { getInjectionDay } from '../records/injection';
 import type { Journal } from '../records/journal';
 import type { Tag } from '../records/tag';
 import { sliceByDayRange } from '../sortedArrays';
+import { getDailyLogDay } from './dayRecords';
 import { getSeverity, listSymptomTags, type LoggedSymptoms } from './symptoms';
 
 const RECENT_INJECTION_COUNT = 12;
@@ -38,7 +39,7 @@ function indexLogs(
   return injectionDays.flatMap((startDay, index) => {
     const nextInjectionDay = injectionDays[index + 1] ?? Infinity;
     const endDay = Math.min(nextInjectionDay, startDay + MAX_DAY_COUNT) - 1;
-    return sliceByDayRange(logs, { startDay, endDay }, ({ date }) => toEpochDay(date)).map(
+    return sliceByDayRange(logs, { startDay, endDay }, getDailyLogDay).map(
       ({ date, symptoms }) => ({ dayIndex: toEpochDay(date) - startDay, symptoms }),
     );
   });

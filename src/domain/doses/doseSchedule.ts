@@ -1,6 +1,6 @@
 import { toEpochDay, type EpochDay } from '../dates/epochDay';
 import { getInjectionDay } from '../records/injection';
-import { getCurrentTaper, type DoseHistory } from '../taper/taperStatus';
+import { getCurrentTaper, isPlanInEffect, type DoseHistory } from '../taper/taperStatus';
 
 export interface DayCounter {
   kind: 'sinceLastShot' | 'offGlp1';
@@ -18,7 +18,7 @@ export interface DoseSchedule {
 /** Returns the current plan's stop date, unless the plan was cancelled or injections resumed. */
 export function getEffectiveStopDay(history: DoseHistory, today: EpochDay): EpochDay | undefined {
   const taper = getCurrentTaper(history, today);
-  if (!taper || taper.status === 'cancelled' || taper.status === 'resumed') {
+  if (!taper || !isPlanInEffect(taper)) {
     return undefined;
   }
   return toEpochDay(taper.plan.stopDate);

@@ -1,5 +1,4 @@
-import { formatEpochDay } from '../dates/calendar';
-import { DAYS_PER_WEEK, type EpochDay } from '../dates/epochDay';
+import type { EpochDay } from '../dates/epochDay';
 import { getLocalTime } from '../dates/timestamp';
 import type { Formatter } from '../format/createFormatter';
 import type { Injection } from '../records/injection';
@@ -30,7 +29,7 @@ export function formatTimeAndSite(
   return [timeText, site].filter(Boolean).join(' · ');
 }
 
-/** `next on Wednesday`. Undefined once `nextDay` has passed, because no dose is called late. */
+/** `next Jan 13` or `next today`. Undefined once `nextDay` has passed: no dose is called late. */
 export function formatNextInjection(
   nextDay: EpochDay | undefined,
   today: EpochDay,
@@ -39,9 +38,6 @@ export function formatNextInjection(
   if (nextDay === undefined || nextDay < today) {
     return undefined;
   }
-  if (nextDay <= today + 1) {
-    return `next ${formatter.formatRelativeDate(nextDay).toLowerCase()}`;
-  }
-  const isWithinWeek = nextDay - today < DAYS_PER_WEEK;
-  return `next on ${isWithinWeek ? formatEpochDay(nextDay, 'dddd') : formatter.formatDate(nextDay)}`;
+  const dateText = formatter.formatRelativeDate(nextDay);
+  return `next ${nextDay <= today + 1 ? dateText.toLowerCase() : dateText}`;
 }

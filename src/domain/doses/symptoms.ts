@@ -34,3 +34,13 @@ export function replaceSeverity(
   const otherSymptoms = symptoms.filter(({ key }) => key !== tagId);
   return severity === undefined ? otherSymptoms : [...otherSymptoms, { key: tagId, severity }];
 }
+
+/** Returns lines such as `Nausea: moderate`, most severe first. */
+export function describeSymptoms(symptoms: LoggedSymptoms, tags: readonly Tag[]): string[] {
+  const sortedKeys = [...symptoms]
+    .sort((first, second) => second.severity - first.severity)
+    .map(({ key }) => key);
+  return selectTagsByIds(tags, sortedKeys).map(
+    ({ id, label }) => `${label}: ${formatSeverity(getSeverity(symptoms, id)).toLowerCase()}`,
+  );
+}

@@ -1,9 +1,10 @@
-import { toEpochDay, type DayRange, type EpochDay } from '../dates/epochDay';
+import type { DayRange, EpochDay } from '../dates/epochDay';
+import { getDailyLogDay } from '../doses/dayRecords';
 import { computeMean } from '../math';
 import type { TaperCheckIn } from '../records/taperCheckIn';
 import { sliceByDayRange } from '../sortedArrays';
 
-const BUCKET_COUNT = 14;
+export const HUNGER_BUCKET_COUNT = 14;
 
 export interface HungerPeriod extends DayRange {
   /** Undefined for a period without a check-in. */
@@ -16,9 +17,7 @@ export interface HungerTrend extends HungerPeriod {
 }
 
 function summarizePeriod(checkIns: readonly TaperCheckIn[], range: DayRange): HungerPeriod {
-  const ratings = sliceByDayRange(checkIns, range, ({ date }) => toEpochDay(date)).map(
-    ({ hunger }) => hunger,
-  );
+  const ratings = sliceByDayRange(checkIns, range, getDailyLogDay).map(({ hunger }) => hunger);
   return { ...range, meanHunger: ratings.length > 0 ? computeMean(ratings) : undefined };
 }
 
@@ -28,8 +27,8 @@ export function computeHungerTrend(
   daysPerBucket: number,
   today: EpochDay,
 ): HungerTrend {
-  const firstDay = today - BUCKET_COUNT * daysPerBucket + 1;
-  const buckets = Array.from({ length: BUCKET_COUNT }, (_, index) => {
+  const firstDay = today - HUNGER_BUCKET_COUNT * daysPerBucket + 1;
+  const buckets = Array.from({ length: HUNGER_BUCKET_COUNT }, (_, index) => {
     const startDay = firstDay + index * daysPerBucket;
     return summarizePeriod(checkIns, { startDay, endDay: startDay + daysPerBucket - 1 });
   });

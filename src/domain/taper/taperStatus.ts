@@ -53,3 +53,13 @@ export function getCurrentTaper(
 export function isCheckInOffered(taper: CurrentTaper | undefined): boolean {
   return taper?.status === 'active' || taper?.status === 'completed';
 }
+
+/** True from the day after the stop date, until an injection resumes the medication. */
+export function isOffGlp1({ status, currentStep }: CurrentTaper): boolean {
+  return status === 'completed' && !currentStep;
+}
+
+/** False once the plan was cancelled or injections resumed. Its stop date then has no effect. */
+export function isPlanInEffect({ status }: CurrentTaper): boolean {
+  return status !== 'cancelled' && status !== 'resumed';
+}

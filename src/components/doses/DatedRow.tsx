@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { EpochDay } from '../../domain/dates/epochDay';
+import { SPACING } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+import { Chip } from '../Chip';
+import { EntryButton } from '../EntryButton';
+import { Text } from '../Text';
+
+interface DatedRowProps {
+  day: EpochDay;
+  /** Pass false beneath a month heading. */
+  needsMonth: boolean;
+  title: string;
+  /** Shown as a chip at the end of the row. */
+  value: string;
+  detail?: string;
+  note: string;
+  onPress: () => void;
+}
+
+/** A row of a ListGroup or a DatedRecordList. */
+export function DatedRow({ title, value, detail = '', ...buttonProps }: DatedRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <EntryButton description={[title, value, detail].filter(Boolean).join(', ')} {...buttonProps}>
+        <View style={styles.content}>
+          <View style={styles.text}>
+            <Text preset="bodyStrong">{title}</Text>
+            {detail !== '' && (
+              <Text preset="detail" color="textMuted">
+                {detail}
+              </Text>
+            )}
+          </View>
+          <Chip tone="dose" label={value} />
+        </View>
+      </EntryButton>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
+  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flex: 1 },
+}));
