@@ -1,0 +1,118 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { DAYS_PER_WEEK } from '../../domain/dates/epochDay';
+import type { SeverityByDay, SeverityRow } from '../../domain/doses/computeSeverityByDay';
+import { formatSeverity } from '../../domain/doses/symptoms';
+import type { Formatter } from '../../domain/format/createFormatter';
+import { MAX_SEVERITY } from '../../domain/records/sideEffectLog';
+import { useFormatter } from '../../services/useFormatter';
+import { SPACING } from '../../theme/tokens';
+import { createThemedStyles, useTheme } from '../../theme/useTheme';
+import { Legend, LegendItem } from './Legend';
+
+const MIN_OPACITY = 0.14;
+const MAX_INLINE_LABEL_FONT_SCALE = 1;
+const LEGEND_SEVERITIES = [0, MAX_SEVERITY, undefined];
+
+function describeRow({ tag, meanSeverities }: SeverityRow, { formatDecimal }: Formatter): string {
+  const dayTexts = meanSeverities.flatMap((severity, dayIndex) =>
+    severity === undefined ? [] : `${formatDecimal(severity, 1)} on day ${dayIndex + 1}`,
+  );
+  return `${tag.label}, out of ${MAX_SEVERITY}: ${dayTexts.join(', ')}`;
+}
+
+function SeverityFill({ severity }: { severity: number | undefined }): ReactNode {
+  const styles = useStyles();
+  if (severity === undefined) {
+    return <View style={[styles.fill, styles.emptyFill]} />;
+  }
+  const opacity = MIN_OPACITY + (1 - MIN_OPACITY) * (severity / MAX_SEVERITY);
+  return <View style={[styles.fill, styles.loggedFill, { opacity }]} />;
+}
+
+/** A heat map with one row per symptom. Day 1 is the day of the injection, as in the counter. */
+export function SeverityGrid({
+  dayCount,
+  rows,
+}: Pick<SeverityByDay, 'dayCount' | 'rows'>): ReactNode {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { fontScale } = useTheme();
+  const hasInlineLabels = dayCount <= DAYS_PER_WEEK && fontScale <= MAX_INLINE_LABEL_FONT_SCALE;
+
+  return (
+    <>
+      <View style={styles.grid}>
+        <View aria-hidden style={styles.cells}>
+          {hasInlineLabels && (
+            <Text preset="caption" color="textMuted" style={styles.inlineLabel}>
+              1 is shot day
+            </Text>
+          )}
+          {Array.from({ length: dayCount }, (_, dayIndex) => (
+            <View key={dayIndex} style={styles.dayColumn}>
+              <Text
+                preset="caption"
+                color="textMuted"
+                align="center"
+                maxScale={1.2}
+                style={styles.dayNumber}
+              >
+                {dayIndex + 1}
+              </Text>
+            </View>
+          ))}
+        </View>
+        {rows.map((row) => (
+          <View
+            key={row.tag.id}
+            accessible
+            role="img"
+            aria-label={describeRow(row, formatter)}
+            style={hasInlineLabels ? styles.cells : styles.grid}
+          >
+            <Text preset="label" style={hasInlineLabels && styles.inlineLabel}>
+              {row.tag.label}
+            </Text>
+            <View style={[styles.cells, hasInlineLabels && styles.inlineCells]}>
+              {row.meanSeverities.map((severity, dayIndex) => (
+                <View key={dayIndex} style={styles.cell}>
+                  <SeverityFill severity={severity} />
+                </View>
+              ))}
+            </View>
+          </View>
+        ))}
+      </View>
+      <Legend>
+        {LEGEND_SEVERITIES.map((severity) => (
+          <LegendItem
+            key={formatSeverity(severity)}
+            label={formatSeverity(severity)}
+            symbol={
+              <View style={styles.swatch}>
+                <SeverityFill severity={severity} />
+              </View>
+            }
+          />
+        ))}
+      </Legend>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  grid: { gap: SPACING.xs },
+  cells: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  inlineLabel: { width: 92 },
+  inlineCells: { flex: 1 },
+  dayColumn: { flex: 1, alignItems: 'center' },
+  // Two digits are wider than one of 14 columns on a 320-point screen.
+  dayNumber: { width: 22 },
+  cell: { flex: 1, height: 24 },
+  swatch: { width: 14, height: 14 },
+  fill: { flex: 1, borderRadius: 7 },
+  loggedFill: { backgroundColor: colors.dose },
+  emptyFill: { borderWidth: 1.5, borderColor: colors.border },
+}));

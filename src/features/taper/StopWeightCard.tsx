@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { Card } from '../../components/Card';
+import { Stat, StatRow } from '../../components/Stat';
+import { Text } from '../../components/Text';
+import { TrendLine } from '../../components/TrendLine';
+import { useWeightSeries } from '../../database/useJournal';
+import type { EpochDay } from '../../domain/dates/epochDay';
+import {
+  compareWithStopWeight,
+  formatStopWeightChange,
+  isRegain,
+  type StopWeightComparison,
+} from '../../domain/taper/stopWeight';
+import { getDailyMeans } from '../../domain/weight/weightSeries';
+import { useFormatter } from '../../services/useFormatter';
+
+function getMessage(comparison: StopWeightComparison | undefined): string | undefined {
+  if (!comparison) {
+    return 'A weigh-in within two weeks of your stop date gives you a weight to compare with.';
+  }
+  if (!comparison.change) {
+    return 'Your next weigh-in will show here, beside your weight at stopping.';
+  }
+  return isRegain(comparison.change.changeKg)
+    ? 'This takes nothing away from how far you’ve come. If you have questions, your provider can help.'
+    : undefined;
+}
+
+export function StopWeightCard({ stopDay }: { stopDay: EpochDay }): ReactNode {
+  const series = useWeightSeries();
+  const formatter = useFormatter();
+  const { getWeightParts, getWeightChangeParts } = formatter;
+  const comparison = compareWithStopWeight(series, stopDay);
+  const change = comparison?.change;
+  const message = getMessage(comparison);
+
+  return (
+    <Card>
+      <Text role="heading" preset="bodyStrong">
+        {change ? formatStopWeightChange(change.changeKg, formatter) : 'Weight since stopping'}
+      </Text>
+      {comparison && (
+        <StatRow>
+          <Stat label="At stopping" value={getWeightParts(comparison.stopWeight.weightKg)} />
+          <Stat label="Latest" value={change && getWeightParts(change.last.weightKg)} />
+          <Stat label="Change" value={change && getWeightChangeParts(change.changeKg)} />
+        </StatRow>
+      )}
+      {change && (
+        <TrendLine
+          hasEndDot
+          height={44}
+          weights={getDailyMeans(series, { startDay: change.first.day, endDay: change.last.day })}
+        />
+      )}
+      {message !== undefined && (
+        <Text preset="detail" color="textMuted">
+          {message}
+        </Text>
+      )}
+    </Card>
+  );
+}
