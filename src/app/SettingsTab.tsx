@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { TaperRow } from '../components/doses/TaperRow';
 import { BackupRow } from '../features/backup/BackupRow';
 import { CsvExportRow } from '../features/backup/CsvExportRow';
 import { EraseRow } from '../features/backup/EraseRow';
@@ -8,7 +9,6 @@ import { ImportRow } from '../features/import/ImportRow';
 import { NotificationBanner } from '../features/reminders/NotificationBanner';
 import { RemindersRow } from '../features/reminders/RemindersRow';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
-import { TaperRow } from '../features/taper/TaperRow';
 import { WidgetsRow } from '../features/widgets/WidgetsRow';
 
 export function SettingsTab(): ReactNode {

@@ -1,14 +1,12 @@
 import Anchor from 'lucide-react-native/icons/anchor';
 import type { ReactNode } from 'react';
+import { useCurrentTaper } from '../../components/doses/useCurrentTaper';
 import { Notice } from '../../components/Notice';
 import { useAlertDismissal } from '../../components/useAlertDismissal';
 import { useProfile, useRecords } from '../../database/useJournal';
-import { useDoseHistory } from '../../database/useVisibleRecords';
 import type { WeighIn } from '../../domain/records/weighIn';
-import { getCurrentTaper } from '../../domain/taper/taperStatus';
 import { computeGoalPercent, findStartWeighIn } from '../../domain/weight/goal';
 import { useNavigation } from '../../navigation/useNavigation';
-import { useToday } from '../../services/useToday';
 
 function OfferNotice({ subject, title }: { subject: string; title: string }): ReactNode {
   const { openModal } = useNavigation();
@@ -34,7 +32,7 @@ function OfferNotice({ subject, title }: { subject: string; title: string }): Re
 export function MaintenanceOffer({ latestWeighIn }: { latestWeighIn: WeighIn }): ReactNode {
   const profile = useProfile();
   const startWeighIn = findStartWeighIn(useRecords('weighIns'), profile);
-  const taper = getCurrentTaper(useDoseHistory(), useToday());
+  const taper = useCurrentTaper();
   const { goalKg, goalMode } = profile;
   if (goalMode === 'maintain') {
     return null;
