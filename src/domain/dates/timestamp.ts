@@ -31,7 +31,7 @@ export function createTimestampAtInstant(epochMs: number, timeZone: TimeZone): T
  * Returns the offset in effect at a wall-clock time. A time that a daylight saving transition
  * skips or repeats takes the offset from before the transition.
  */
-function resolveOffsetMinutes(wallClockMs: number, timeZone: TimeZone): number {
+export function resolveOffsetMinutes(wallClockMs: number, timeZone: TimeZone): number {
   const earlierOffset = timeZone.getUtcOffsetMinutes(wallClockMs - MS_PER_DAY);
   const laterOffset = timeZone.getUtcOffsetMinutes(wallClockMs + MS_PER_DAY);
   if (earlierOffset === laterOffset) {

@@ -14,6 +14,8 @@ import { useFormatter } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
 import { RowThumbnails } from './RowThumbnails';
 
+const MAX_VISIBLE_TAG_COUNT = 3;
+
 interface WeighInRowProps {
   entry: WeighInEntry;
   needsMonth: boolean;
@@ -26,6 +28,7 @@ export function WeighInRow({ entry, needsMonth, opensChapter }: WeighInRowProps)
   const { formatDose, formatWeight, getWeightChangeParts } = useFormatter();
   const chapters = useRecords('chapters');
   const tags = selectTagsByIds(useVisibleTags(), weighIn.tagIds);
+  const hiddenTagCount = tags.length - MAX_VISIBLE_TAG_COUNT;
   const weightText = formatWeight(weighIn.weightKg);
   const changeText = changeKg === undefined ? undefined : getWeightChangeParts(changeKg)[0]?.value;
   const descriptionParts = [
@@ -64,9 +67,10 @@ export function WeighInRow({ entry, needsMonth, opensChapter }: WeighInRowProps)
             {injections.map(({ id, doseMg }) => (
               <Chip key={id} icon={Syringe} tone="dose" label={formatDose(doseMg)} />
             ))}
-            {tags.map(({ id, label }) => (
+            {tags.slice(0, MAX_VISIBLE_TAG_COUNT).map(({ id, label }) => (
               <Chip key={id} label={label} />
             ))}
+            {hiddenTagCount > 0 && <Chip label={`+${hiddenTagCount}`} />}
           </View>
         )}
       </EntryButton>
