@@ -1,1 +1,10 @@
-export type Widgets = object;
+import type { WidgetSnapshot } from '../domain/widgets/WidgetSnapshot';
+
+export type WidgetPlatform = 'ios' | 'android';
+
+export interface Widgets {
+  /** Determines how widgets are added. Only iOS has lock-screen widgets. */
+  platform: WidgetPlatform;
+  /** Replaces the stored snapshot and redraws every widget. */
+  writeSnapshot: (snapshot: WidgetSnapshot) => Promise<void>;
+}

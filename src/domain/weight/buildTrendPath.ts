@@ -10,8 +10,15 @@ interface Point {
   y: number;
 }
 
+export interface TrendCurve {
+  control: Point;
+  end: Point;
+}
+
 export interface TrendPath {
-  /** SVG path data. */
+  /** Quadratic curves. The line starts at the first control point. */
+  curves: TrendCurve[];
+  /** The curves as SVG path data. */
   pathData: string;
   endPoint: Point;
 }
@@ -47,11 +54,12 @@ export function buildTrendPath(
   });
 
   // Each bucket is the control point of a quadratic curve that ends halfway to the next bucket.
-  const curves = buckets.map((bucket, index) => {
-    const control = toPoint(bucket);
-    const end = toPoint(computeCentroid(buckets.slice(index, index + 2)));
-    return `Q${control.x},${control.y} ${end.x},${end.y}`;
-  });
+  const curves = buckets.map((bucket, index) => ({
+    control: toPoint(bucket),
+    end: toPoint(computeCentroid(buckets.slice(index, index + 2))),
+  }));
   const start = toPoint(first);
-  return { pathData: `M${start.x},${start.y} ${curves.join(' ')}`, endPoint: toPoint(last) };
+  const commands = curves.map(({ control, end }) => `Q${control.x},${control.y} ${end.x},${end.y}`);
+  const pathData = `M${start.x},${start.y} ${commands.join(' ')}`;
+  return { curves, pathData, endPoint: toPoint(last) };
 }

@@ -1,5 +1,75 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
+import { ListGroup } from '../../components/ListGroup';
+import { ModalHeader } from '../../components/ModalHeader';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useProfileUpdate } from '../../components/useProfileUpdate';
+import { useProfile } from '../../database/useJournal';
+import { useServices } from '../../services/useServices';
+import { HomeScreenPreview } from './HomeScreenPreview';
+import { LockScreenPreview } from './LockScreenPreview';
+import { SetupSteps } from './SetupSteps';
+import { usePreviewContent } from './usePreviewContent';
+import { useWidgetUpdates } from './useWidgetUpdates';
+
+const HOME_SCREEN_STEPS = {
+  ios: [
+    'Touch and hold an empty spot on your home screen.',
+    'Tap Edit, then Add Widget. On iOS 17, tap +.',
+    'Choose Weight Journal, pick a widget and tap Add Widget.',
+  ],
+  android: [
+    'Touch and hold an empty spot on your home screen.',
+    'Tap Widgets, then Weight Journal.',
+    'Touch and hold a widget, and drag it into place.',
+  ],
+};
+
+const LOCK_SCREEN_STEPS = [
+  'Touch and hold your lock screen, then tap Customize.',
+  'Tap Add Widgets and choose Weight Journal.',
+];
 
 export function WidgetsHelpScreen(): ReactNode {
-  return null;
+  const { platform } = useServices().widgets;
+  const { hideWeightInWidgets } = useProfile();
+  const { hasFailed, retryUpdate } = useWidgetUpdates();
+  const saveProfile = useProfileUpdate();
+  const content = usePreviewContent();
+
+  return (
+    <Screen header={<ModalHeader title="Widgets" />}>
+      {hasFailed && (
+        <Notice
+          icon={CircleAlert}
+          title="Your widgets could not be updated"
+          message="They still show what they showed before. Your journal is safe. Check that this phone has free storage."
+          action={{ label: 'Try again', onPress: retryUpdate }}
+        />
+      )}
+      <HomeScreenPreview content={content} />
+      <ListGroup>
+        <SwitchRow
+          icon={EyeOff}
+          title="Hide weight in widgets"
+          subtitle="Show only the change"
+          isOn={hideWeightInWidgets}
+          onToggle={(isOn) => saveProfile({ hideWeightInWidgets: isOn })}
+        />
+      </ListGroup>
+      <Section title="Add to your home screen">
+        <SetupSteps steps={HOME_SCREEN_STEPS[platform]} />
+      </Section>
+      {platform === 'ios' && (
+        <Section title="Add to your lock screen">
+          <LockScreenPreview content={content} />
+          <SetupSteps steps={LOCK_SCREEN_STEPS} />
+        </Section>
+      )}
+    </Screen>
+  );
 }

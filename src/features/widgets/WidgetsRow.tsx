@@ -1,5 +1,11 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactNode } from 'react';
+import { ListRow } from '../../components/ListRow';
+import { useNavigation } from '../../navigation/useNavigation';
 
 export function WidgetsRow(): ReactNode {
-  return null;
+  const { openModal } = useNavigation();
+  return (
+    <ListRow icon={LayoutGrid} title="Widgets" onPress={() => openModal({ name: 'widgetsHelp' })} />
+  );
 }
