@@ -1,8 +1,14 @@
+import { resolveDrugInput } from '../../domain/doses/doseInput';
+import { listDrugNames } from '../../domain/doses/products';
 import { removeDuplicates } from '../../domain/duplicates/removeDuplicates';
 import type { ImportedRecords } from '../../domain/import/importedRecords';
+import { memoizeByKey } from '../../domain/import/memoizeByKey';
+import { ignoreProgress, processInBatches } from '../../domain/import/processInBatches';
 import type { Injection } from '../../domain/records/injection';
+import type { Profile } from '../../domain/records/profile';
 import type { WeighIn } from '../../domain/records/weighIn';
 import type { Transaction } from '../createTransaction';
+import { addInjections } from './injectionOperations';
 import { updateProfile } from './profileOperations';
 import { addWeighIns, removeWeighIns } from './weighInOperations';
 
@@ -10,7 +16,8 @@ import { addWeighIns, removeWeighIns } from './weighInOperations';
 export interface ImportChanges {
   weighIns: readonly WeighIn[];
   injections: readonly Injection[];
-  hasEnabledGlp1Mode: boolean;
+  /** The profile before the import, if the import changed it. */
+  previousProfile?: Profile;
 }
 
 /**
@@ -20,6 +27,7 @@ export interface ImportChanges {
 export async function importRecords(
   transaction: Transaction,
   records: ImportedRecords,
+  reportProgress = ignoreProgress,
 ): Promise<ImportChanges> {
   const { createId, now: updatedAt } = transaction;
   const journal = transaction.getJournal();
@@ -32,19 +40,22 @@ export async function importRecords(
     tagIds: [],
     photos: [],
   }));
+  await processInBatches(weighIns, (batch) => addWeighIns(transaction, batch), reportProgress);
+  if (uniqueRecords.injections.length === 0) {
+    return { weighIns, injections: [] };
+  }
+
+  const knownDrugNames = listDrugNames(journal.injections);
+  const getDrugName = memoizeByKey((drug: string) => resolveDrugInput(drug, knownDrugNames));
   const injections = uniqueRecords.injections.map((injection): Injection => ({
     ...injection,
     id: createId(),
     updatedAt,
+    drug: getDrugName(injection.drug),
   }));
-  const hasEnabledGlp1Mode = injections.length > 0 && !journal.profiles[0]?.glp1Mode;
-
-  await addWeighIns(transaction, weighIns);
-  await transaction.upsertRecords('injections', injections);
-  if (hasEnabledGlp1Mode) {
-    await updateProfile(transaction, { glp1Mode: true });
-  }
-  return { weighIns, injections, hasEnabledGlp1Mode };
+  await addInjections(transaction, injections);
+  await updateProfile(transaction, { glp1Mode: true });
+  return { weighIns, injections, previousProfile: journal.profiles[0] };
 }
 
 /** Reverts an import. It adds nothing to `deletedExternalIds`, so the import can be repeated. */
@@ -53,7 +64,8 @@ export async function undoImport(transaction: Transaction, changes: ImportChange
   const injectionIds = changes.injections.map(({ id }) => id);
   await removeWeighIns(transaction, weighInIds);
   await transaction.deleteRecords('injections', injectionIds);
-  if (changes.hasEnabledGlp1Mode) {
-    await updateProfile(transaction, { glp1Mode: false });
+  if (changes.previousProfile) {
+    const { glp1Mode, doseIntervalDays } = changes.previousProfile;
+    await updateProfile(transaction, { glp1Mode, doseIntervalDays });
   }
 }

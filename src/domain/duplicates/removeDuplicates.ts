@@ -1,4 +1,8 @@
-import type { ImportedRecords } from '../import/importedRecords';
+import type {
+  ImportedInjection,
+  ImportedRecords,
+  ImportedWeighIn,
+} from '../import/importedRecords';
 import { createInjectionIndex } from './createInjectionIndex';
 import { createWeighInIndex } from './createWeighInIndex';
 
@@ -6,19 +10,30 @@ export interface UniqueRecords extends ImportedRecords {
   duplicateCount: number;
 }
 
-/**
- * Returns the `candidates` that are not in `storedRecords`, in their order. Of weigh-ins that
- * duplicate each other, the first is kept. Equal injections are all kept: a split dose is two.
- */
+/** Each function returns whether its record is new. */
+interface DuplicateFilter {
+  /** Remembers an accepted weigh-in, so that later duplicates of it are rejected. */
+  acceptWeighIn: (weighIn: ImportedWeighIn) => boolean;
+  /** Compares with stored injections only: a split dose is two equal injections. */
+  acceptInjection: (injection: ImportedInjection) => boolean;
+}
+
+export function createDuplicateFilter(storedRecords: ImportedRecords): DuplicateFilter {
+  const { findDuplicate } = createInjectionIndex(storedRecords.injections);
+  return {
+    acceptWeighIn: createWeighInIndex(storedRecords.weighIns).addIfUnique,
+    acceptInjection: (injection) => !findDuplicate(injection),
+  };
+}
+
+/** Returns the new `candidates` in their order. Of equal weigh-ins, the first is kept. */
 export function removeDuplicates(
   candidates: ImportedRecords,
   storedRecords: ImportedRecords,
 ): UniqueRecords {
-  const weighIns = candidates.weighIns.filter(
-    createWeighInIndex(storedRecords.weighIns).addIfUnique,
-  );
-  const { findDuplicate } = createInjectionIndex(storedRecords.injections);
-  const injections = candidates.injections.filter((injection) => !findDuplicate(injection));
+  const { acceptWeighIn, acceptInjection } = createDuplicateFilter(storedRecords);
+  const weighIns = candidates.weighIns.filter(acceptWeighIn);
+  const injections = candidates.injections.filter(acceptInjection);
   const candidateCount = candidates.weighIns.length + candidates.injections.length;
   return {
     weighIns,

@@ -1,0 +1,76 @@
+import { WEIGHT_UNITS } from '../../weight/units';
+import { isDateCell } from '../cells/parseDate';
+import { parseQuantity } from '../cells/parseQuantity';
+import { getNameRank, hasRole, hasWordFrom, type Column, type Label } from '../table/columns';
+import { findColumn, sampleColumn, type Table } from '../table/table';
+import { MASS_UNITS, toMassUnit } from '../vocabulary/unitNames';
+import { DERIVED_WEIGHT_WORDS, NON_MEASUREMENT_WORDS, WEIGHT_WORDS } from '../vocabulary/words';
+
+/** Ranks for titles that are not in the vocabulary, which all rank below those that are. */
+const UNIT_ONLY_RANK = 1000;
+const QUALIFIED_RANK = 1001;
+const AVERAGE_RANK = 1002;
+
+/** True for `Goal weight`, `Weight change` and the like. */
+export function isOtherWeight(label: Label): boolean {
+  return hasWordFrom(label, NON_MEASUREMENT_WORDS) || hasWordFrom(label, DERIVED_WEIGHT_WORDS);
+}
+
+/** Lower is better. -1 is not a weight. */
+function getWeightRank(label: Label): number {
+  if (label.unit && !toMassUnit(label.unit)) {
+    return -1;
+  }
+  if (label.coreName === '' && WEIGHT_UNITS.some((unit) => label.unit?.startsWith(unit))) {
+    return UNIT_ONLY_RANK;
+  }
+  if (hasRole(label, 'weight')) {
+    return getNameRank(label, 'weight');
+  }
+  if (hasRole(label, 'averageWeight')) {
+    return AVERAGE_RANK;
+  }
+  return hasWordFrom(label, WEIGHT_WORDS) && !isOtherWeight(label) ? QUALIFIED_RANK : -1;
+}
+
+function getUnitRank(label: Label): number {
+  const unit = toMassUnit(label.unit);
+  return unit ? MASS_UNITS.indexOf(unit) : MASS_UNITS.length;
+}
+
+function compareWeightColumns(first: Column, second: Column): number {
+  return getWeightRank(first) - getWeightRank(second) || getUnitRank(first) - getUnitRank(second);
+}
+
+/** Returns the columns that have values and are named as a body weight, best first. */
+export function listWeightColumns(table: Table): Column[] {
+  const isWorkoutLog = findColumn(table, 'repetitions') !== undefined;
+  return table.columns
+    .filter((column) => getWeightRank(column) >= 0 && sampleColumn(table, column).length > 0)
+    .filter((column) => !isWorkoutLog || column.coreName === 'bodyweight')
+    .filter((column) => !hasRole(column, 'value'))
+    .sort(compareWeightColumns);
+}
+
+/** Returns the only numeric column, if its title and the other columns say nothing about it. */
+function findUnnamedWeightColumn(table: Table): Column | undefined {
+  const [column, otherColumn] = table.columns.filter(
+    (candidate) =>
+      (hasRole(candidate, 'value') || !(candidate.name || candidate.unit)) &&
+      sampleColumn(table, candidate).some((cell) => parseQuantity(cell) && !isDateCell(cell)),
+  );
+  return otherColumn || findColumn(table, 'metric') ? undefined : column;
+}
+
+/** Returns undefined if two columns are equally likely, so that the user chooses. */
+export function findWeightColumn(table: Table): Column | undefined {
+  const [best, secondBest] = listWeightColumns(table);
+  if (!best) {
+    return findUnnamedWeightColumn(table);
+  }
+  const isTied =
+    secondBest &&
+    getWeightRank(best) === getWeightRank(secondBest) &&
+    (best.unit === secondBest.unit || best.coreName !== secondBest.coreName);
+  return isTied ? undefined : best;
+}

@@ -1,0 +1,108 @@
+import { parseFlag } from '../cells/cellText';
+import { isBareNumber, parseQuantity, parseUnit } from '../cells/parseQuantity';
+import { parseTime, parseUtcOffset } from '../cells/parseTime';
+import { splitDrugCell } from '../cells/splitDrugCell';
+import { hasRole, type Column } from '../table/columns';
+import { findColumn, listColumns, sampleColumn, type Table } from '../table/table';
+import { toMassUnit, type Unit } from '../vocabulary/unitNames';
+import { DIETARY_FAT_WORDS } from '../vocabulary/words';
+import { findDateColumn } from './findDateColumn';
+import { findPreset } from './findPreset';
+import { findWeightColumn } from './findWeightColumn';
+import type { MappedColumns } from './mapping';
+
+function isText(cell: string): boolean {
+  return parseQuantity(cell) === undefined;
+}
+
+function isMassUnitName(cell: string): boolean {
+  return toMassUnit(parseUnit(cell)) !== undefined;
+}
+
+function getStatedUnit(table: Table, column: Column): Unit | undefined {
+  return column.unit ?? parseQuantity(sampleColumn(table, column)[0] ?? '')?.unit;
+}
+
+function isFoodLog(table: Table): boolean {
+  const names = table.columns.map(({ name }) => name);
+  return (
+    listColumns(table, 'nutrient').length > 0 ||
+    (names.includes('calories') && names.includes('protein'))
+  );
+}
+
+/** Prefers a percentage to a mass, and ignores dietary fat. */
+function findBodyFatColumn(table: Table): Column | undefined {
+  const candidates = (['bodyFat', 'fatMass', 'ambiguousFat'] as const)
+    .flatMap((role) => listColumns(table, role))
+    .filter((column) => sampleColumn(table, column).length > 0)
+    .filter((column) => {
+      const unit = getStatedUnit(table, column);
+      if (DIETARY_FAT_WORDS.has(column.coreName)) {
+        return unit !== 'g' && !isFoodLog(table);
+      }
+      return unit !== undefined || !hasRole(column, 'ambiguousFat');
+    });
+  return candidates.find((column) => !toMassUnit(getStatedUnit(table, column))) ?? candidates[0];
+}
+
+function findUnitColumn(table: Table, weight: Column | undefined): Column | undefined {
+  const nextColumn = weight && table.columns[weight.index + 1];
+  const samples = sampleColumn(table, nextColumn);
+  const holdsUnits = samples.length > 0 && samples.every(isMassUnitName);
+  return holdsUnits ? nextColumn : findColumn(table, 'unit', isMassUnitName);
+}
+
+/** Also accepts a column of clock times without a title directly after the date. */
+function findTimeColumn(table: Table, date: Column | undefined): Column | undefined {
+  const nextColumn = date && table.columns[date.index + 1];
+  const isClockTime = (cell: string): unknown => cell.includes(':') && parseTime(cell);
+  if (nextColumn?.name === '' && sampleColumn(table, nextColumn).some(isClockTime)) {
+    return nextColumn;
+  }
+  const otherColumns = table.columns.filter((column) => column !== date);
+  return findColumn({ ...table, columns: otherColumns }, 'time', parseTime);
+}
+
+function inferInjectionColumns(table: Table): MappedColumns {
+  const drug = findColumn(table, 'drug', (cell) => isText(cell) && parseFlag(cell) === undefined);
+  const dose =
+    table.columns.find(({ name, unit }) => name === '' && unit === 'mg') ??
+    findColumn(table, 'dose', (cell) => /\d/.test(cell));
+  if (!drug || !(dose || sampleColumn(table, drug).some((cell) => splitDrugCell(cell).doseText))) {
+    return {};
+  }
+  return {
+    drug,
+    dose,
+    doseUnit: findColumn(table, 'doseUnit', (cell) => !isBareNumber(cell) && !isMassUnitName(cell)),
+    site: findColumn(table, 'site'),
+    injectionTime: findColumn(table, 'injectionTime', parseTime),
+    injectionNote: listColumns(table, 'injectionNote')[0],
+    isTaken: listColumns(table, 'isTaken').find((column) => column !== drug),
+    isSkipped: findColumn(table, 'isSkipped'),
+  };
+}
+
+export function inferColumns(table: Table): MappedColumns {
+  const date = findDateColumn(table);
+  const time = findTimeColumn(table, date);
+  const weight = findWeightColumn(table);
+  return {
+    date,
+    utcOffset: findColumn(table, 'utcOffset', (cell) => parseUtcOffset(cell) !== undefined),
+    weight,
+    unit: findUnitColumn(table, weight),
+    bodyFat: findBodyFatColumn(table),
+    leanMass: listColumns(table, 'leanMass').find(
+      (column) => column.unit !== '%' && sampleColumn(table, column).length > 0,
+    ),
+    note: findColumn(table, 'note'),
+    profile: findColumn(table, 'profile'),
+    isDeleted: findColumn(table, 'isDeleted'),
+    isWeightEstimated: findColumn(table, 'isWeightEstimated'),
+    isFatEstimated: findColumn(table, 'isFatEstimated'),
+    ...inferInjectionColumns(table),
+    ...(findPreset(table)?.isTimeOfInjection ? { injectionTime: time } : { time }),
+  };
+}

@@ -1,0 +1,37 @@
+import type { DateOrder } from '../cells/parseDate';
+import type { Column } from '../table/columns';
+import type { MassUnit } from '../vocabulary/unitNames';
+
+export type MappedField =
+  | 'date'
+  | 'time'
+  | 'utcOffset'
+  | 'weight'
+  | 'unit'
+  | 'bodyFat'
+  | 'leanMass'
+  | 'note'
+  | 'profile'
+  | 'drug'
+  | 'dose'
+  | 'doseUnit'
+  | 'site'
+  | 'injectionTime'
+  | 'injectionNote'
+  | 'isTaken'
+  | 'isSkipped'
+  | 'isDeleted'
+  | 'isWeightEstimated'
+  | 'isFatEstimated';
+
+export type MappedColumns = Partial<Record<MappedField, Column>>;
+
+/** How to read a table. An undefined choice is one that the file does not settle. */
+export interface Mapping {
+  columns: MappedColumns;
+  /** The unit of the weights that have none in their own row. */
+  unit: MassUnit | undefined;
+  dateOrder: DateOrder | undefined;
+  /** The value of the profile column whose rows are read. */
+  profileName: string | undefined;
+}

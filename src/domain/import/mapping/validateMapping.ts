@@ -1,0 +1,64 @@
+import type { FormErrors } from '../../forms/FormErrors';
+import { isBlankCell, normalizeCell } from '../cells/cellText';
+import { DAY_AND_MONTH_PATTERN, parseDate } from '../cells/parseDate';
+import { parseQuantity } from '../cells/parseQuantity';
+import { getCell, type Table } from '../table/table';
+import type { MappedColumns, Mapping } from './mapping';
+
+/** Returns the first date that is valid in both orders, and differs between them. */
+export function findAmbiguousDate({ rows }: Table, { date }: MappedColumns): string | undefined {
+  const ambiguousRow = rows.find((row) => {
+    const cell = getCell(row, date);
+    if (!DAY_AND_MONTH_PATTERN.test(normalizeCell(cell))) {
+      return false;
+    }
+    const dayFirst = parseDate(cell, 'dmy');
+    const monthFirst = parseDate(cell, 'mdy');
+    return dayFirst && monthFirst && dayFirst.day !== monthFirst.day;
+  });
+  return ambiguousRow && getCell(ambiguousRow, date);
+}
+
+/** Returns the first weight that has no unit in its own row. */
+export function findWeightWithoutUnit({ rows }: Table, columns: MappedColumns): string | undefined {
+  const unlabeledRow = rows.find((row) => {
+    if (!isBlankCell(getCell(row, columns.unit))) {
+      return false;
+    }
+    const quantity = parseQuantity(getCell(row, columns.weight));
+    return quantity && quantity.amount > 0 && !quantity.unit;
+  });
+  return unlabeledRow && getCell(unlabeledRow, columns.weight);
+}
+
+/** Returns the profiles that have a weight or an injection. A row without one has the name ''. */
+export function listProfileNames({ rows }: Table, columns: MappedColumns): string[] {
+  const names = new Set<string>();
+  for (const row of columns.profile ? rows : []) {
+    if (!isBlankCell(getCell(row, columns.weight)) || !isBlankCell(getCell(row, columns.drug))) {
+      names.add(getCell(row, columns.profile));
+    }
+  }
+  return [...names];
+}
+
+/** Returns what the user has to choose before `table` can be read. */
+export function validateMapping(table: Table, mapping: Mapping): FormErrors<Mapping> {
+  const { columns } = mapping;
+  const errors: FormErrors<Mapping> = {};
+  if (!columns.date) {
+    errors.columns = 'Choose the column that holds the date.';
+  } else if (!columns.weight && !columns.drug) {
+    errors.columns = 'Choose the column that holds your weight.';
+  }
+  if (!mapping.unit && findWeightWithoutUnit(table, columns)) {
+    errors.unit = 'Choose the unit of the weights. The file doesn’t say.';
+  }
+  if (!mapping.dateOrder && findAmbiguousDate(table, columns)) {
+    errors.dateOrder = 'Choose the date order: day first or month first.';
+  }
+  if (mapping.profileName === undefined && listProfileNames(table, columns).length > 1) {
+    errors.profileName = 'Choose whose entries to import. The file has several profiles.';
+  }
+  return errors;
+}

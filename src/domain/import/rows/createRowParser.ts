@@ -1,0 +1,91 @@
+import { isBlankCell, parseFlag, parseText } from '../cells/cellText';
+import { isDateCell } from '../cells/parseDate';
+import type { ImportedInjection, ImportedWeighIn } from '../importedRecords';
+import type { Mapping } from '../mapping/mapping';
+import { getCell, type Row, type Table } from '../table/table';
+import { isCellError, type CellError } from './cellError';
+import { createCompositionReader } from './createCompositionReader';
+import { createRowAligner } from './createRowAligner';
+import { createDateError, createTimestampReader, type TimeContext } from './createTimestampReader';
+import { readInjections } from './readInjections';
+import { readWeight } from './readWeight';
+
+/** A row can hold a weigh-in and injections, and one of them can fail without the others. */
+export interface ParsedRow {
+  weighIn?: ImportedWeighIn;
+  injections?: ImportedInjection[];
+  error?: CellError;
+  hasInvalidComposition?: boolean;
+}
+
+export function createRowParser(
+  table: Table,
+  mapping: Mapping,
+  context: TimeContext,
+): (row: Row) => ParsedRow {
+  const { columns, profileName } = mapping;
+  const alignRow = createRowAligner(table, columns);
+  const readTimestamp = createTimestampReader(table, mapping, context);
+  const readComposition = createCompositionReader(table, columns);
+
+  function isExcluded(row: Row): boolean {
+    const isOtherProfile =
+      profileName !== undefined && getCell(row, columns.profile) !== profileName;
+    return isOtherProfile || parseFlag(getCell(row, columns.isDeleted)) === true;
+  }
+
+  /** A day without a weight is no error, but a line that was not split into cells is one. */
+  function parseRowWithoutWeight(row: Row): ParsedRow {
+    const cell = row.cells.length === 1 ? row.cells.join().trim() : getCell(row, columns.date);
+    return isBlankCell(cell) || isDateCell(cell) ? {} : { error: createDateError(cell) };
+  }
+
+  function parseWeighIn(row: Row): ParsedRow {
+    const weight = readWeight(row, mapping);
+    if (!weight) {
+      return parseRowWithoutWeight(row);
+    }
+    const time = readTimestamp(row, getCell(row, columns.time));
+    if (isCellError(time)) {
+      return { error: time };
+    }
+    if (isCellError(weight)) {
+      return { error: weight };
+    }
+
+    const { bodyFatPct, leanKg, hasInvalidValue } = readComposition(
+      row,
+      weight.weightKg,
+      weight.unit,
+    );
+    const weighIn: ImportedWeighIn = {
+      measuredAt: time.timestamp,
+      isDateOnly: time.isDateOnly || undefined,
+      weightKg: weight.weightKg,
+      bodyFatPct,
+      leanKg,
+      source: 'import',
+      note: parseText(getCell(row, columns.note)),
+    };
+    return { weighIn, hasInvalidComposition: hasInvalidValue };
+  }
+
+  return (rawRow) => {
+    const row = alignRow(rawRow);
+    if (isCellError(row)) {
+      return { error: row };
+    }
+    if (isExcluded(row)) {
+      return {};
+    }
+    const parsedRow = parseWeighIn(row);
+    for (const result of readInjections(row, columns, readTimestamp)) {
+      if (isCellError(result)) {
+        parsedRow.error ??= result;
+      } else {
+        (parsedRow.injections ??= []).push(result);
+      }
+    }
+    return parsedRow;
+  };
+}

@@ -1,0 +1,109 @@
+import { MS_PER_DAY, toEpochDay, toLocalDate } from '../../dates/epochDay';
+import {
+  formatUtcOffset,
+  MS_PER_MINUTE,
+  resolveOffsetMinutes,
+  toEpochMs,
+  type Timestamp,
+  type TimeZone,
+} from '../../dates/timestamp';
+import { isBlankCell } from '../cells/cellText';
+import { parseDate } from '../cells/parseDate';
+import { parseTime, parseUtcOffset, type TimeOfDay } from '../cells/parseTime';
+import { findPreset } from '../mapping/findPreset';
+import type { Mapping } from '../mapping/mapping';
+import { memoizeByKey } from '../memoizeByKey';
+import { hasWordFrom } from '../table/columns';
+import { getCell, type Row, type Table } from '../table/table';
+import { UTC_WORDS } from '../vocabulary/words';
+import { createCellError, type CellError } from './cellError';
+
+const NOON_MS = MS_PER_DAY / 2;
+
+export interface TimeContext {
+  now: Timestamp;
+  timeZone: TimeZone;
+}
+
+interface RecordTimestamp {
+  timestamp: Timestamp;
+  isDateOnly: boolean;
+}
+
+/** `timeCell` is used if the date cell of `row` has no time of its own, or midnight. */
+export type ReadTimestamp = (row: Row, timeCell: string) => RecordTimestamp | CellError;
+
+function formatTwoDigits(value: number): string {
+  return value < 10 ? `0${value}` : String(value);
+}
+
+function formatClockTime(secondOfDay: number): string {
+  const hours = formatTwoDigits(Math.floor(secondOfDay / 3600));
+  const minutes = formatTwoDigits(Math.floor(secondOfDay / 60) % 60);
+  return `${hours}:${minutes}:${formatTwoDigits(secondOfDay % 60)}`;
+}
+
+export function createTimestampReader(
+  table: Table,
+  { columns, dateOrder }: Mapping,
+  { now, timeZone }: TimeContext,
+): ReadTimestamp {
+  const nowMs = toEpochMs(now);
+  const tomorrowMs = (toEpochDay(now) + 1) * MS_PER_DAY;
+  const isUtc =
+    findPreset(table)?.isUtc ||
+    [columns.date, columns.time].some((column) => column && hasWordFrom(column, UTC_WORDS));
+  const getLocalDate = memoizeByKey(toLocalDate);
+  const getOffsetText = memoizeByKey(formatUtcOffset);
+  const getOffsetMinutes = memoizeByKey(parseUtcOffset);
+
+  /** A UTC time takes the offset of its row, or else that of the phone. */
+  function resolveLocalTime(
+    row: Row,
+    writtenMs: number,
+    time: TimeOfDay | undefined,
+  ): { wallClockMs: number; offsetMinutes: number } {
+    const rowOffset = columns.utcOffset && getOffsetMinutes(getCell(row, columns.utcOffset));
+    if (time && (time.offsetMinutes === 0 || (isUtc && time.offsetMinutes === undefined))) {
+      const offsetMinutes = rowOffset ?? timeZone.getUtcOffsetMinutes(writtenMs);
+      return { wallClockMs: writtenMs + offsetMinutes * MS_PER_MINUTE, offsetMinutes };
+    }
+    return {
+      wallClockMs: writtenMs,
+      offsetMinutes: time?.offsetMinutes ?? rowOffset ?? resolveOffsetMinutes(writtenMs, timeZone),
+    };
+  }
+
+  return (row, timeCell) => {
+    const dateCell = getCell(row, columns.date);
+    const date = dateOrder
+      ? parseDate(dateCell, dateOrder)
+      : (parseDate(dateCell, 'dmy') ?? parseDate(dateCell, 'mdy'));
+    if (!date) {
+      return createDateError(dateCell);
+    }
+    const usesTimeCell = !date.time?.secondOfDay && !isBlankCell(timeCell);
+    const time = usesTimeCell ? parseTime(timeCell) : date.time;
+    if (usesTimeCell && !time) {
+      return createCellError(timeCell, 'isn’t a time of day.');
+    }
+
+    const writtenMs = date.day * MS_PER_DAY + (time ? time.secondOfDay * 1000 : NOON_MS);
+    const { wallClockMs, offsetMinutes } = resolveLocalTime(row, writtenMs, time);
+    if (wallClockMs >= tomorrowMs && wallClockMs - offsetMinutes * MS_PER_MINUTE > nowMs) {
+      return createCellError(dateCell, 'is in the future.');
+    }
+    const day = Math.floor(wallClockMs / MS_PER_DAY);
+    const clockText = formatClockTime((wallClockMs - day * MS_PER_DAY) / 1000);
+    return {
+      timestamp: `${getLocalDate(day)}T${clockText}${getOffsetText(offsetMinutes)}`,
+      isDateOnly: !time,
+    };
+  };
+}
+
+export function createDateError(cell: string): CellError {
+  return cell === ''
+    ? { message: 'The date is missing.' }
+    : createCellError(cell, 'isn’t a valid date with a day, month and year.');
+}

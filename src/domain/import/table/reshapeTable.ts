@@ -1,0 +1,129 @@
+import { POUNDS_PER_STONE } from '../../weight/units';
+import { isBlankCell } from '../cells/cellText';
+import { isDateCell } from '../cells/parseDate';
+import { appendUnit, isBareNumber, parseQuantity } from '../cells/parseQuantity';
+import { parseTime } from '../cells/parseTime';
+import { listWeightColumns } from '../mapping/findWeightColumn';
+import { parseLabel, type Column } from './columns';
+import { pivotMetrics } from './pivotMetrics';
+import {
+  findColumn,
+  getCell,
+  listFilledCells,
+  replaceCell,
+  sampleColumn,
+  type Table,
+} from './table';
+
+/** Joins the cells of `parts` in the first of them, which is then read as if titled `readAs`. */
+function joinColumns(
+  table: Table,
+  parts: readonly [Column, ...Column[]],
+  readAs: string,
+  joinCells: (cells: string[]) => string,
+): Table {
+  const [target] = parts;
+  const title = parts.map((part) => part.title).join(' + ');
+  return {
+    ...table,
+    columns: table.columns.map((column) =>
+      column === target ? { ...parseLabel(readAs), title, index: target.index } : column,
+    ),
+    rows: table.rows.map((row) => {
+      const cells = parts.map((part) => getCell(row, part));
+      const joinedCell = cells.every(isBlankCell) ? '' : joinCells(cells);
+      return parts.reduce(
+        (newRow, part) => replaceCell(newRow, part, part === target ? joinedCell : ''),
+        row,
+      );
+    }),
+  };
+}
+
+function joinDateColumns(table: Table): Table {
+  const year = findColumn(table, 'year');
+  const month = findColumn(table, 'month');
+  const day = findColumn(table, 'dayOfMonth', isBareNumber);
+  return year && month && day && !findColumn(table, 'date', isDateCell)
+    ? joinColumns(table, [year, month, day], 'Date', (cells) => cells.join('-'))
+    : table;
+}
+
+function joinMeridiemColumn(table: Table): Table {
+  const meridiem = findColumn(table, 'meridiem');
+  const time = meridiem && findColumn(table, 'time', (cell) => /\d$/.test(cell));
+  return time ? joinColumns(table, [time, meridiem], 'Time', (cells) => cells.join(' ')) : table;
+}
+
+/** A pounds column directly after a stones column is its remainder, unless it holds totals. */
+function joinStoneColumns(table: Table): Table {
+  const stones = listWeightColumns(table).find(({ unit }) => unit === 'st');
+  const [pounds, ounces] = stones ? table.columns.slice(stones.index + 1) : [];
+  const isRemainder = (cell: string): boolean =>
+    (parseQuantity(cell)?.amount ?? 0) < POUNDS_PER_STONE;
+  const poundSamples = sampleColumn(table, pounds);
+  const holdsTotals = poundSamples.filter(isRemainder).length * 2 < poundSamples.length;
+  if (!stones || pounds?.unit !== 'lb' || ![stones.name, ''].includes(pounds.name) || holdsTotals) {
+    return table;
+  }
+  const parts = [
+    stones,
+    pounds,
+    ...(ounces?.unit === 'oz' && !ounces.name ? [ounces] : []),
+  ] as const;
+  return joinColumns(table, parts, 'Weight (st)', (cells) =>
+    cells.map((cell, index) => appendUnit(cell || '0', parts[index]?.unit)).join(' '),
+  );
+}
+
+/** Fills the blank cells of the best weight column from a weight column in another unit. */
+function fillWeightsFromOtherUnit(table: Table): Table {
+  const [target, ...otherColumns] = listWeightColumns(table);
+  const source = otherColumns.find(
+    ({ name, unit }) => name === target?.name && unit && unit !== target.unit,
+  );
+  if (!target || !source) {
+    return table;
+  }
+  const rows = table.rows.map((row) =>
+    isBlankCell(getCell(row, target))
+      ? replaceCell(row, target, appendUnit(getCell(row, source), source.unit))
+      : row,
+  );
+  return { ...table, rows };
+}
+
+/** Copies a date that has a row of its own to the times below it. */
+function distributeDateRows(table: Table): Table {
+  const column = findColumn(table, 'date', isDateCell);
+  if (
+    !column ||
+    !sampleColumn(table, column).some((cell) => !isDateCell(cell) && parseTime(cell))
+  ) {
+    return table;
+  }
+  let dateCell = '';
+  const rows = table.rows.map((row) => {
+    const cell = getCell(row, column);
+    if (parseTime(cell) && !isDateCell(cell)) {
+      return replaceCell(row, column, `${dateCell} ${cell}`);
+    }
+    dateCell = listFilledCells(row).length === 1 ? cell : '';
+    return row;
+  });
+  return { ...table, rows };
+}
+
+const RESHAPING_STEPS = [
+  distributeDateRows,
+  joinDateColumns,
+  joinMeridiemColumn,
+  pivotMetrics,
+  joinStoneColumns,
+  fillWeightsFromOtherUnit,
+];
+
+/** Returns `table` with each weigh-in in one row, and each of its values in one cell. */
+export function reshapeTable(table: Table): Table {
+  return RESHAPING_STEPS.reduce((reshapedTable, applyStep) => applyStep(reshapedTable), table);
+}

@@ -1,0 +1,95 @@
+import { findDateColumn } from '../mapping/findDateColumn';
+import { listWeightColumns } from '../mapping/findWeightColumn';
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, RefusalError } from '../refusals';
+import { NON_MEASUREMENT_WORDS } from '../vocabulary/words';
+import { createColumn, hasWordFrom, parseLabel, type Column } from './columns';
+import { findMetricColumn, parseMetric } from './pivotMetrics';
+import { findColumn, type Table } from './table';
+
+function getTitle({ captions }: Table): string {
+  return captions.at(-1) ?? '';
+}
+
+/** Adds a metric column to a table such as `"weight": [{ "date": …, "value": … }]`. */
+function addMetricFromTitle(table: Table): Table {
+  const title = getTitle(table);
+  if (!parseMetric(title) || !findColumn(table, 'value') || findColumn(table, 'metric')) {
+    return table;
+  }
+  return {
+    ...table,
+    columns: ['Metric', ...table.columns.map((column) => column.title)].map(createColumn),
+    rows: table.rows.map(({ rowNumber, cells }) => ({ rowNumber, cells: [title, ...cells] })),
+  };
+}
+
+function hasImportedColumns(table: Table): boolean {
+  return Boolean(
+    listWeightColumns(table)[0] ?? findColumn(table, 'drug') ?? findMetricColumn(table),
+  );
+}
+
+/** Stacks `tables`. Their date columns become one, and so do columns with equal titles. */
+function mergeTables(tables: readonly Table[], captions: readonly string[]): Table {
+  const columnByKey = new Map<string, Column>();
+  const targetIndexLists = tables.map((table) => {
+    const dateColumn = findDateColumn(table);
+    const titles = table.columns.map(({ title }) => title.toLowerCase());
+    return table.columns.map((column, index) => {
+      const occurrenceIndex = titles
+        .slice(0, index)
+        .filter((title) => title === titles[index]).length;
+      const key = column === dateColumn ? 'date' : `${occurrenceIndex} ${titles[index]}`;
+      const targetColumn = columnByKey.get(key) ?? { ...column, index: columnByKey.size };
+      columnByKey.set(key, targetColumn);
+      return targetColumn.index;
+    });
+  });
+  if (columnByKey.size > MAX_COLUMN_COUNT) {
+    throw new RefusalError('tooManyColumns');
+  }
+
+  const columns = [...columnByKey.values()];
+  const rows = tables.flatMap((table, tableIndex) => {
+    const sourceIndexes = columns.map(({ index }) => targetIndexLists[tableIndex]?.indexOf(index));
+    return table.rows.map(({ rowNumber, cells }) => ({
+      rowNumber,
+      cells: sourceIndexes
+        .map((index = -1) => cells[index] ?? '')
+        .concat(cells.slice(table.columns.length)),
+    }));
+  });
+  return { captions, columns, rows };
+}
+
+function preferTables(tables: Table[], isPreferred: (table: Table) => boolean): Table[] {
+  const preferredTables = tables.filter(isPreferred);
+  return preferredTables.length > 0 ? preferredTables : tables;
+}
+
+/**
+ * Combines the tables that hold weigh-ins or injections. Without any, it returns the longest
+ * dated table, whose columns the user can choose.
+ */
+export function selectTable(allTables: readonly Table[]): Table {
+  const rowCount = allTables.reduce((count, { rows }) => count + rows.length, 0);
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new RefusalError('tooManyRows');
+  }
+  const datedTables = allTables.filter(findDateColumn).map(addMetricFromTitle);
+  if (datedTables.length === 0) {
+    throw new RefusalError(allTables.length > 0 && rowCount === 0 ? 'noRows' : 'noTable');
+  }
+
+  const tables = preferTables(
+    datedTables.filter(hasImportedColumns),
+    (table) => !hasWordFrom(parseLabel(getTitle(table)), NON_MEASUREMENT_WORDS),
+  );
+  const [firstTable] = tables;
+  if (!firstTable) {
+    return datedTables.reduce((longest, next) =>
+      next.rows.length > longest.rows.length ? next : longest,
+    );
+  }
+  return tables.length === 1 ? firstTable : mergeTables(tables, firstTable.captions);
+}

@@ -1,0 +1,94 @@
+import { isDateCell } from '../cells/parseDate';
+import { parseQuantity, parseUnit } from '../cells/parseQuantity';
+import { createColumn, hasRole, parseLabel } from './columns';
+import { listFilledCells, type Row, type Table } from './table';
+
+const MAX_CAPTION_COUNT = 50;
+const LEADING_DIGIT_PATTERN = /^\s*\d/;
+const COMMENT_PATTERN = /^(?:#[# ]|\/\/|```)/;
+
+function isTextRow(row: Row): boolean {
+  return (
+    !row.cells.some((cell) => LEADING_DIGIT_PATTERN.test(cell)) &&
+    !listFilledCells(row).some(isDateCell)
+  );
+}
+
+function isHeaderRow(row: Row): boolean {
+  if (!isTextRow(row)) {
+    return false;
+  }
+  const cells = listFilledCells(row);
+  return cells.length > 1 && cells.some((cell) => hasRole(parseLabel(cell), 'date'));
+}
+
+function isDataRow(row: Row): boolean {
+  const cells = listFilledCells(row);
+  return cells.some(isDateCell) && cells.some((cell) => !isDateCell(cell) && parseQuantity(cell));
+}
+
+function isTitleRow(row: Row | undefined): boolean {
+  return row !== undefined && listFilledCells(row).length === 1 && isTextRow(row);
+}
+
+function isUnitRow(row: Row | undefined): boolean {
+  return row !== undefined && isTextRow(row) && listFilledCells(row).some(parseUnit);
+}
+
+function createTable(captionRows: Row[], titles: readonly string[], bodyRows: Row[]): Table {
+  const unitRow = isUnitRow(bodyRows[0]) ? bodyRows[0] : undefined;
+  return {
+    captions: captionRows.slice(-MAX_CAPTION_COUNT).map((row) => listFilledCells(row).join(' ')),
+    columns: titles.map((title, index) => {
+      const unit = parseUnit(unitRow?.cells[index]?.trim() ?? '');
+      return createColumn(unit ? `${title} (${unit})` : title, index);
+    }),
+    rows: bodyRows.filter(
+      (row) => row !== unitRow && (!COMMENT_PATTERN.test(row.cells[0] ?? '') || isDataRow(row)),
+    ),
+  };
+}
+
+/** Finds a table that has no header, or one whose date column has an unknown name. */
+function findTableByContent(rows: readonly Row[]): Table[] {
+  const dataIndex = rows.slice(0, MAX_CAPTION_COUNT).findIndex(isDataRow);
+  const dataRow = rows[dataIndex];
+  if (!dataRow) {
+    return [];
+  }
+  const headerIndex = rows
+    .slice(0, dataIndex)
+    .findLastIndex((row) => isTextRow(row) && row.cells.length >= listFilledCells(dataRow).length);
+  const header = rows[headerIndex];
+  if (header) {
+    return [createTable(rows.slice(0, headerIndex), header.cells, rows.slice(headerIndex + 1))];
+  }
+  const bodyIndex = rows.findIndex((row) => !isTextRow(row));
+  const titles = dataRow.cells.map(() => '');
+  return [createTable(rows.slice(0, bodyIndex), titles, rows.slice(bodyIndex))];
+}
+
+/** Starts a table at each header row. */
+export function splitIntoTables(rows: readonly Row[]): Table[] {
+  const headers: { captionIndex: number; index: number; titles: readonly string[] }[] = [];
+  rows.forEach((row, index) => {
+    if (isHeaderRow(row)) {
+      const titleIndex = isTitleRow(rows[index - 1]) ? index - 1 : index;
+      headers.push({
+        captionIndex: headers.length === 0 ? 0 : titleIndex,
+        index,
+        titles: row.cells,
+      });
+    }
+  });
+  if (headers.length === 0) {
+    return findTableByContent(rows);
+  }
+  return headers.map(({ captionIndex, index, titles }, tableIndex) =>
+    createTable(
+      rows.slice(captionIndex, index),
+      titles,
+      rows.slice(index + 1, headers[tableIndex + 1]?.captionIndex),
+    ),
+  );
+}

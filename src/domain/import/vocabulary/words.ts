@@ -1,0 +1,48 @@
+function createWordSet(words: string): ReadonlySet<string> {
+  return new Set(words.split(/\s+/));
+}
+
+/** Words that do not change the role of a column: `Recorded weight` is `Weight`. */
+export const FILLER_WORDS = createWordSet(
+  `in of the my at on recorded measured measurement measurements logged log entry record reading
+  actual current scale value local utc gmt iso unix seconds ms millis nanos yyyy yy mm dd hh ss
+  der messung en de du la mesure del medicion van meting`,
+);
+
+export const WEIGHT_WORDS = createWordSet('weight bodyweight gewicht poids peso');
+export const UNIT_WORDS = createWordSet('unit units einheit unite unidad eenheid');
+export const UTC_WORDS = createWordSet('utc gmt');
+
+/** Mark a table, or a column, of something other than the user's measurements. */
+export const NON_MEASUREMENT_WORDS = createWordSet(
+  `goal goals target targets plan plans planned schedule schedules scheduled reminder reminders
+  milestone milestones trend trends forecast projected projection predicted expected ideal optimal
+  settings preferences inventory exercise exercises workout workouts sets food foods meals
+  ziel objectif cible tendance objetivo meta tendencia doel`,
+);
+
+/** Mark a column that is computed from the weight, or is a part of it. */
+export const DERIVED_WEIGHT_WORDS = createWordSet(
+  `change loss lost lose gain gained diff difference delta remaining to average avg mean moving
+  rolling smoothed min max minimum maximum lowest highest start starting initial previous last
+  standard control level lean fat free muscle bone water protein lifted unit units id is date time
+  differenz anderung perte variation moyen cambio perdido inicial medio promedio minimo
+  maximo verschil gemiddeld durchschnittliches minimales maximales minimal maximal`,
+);
+
+/** Mark a date that is not the date of the measurement. */
+export const OTHER_DATE_WORDS = createWordSet(
+  `created create creation updated update modified synced export exported birth birthday birthdate
+  dob next goal target`,
+);
+
+/** Dose units that cannot be converted to mg without the concentration. */
+export const SYRINGE_UNIT_WORDS = createWordSet('unit units iu ml click clicks');
+
+export const TRUE_WORDS = createWordSet('true yes y x 1 ja oui si wahr vrai');
+export const FALSE_WORDS = createWordSet(
+  'false no n 0 nein non nee falsch faux not skipped missed planned scheduled pending upcoming',
+);
+
+/** Names of body fat that a food log uses for the fat that was eaten. */
+export const DIETARY_FAT_WORDS = createWordSet('fat fett graisse gras grasa vet');
