@@ -1,1 +1,1 @@
-export type ImportRoute = { name: 'import' };
+export type ImportRoute = { name: 'import'; opensFilePicker?: boolean };

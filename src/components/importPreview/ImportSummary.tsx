@@ -1,12 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { UniqueRecords } from '../../domain/duplicates/removeDuplicates';
 import { useFormatter } from '../../services/useFormatter';
 import { Card } from '../Card';
 import { Stat, StatRow } from '../Stat';
-import { Text } from '../Text';
 import { formatRecordCounts, formatRecordRange } from './describeRecords';
 import { ImportChart } from './ImportChart';
+import { ImportHeading } from './ImportHeading';
 
 interface ImportSummaryProps {
   /** The name of the file or of the health store. */
@@ -25,14 +24,10 @@ export function ImportSummary({ sourceName, records, errorCount }: ImportSummary
 
   return (
     <>
-      <View>
-        <Text preset="label" color="textMuted">
-          {rangeText ? `${sourceName} · ${rangeText}` : sourceName}
-        </Text>
-        <Text role="heading" preset="title">
-          {newCount > 0 ? `${formatRecordCounts(records, formatter)} ready` : 'Nothing new'}
-        </Text>
-      </View>
+      <ImportHeading
+        overline={rangeText ? `${sourceName} · ${rangeText}` : sourceName}
+        title={newCount > 0 ? `${formatRecordCounts(records, formatter)} ready` : 'Nothing new'}
+      />
       <Card>
         <ImportChart weighIns={records.weighIns} />
         <StatRow>

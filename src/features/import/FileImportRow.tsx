@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
+import { useNavigation } from '../../navigation/useNavigation';
+import { FileSourceRow } from './FileSourceRow';
 
+/** Opens the import screen with the file picker already showing. */
 export function FileImportRow(): ReactNode {
-  return null;
+  const { openModal } = useNavigation();
+  return <FileSourceRow onPress={() => openModal({ name: 'import', opensFilePicker: true })} />;
 }

@@ -1,0 +1,118 @@
+import { useMemo, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FieldError } from '../../components/form/FieldError';
+import type { FieldProps, Form } from '../../components/form/useForm';
+import { SegmentedControl, type Option } from '../../components/SegmentedControl';
+import { useOptionPicker } from '../../components/sheets/useOptionPicker';
+import { Text } from '../../components/Text';
+import { WEIGHT_UNIT_OPTIONS } from '../../domain/forms/weightInput';
+import { DATE_ORDERS, parseDate } from '../../domain/import/cells/parseDate';
+import type { Mapping } from '../../domain/import/mapping/mapping';
+import {
+  findAmbiguousDate,
+  findWeightWithoutUnit,
+  listProfileNames,
+} from '../../domain/import/mapping/validateMapping';
+import type { Table } from '../../domain/import/table/table';
+import type { MassUnit } from '../../domain/import/vocabulary/unitNames';
+import { useFormatter } from '../../services/useFormatter';
+
+const MAX_SEGMENT_COUNT = 3;
+const MAX_PROFILE_COUNT = 50;
+/** Offered only for a column whose title states them. */
+const UNCOMMON_UNIT_OPTIONS: readonly Option<MassUnit>[] = [
+  { value: 'g', label: 'Grams' },
+  { value: 'oz', label: 'Ounces' },
+  { value: 'st+lb', label: 'Stones and pounds' },
+];
+
+export interface MappingFormProps {
+  table: Table;
+  form: Form<Mapping>;
+}
+
+interface QuestionCardProps<Value> extends FieldProps<Value | undefined> {
+  question: string;
+  options: readonly Option<Value>[];
+}
+
+function QuestionCard<Value>({
+  question,
+  options,
+  value,
+  error,
+  onChange,
+}: QuestionCardProps<Value>): ReactNode {
+  const pickOption = useOptionPicker();
+  const selectedLabel = options.find((option) => option.value === value)?.label;
+
+  async function chooseOption(): Promise<void> {
+    onChange((await pickOption({ title: question, options, selectedValue: value })) ?? value);
+  }
+
+  return (
+    <Card>
+      <Text preset="bodyStrong">{question}</Text>
+      {options.length <= MAX_SEGMENT_COUNT ? (
+        <SegmentedControl label={question} options={options} value={value} onChange={onChange} />
+      ) : (
+        <Button label={selectedLabel ?? 'Choose'} variant="neutral" onPress={chooseOption} />
+      )}
+      <FieldError message={error} />
+    </Card>
+  );
+}
+
+export function UnitQuestion({ table, form }: MappingFormProps): ReactNode {
+  const { columns } = form.values;
+  const example = useMemo(() => findWeightWithoutUnit(table, columns), [columns, table]);
+  if (example === undefined) {
+    return null;
+  }
+  const statedOptions = UNCOMMON_UNIT_OPTIONS.filter(({ value }) => value === columns.weight?.unit);
+  return (
+    <QuestionCard
+      question={`What unit is “${example}” in?`}
+      options={[...WEIGHT_UNIT_OPTIONS, ...statedOptions]}
+      {...form.getFieldProps('unit')}
+    />
+  );
+}
+
+export function DateOrderQuestion({ table, form }: MappingFormProps): ReactNode {
+  const { formatDateWithYear } = useFormatter();
+  const { columns } = form.values;
+  const example = useMemo(() => findAmbiguousDate(table, columns), [columns, table]);
+  if (example === undefined) {
+    return null;
+  }
+  const options = DATE_ORDERS.flatMap((value) => {
+    const date = parseDate(example, value);
+    return date ? { value, label: formatDateWithYear(date.day) } : [];
+  });
+  return (
+    <QuestionCard
+      question={`Which date is “${example}”?`}
+      options={options}
+      {...form.getFieldProps('dateOrder')}
+    />
+  );
+}
+
+export function ProfileQuestion({ table, form }: MappingFormProps): ReactNode {
+  const { columns } = form.values;
+  const names = useMemo(() => listProfileNames(table, columns), [columns, table]);
+  if (names.length < 2) {
+    return null;
+  }
+  return (
+    <QuestionCard
+      question="Which entries are yours?"
+      options={names
+        .slice(0, MAX_PROFILE_COUNT)
+        .map((value) => ({ value, label: value || 'No name' }))}
+      {...form.getFieldProps('profileName')}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import type { RowError } from '../../domain/import/buildImportPreview';
+import { OmissionRow } from './OmissionRow';
+
+export function RowErrorItem({ rowNumber, message }: RowError): ReactNode {
+  return (
+    <OmissionRow icon={CircleAlert} color="danger" title={`Row ${rowNumber}`} message={message} />
+  );
+}
