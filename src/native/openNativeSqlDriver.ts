@@ -22,7 +22,7 @@ export async function openNativeSqlDriver(): Promise<SqlDriver> {
       ? { name: DATABASE_FILE_NAME, location: await createBackupExcludedDirectory() }
       : { name: DATABASE_FILE_NAME },
   );
-  // A large write otherwise needs a temporary file, and Android gives SQLite no directory for it.
+  // SQLite can spill a large statement to a temporary file, for which Android has no directory.
   await database.execute('PRAGMA temp_store = MEMORY');
   return {
     executeStatement: async (sql, parameters) => (await database.execute(sql, parameters)).rows,
