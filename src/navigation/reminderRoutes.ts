@@ -1,1 +1,1 @@
-export type ReminderRoute = { name: 'reminders' };
+export type ReminderRoute = { name: 'reminders' } | { name: 'reminderEditor'; reminderId?: string };
