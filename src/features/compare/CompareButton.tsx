@@ -1,5 +1,11 @@
+import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { ReactNode } from 'react';
+import { IconButton } from '../../components/IconButton';
+import { useNavigation } from '../../navigation/useNavigation';
 
 export function CompareButton(): ReactNode {
-  return null;
+  const { openModal } = useNavigation();
+  return (
+    <IconButton icon={Columns2} label="Compare" onPress={() => openModal({ name: 'compare' })} />
+  );
 }

@@ -1,5 +1,97 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gradient } from '../../components/Gradient';
+import { RevealPhotosButton } from '../../components/photos/RevealPhotosButton';
+import { Sheet } from '../../components/sheets/Sheet';
+import { useSheet } from '../../components/sheets/SheetHost';
+import { useChapterSummary } from '../../components/useChapterSummary';
+import { useRecords } from '../../database/useJournal';
+import type { Chapter } from '../../domain/records/chapter';
+import type { ModalProps } from '../../navigation/routes';
+import { useCloseWhenMissing } from '../../navigation/useNavigation';
+import { useTheme } from '../../theme/useTheme';
+import { ChapterList } from './ChapterList';
+import { ChapterPage } from './ChapterPage';
+import { ChapterPicture } from './ChapterPicture';
+import { StoryPager } from './StoryPager';
 
-export function StoryScreen(): ReactNode {
-  return null;
+const HEADER_TEXT_BOTTOM = 52;
+/** Up to offset 0.5 the header's white text has a contrast of 4.5:1 over a white photo. */
+const HEADER_SCRIM_STOPS = [
+  { offset: 0, opacity: 0.7 },
+  { offset: 0.5, opacity: 0.58 },
+  { offset: 0.62, opacity: 0.42 },
+  { offset: 0.76, opacity: 0.19 },
+  { offset: 0.88, opacity: 0.05 },
+  { offset: 1, opacity: 0 },
+];
+
+interface ChapterStoryProps {
+  chapter: Chapter;
+  onChapterChange: (chapterId: string | undefined) => void;
 }
+
+function HeaderScrim(): ReactNode {
+  const color = useTheme().colors.scrim;
+  const height = 2 * (useSafeAreaInsets().top + HEADER_TEXT_BOTTOM);
+  return (
+    <View style={[styles.headerScrim, { height }]}>
+      <Gradient stops={HEADER_SCRIM_STOPS.map((stop) => ({ ...stop, color }))} />
+    </View>
+  );
+}
+
+function ChapterStory({ chapter, onChapterChange }: ChapterStoryProps): ReactNode {
+  const chapters = useRecords('chapters');
+  const summary = useChapterSummary(chapter);
+  const showSheet = useSheet();
+  const pageIndex = chapters.indexOf(chapter);
+  const showPage = (index: number): void => onChapterChange(chapters[index]?.id);
+
+  async function chooseChapter(): Promise<void> {
+    const chosenIndex = await showSheet<number>((closeSheet) => (
+      <Sheet title="Chapters" isScrollable={false} onDismiss={closeSheet}>
+        <ChapterList selectedIndex={pageIndex} onSelect={closeSheet} />
+      </Sheet>
+    ));
+    showPage(chosenIndex ?? pageIndex);
+  }
+
+  // The next chapter's picture loads beneath the current one, so a page turn shows no blank frame.
+  const pictures = chapters
+    .slice(pageIndex, pageIndex + 2)
+    .reverse()
+    .map((item) => <ChapterPicture key={item.id} chapter={item} groundHeight="24%" />);
+
+  return (
+    <StoryPager
+      title={summary.overline}
+      titleAction={{ hint: 'choose a chapter', onPress: chooseChapter }}
+      pageIndex={pageIndex}
+      pageCount={chapters.length}
+      onPageChange={showPage}
+      background={
+        <>
+          {pictures}
+          {summary.coverPhoto && <HeaderScrim />}
+        </>
+      }
+      overlay={summary.coverPhoto && <RevealPhotosButton photos={[summary.coverPhoto]} />}
+    >
+      <ChapterPage chapter={chapter} summary={summary} />
+    </StoryPager>
+  );
+}
+
+export function StoryScreen({ chapterId }: ModalProps<'story'>): ReactNode {
+  const chapters = useRecords('chapters');
+  const [currentId, setCurrentId] = useState(chapterId);
+  const chapter = chapters.find(({ id }) => id === currentId) ?? chapters[0];
+  useCloseWhenMissing(chapter);
+  return chapter && <ChapterStory chapter={chapter} onChapterChange={setCurrentId} />;
+}
+
+const styles = StyleSheet.create({
+  headerScrim: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

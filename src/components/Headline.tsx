@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import type { QuantityPart } from '../domain/format/createWeightFormatter';
+import { Text } from './Text';
+
+interface HeadlineProps {
+  parts: readonly QuantityPart[];
+  /** Not affected by the system text size. */
+  fontSize: number;
+  /** Any color value, because artwork has colors outside the theme. */
+  color: string;
+}
+
+/** A poster-sized figure or word, with smaller units. */
+export function Headline({ parts, fontSize, color }: HeadlineProps): ReactNode {
+  const lineHeight = Math.round(fontSize * 1.16);
+  const valueStyle = { color, fontSize, lineHeight, letterSpacing: fontSize * -0.02 };
+  const unitStyle = { color, fontSize: fontSize * 0.36, lineHeight, letterSpacing: 0 };
+  return (
+    <Text preset="display" style={valueStyle}>
+      {parts.flatMap(({ value, unit }) => [
+        value,
+        unit !== undefined && <Text key={unit} preset="label" style={unitStyle}>{` ${unit}`}</Text>,
+      ])}
+    </Text>
+  );
+}

@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { buildTrendPath } from '../../domain/weight/buildTrendPath';
+import type { DailyWeight } from '../../domain/weight/weightSeries';
+import { buildDotsPath } from '../buildDotsPath';
+import { Gradient } from '../Gradient';
+import type { LandscapePalette } from './landscapePalettes';
+
+// Coordinates are in a view box of 100 by 100.
+const FAR_RIDGE = 'M0,46 C10,43 20,35 33,36 S56,46 70,46 S90,41 100,42';
+const MIDDLE_RIDGE = 'M0,50 C12,46 24,48 38,53 S62,58 76,53 S94,49 100,50';
+const NEAR_RIDGE = 'M0,85 C14,81 28,83 44,87 S78,93 100,86';
+const TREND_TOP = 56;
+const TREND_BOX = { width: 100, height: 21, inset: 0 };
+const RIDGE_WITHOUT_TREND = 'M0,14 C18,14 30,5 50,6 S82,16 100,12';
+const SUN_Y = 39;
+const SUN_DISCS = [
+  { radius: 21, opacity: 0.12 },
+  { radius: 15, opacity: 0.22 },
+  { radius: 9.5, opacity: 1 },
+];
+const STARS_PATH = buildDotsPath(
+  [9, 24, 4, 17, 28, 7, 14, 2, 11, 22].map((y, index) => ({ x: 5 + index * 10, y })),
+  0.28,
+);
+const TREES_PATH = [
+  buildTreePath(7, 85, 15),
+  buildTreePath(14, 84, 10),
+  buildTreePath(93, 89.5, 9),
+].join(' ');
+
+/** Returns three stacked triangles that stand on (`x`, `baseY`). */
+function buildTreePath(x: number, baseY: number, height: number): string {
+  return [0, 1, 2]
+    .map((tierIndex) => {
+      const halfWidth = height * (0.27 - 0.055 * tierIndex);
+      const bottomY = baseY - height * 0.27 * tierIndex;
+      return `M${x - halfWidth},${bottomY} H${x + halfWidth} L${x},${bottomY - height * 0.48} Z`;
+    })
+    .join(' ');
+}
+
+function Hill({ ridge, color }: { ridge: string; color: string }): ReactNode {
+  return <Path d={`${ridge} V101 H0 Z`} fill={color} />;
+}
+
+interface TrendLandscapeProps {
+  weights: readonly DailyWeight[];
+  palette: LandscapePalette;
+  /** Extends the nearest hill downward, as a background for text. */
+  groundHeight?: DimensionValue;
+}
+
+/** Fills its parent with a landscape in which the outlined ridge is the trend of `weights`. */
+export function TrendLandscape({
+  weights,
+  palette: { sky, sun, sunX, hills, hasStars },
+  groundHeight = 0,
+}: TrendLandscapeProps): ReactNode {
+  const trendRidge = buildTrendPath(weights, TREND_BOX)?.pathData;
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: hills[3] }]}>
+      <View style={styles.sky}>
+        <Gradient stops={[{ color: sky[0] }, { color: sky[1], offset: 0.66 }]} />
+        <View style={styles.scene}>
+          <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+            {hasStars && <Path d={STARS_PATH} fill={sun} fillOpacity={0.7} />}
+            {SUN_DISCS.map(({ radius, opacity }) => (
+              <Circle
+                key={radius}
+                cx={sunX}
+                cy={SUN_Y}
+                r={radius}
+                fill={sun}
+                fillOpacity={opacity}
+              />
+            ))}
+            <Hill ridge={FAR_RIDGE} color={hills[0]} />
+            <Hill ridge={MIDDLE_RIDGE} color={hills[1]} />
+            <G transform={`translate(0 ${TREND_TOP})`}>
+              <Hill ridge={trendRidge ?? RIDGE_WITHOUT_TREND} color={hills[2]} />
+              {trendRidge !== undefined && (
+                <Path
+                  d={trendRidge}
+                  fill="none"
+                  stroke={sun}
+                  strokeWidth={0.7}
+                  strokeLinecap="square"
+                />
+              )}
+            </G>
+            <Path d={TREES_PATH} fill={hills[3]} />
+            <Hill ridge={NEAR_RIDGE} color={hills[3]} />
+          </Svg>
+        </View>
+      </View>
+      <View style={{ height: groundHeight }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  sky: { flex: 1 },
+  // The overlap hides a seam of sky where the scene ends between two pixels.
+  scene: { position: 'absolute', bottom: -1, width: '100%', aspectRatio: 1 },
+});

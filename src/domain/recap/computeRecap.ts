@@ -1,0 +1,126 @@
+import { getMonthRange, getYearRange } from '../dates/calendar';
+import type { DayRange, EpochDay } from '../dates/epochDay';
+import { EPSILON } from '../math';
+import { deduplicatePhotos } from '../photos/photoLists';
+import { hasWeighInInRange } from '../chapters/automaticChapters';
+import { getChapterRange } from '../records/chapter';
+import { getInjectionDay } from '../records/injection';
+import type { Journal } from '../records/journal';
+import type { Profile } from '../records/profile';
+import type { Tag } from '../records/tag';
+import { getWeighInDay, type PhotoReference, type WeighIn } from '../records/weighIn';
+import { sliceByDayRange } from '../sortedArrays';
+import { rankTagsByUsage } from '../tags/tagRules';
+import { computePeriodChange, type PeriodChange } from '../weight/computePeriodChange';
+import { findStartWeighIn, getGoalDirection, type GoalDirection } from '../weight/goal';
+import { getDailyMeans, type DailyWeight, type WeightSeries } from '../weight/weightSeries';
+
+const TOP_TAG_COUNT = 3;
+/** A smaller change is shown as 0.0 kg. */
+const MIN_BEST_MONTH_CHANGE_KG = 0.05;
+const MAX_STEADY_CHANGE_KG = 1;
+
+export interface RecapSource extends Pick<
+  Journal,
+  'weighIns' | 'chapters' | 'injections' | 'tags'
+> {
+  profile: Profile;
+  series: WeightSeries;
+}
+
+export interface MonthChange {
+  startDay: EpochDay;
+  /** Undefined with fewer than two days of data. */
+  changeKg: number | undefined;
+}
+
+export interface BestMonth extends MonthChange {
+  changeKg: number;
+}
+
+export type YearTrend = 'towardGoal' | 'steady' | 'awayFromGoal';
+
+export interface YearChange extends PeriodChange {
+  trend: YearTrend;
+}
+
+export interface Recap {
+  year: number;
+  range: DayRange;
+  dailyMeans: DailyWeight[];
+  /** Undefined with fewer than two days of data. */
+  change: YearChange | undefined;
+  /** January to December. */
+  months: MonthChange[];
+  /** Undefined when no month moved toward the goal. */
+  bestMonth: BestMonth | undefined;
+  weighInCount: number;
+  chapterCount: number;
+  photoCount: number;
+  /** One element per injection. */
+  injectionDays: EpochDay[];
+  topTags: Tag[];
+  /** Up to three: from the start, the middle and the end of the year. */
+  featuredPhotos: PhotoReference[];
+}
+
+function listMonthChanges(series: WeightSeries, yearRange: DayRange): MonthChange[] {
+  const months: MonthChange[] = [];
+  let range = getMonthRange(yearRange.startDay);
+  while (range.endDay <= yearRange.endDay) {
+    const changeKg = computePeriodChange(series, range)?.changeKg;
+    months.push({ startDay: range.startDay, changeKg });
+    range = getMonthRange(range.endDay + 1);
+  }
+  return months;
+}
+
+function findBestMonth(
+  months: readonly MonthChange[],
+  direction: GoalDirection,
+): BestMonth | undefined {
+  return months
+    .flatMap(({ startDay, changeKg }) => (changeKg === undefined ? [] : { startDay, changeKg }))
+    .filter(({ changeKg }) => changeKg * direction >= MIN_BEST_MONTH_CHANGE_KG - EPSILON)
+    .sort((first, second) => (second.changeKg - first.changeKg) * direction)[0];
+}
+
+function classifyChange(changeKg: number, direction: GoalDirection): YearTrend {
+  if (Math.abs(changeKg) <= MAX_STEADY_CHANGE_KG + EPSILON) {
+    return 'steady';
+  }
+  return changeKg * direction > 0 ? 'towardGoal' : 'awayFromGoal';
+}
+
+function selectFeaturedPhotos(weighIns: readonly WeighIn[]): PhotoReference[] {
+  const photos = weighIns.flatMap((weighIn) => weighIn.photos[0] ?? []);
+  const indexes = [0, Math.floor(photos.length / 2), photos.length - 1];
+  return deduplicatePhotos(indexes.flatMap((index) => photos[index] ?? []));
+}
+
+export function computeRecap(source: RecapSource, year: number): Recap {
+  const { profile, series } = source;
+  const range = getYearRange(year);
+  const weighIns = sliceByDayRange(source.weighIns, range, getWeighInDay);
+  const startKg = findStartWeighIn(source.weighIns, profile)?.weightKg;
+  const direction = getGoalDirection(startKg, profile.goalKg);
+  const change = computePeriodChange(series, range);
+  const months = listMonthChanges(series, range);
+
+  return {
+    year,
+    range,
+    dailyMeans: getDailyMeans(series, range),
+    change: change && { ...change, trend: classifyChange(change.changeKg, direction) },
+    months,
+    bestMonth: findBestMonth(months, direction),
+    weighInCount: weighIns.length,
+    chapterCount: source.chapters.filter((chapter) =>
+      hasWeighInInRange(weighIns, getChapterRange(chapter)),
+    ).length,
+    photoCount: weighIns.reduce((count, { photos }) => count + photos.length, 0),
+    injectionDays: sliceByDayRange(source.injections, range, getInjectionDay).map(getInjectionDay),
+    topTags: rankTagsByUsage(source.tags, weighIns).slice(0, TOP_TAG_COUNT),
+    featuredPhotos: selectFeaturedPhotos(weighIns),
+  };
+}

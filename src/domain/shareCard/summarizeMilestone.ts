@@ -1,0 +1,66 @@
+import { listWeighInsOnDay } from '../compare/weighInSelection';
+import type { Formatter } from '../format/createFormatter';
+import type { Milestone } from '../milestones/milestone';
+import type { CardSource } from './cardTypes';
+import { listEndpointWeights } from './listEndpointWeights';
+import type { SubjectSummary } from './SubjectSummary';
+
+function formatMilestoneText(
+  milestone: Milestone,
+  formatter: Formatter,
+): Pick<SubjectSummary, 'headline' | 'caption'> {
+  const dayCount = milestone.range.endDay - milestone.range.startDay;
+  const duration = formatter.formatCount(Math.max(dayCount, 1), 'day');
+  switch (milestone.kind) {
+    case 'change': {
+      const amount = milestone.amount * milestone.direction;
+      return {
+        headline: [{ value: formatter.formatSignedDecimal(amount, 1), unit: formatter.unit }],
+        caption: dayCount > 1 ? `${duration}, one at a time` : 'One day at a time',
+      };
+    }
+    case 'percent': {
+      const percent = milestone.percent * milestone.direction;
+      return {
+        headline: [{ value: `${formatter.formatSignedDecimal(percent, 0)}%` }],
+        caption: `from where I began, in ${duration}`,
+      };
+    }
+    case 'halfway':
+      return { headline: [{ value: 'Halfway' }], caption: `to my goal, in ${duration}` };
+    case 'goal':
+      return { headline: [{ value: 'I did it' }], caption: `Goal reached in ${duration}` };
+    case 'injectionCount':
+      return {
+        headline: [{ value: `Shot ${milestone.count}` }],
+        caption: milestone.count === 1 ? 'A new chapter begins' : 'Still showing up for myself',
+      };
+    case 'daysOffGlp1':
+      return {
+        headline: [{ value: `Day ${milestone.count}` }],
+        caption: 'off GLP-1, one day at a time',
+      };
+  }
+}
+
+export function summarizeMilestone(
+  milestone: Milestone,
+  { weighIns, series }: CardSource,
+  formatter: Formatter,
+): SubjectSummary {
+  const { range } = milestone;
+  return {
+    ...formatMilestoneText(milestone, formatter),
+    overline: 'Milestone',
+    dateLabel: formatter.formatMonth(range.endDay),
+    range,
+    exactWeightsKg:
+      milestone.category === 'weight'
+        ? [milestone.startKg, milestone.reachedKg]
+        : listEndpointWeights(series, range),
+    photos: listWeighInsOnDay(weighIns, range.endDay)
+      .flatMap(({ photos }) => photos)
+      .slice(0, 1),
+    isAboutMedication: milestone.category === 'medication',
+  };
+}

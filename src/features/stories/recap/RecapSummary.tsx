@@ -1,0 +1,131 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Headline } from '../../../components/Headline';
+import { getLandscapePalette } from '../../../components/landscape/landscapePalettes';
+import { TrendLandscape } from '../../../components/landscape/TrendLandscape';
+import { Photo } from '../../../components/photos/Photo';
+import { PhotoFan } from '../../../components/photos/PhotoFan';
+import { usePhotoState } from '../../../components/photos/PhotoStateProvider';
+import { Text } from '../../../components/Text';
+import { formatEpochDay } from '../../../domain/dates/calendar';
+import { clampValue } from '../../../domain/math';
+import type { Recap } from '../../../domain/recap/computeRecap';
+import { formatChapterCount } from '../../../domain/recap/formatChapterCount';
+import { useFormatter } from '../../../services/useFormatter';
+import { RADII, SPACING } from '../../../theme/tokens';
+import { RECAP_COLORS } from './RecapPage';
+
+const MIN_FAN_WIDTH = 150;
+const MAX_FAN_WIDTH = 280;
+/** The window height at and below which the other content leaves no room for the fan. */
+const RESERVED_HEIGHT = 560;
+
+/** Landscapes of the year's trend take the position of absent and missing photos. */
+function RecapFan({ recap }: { recap: Recap }): ReactNode {
+  const { isPhotoMissing } = usePhotoState();
+  const freeHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const photos = recap.featuredPhotos.filter((photo) => !isPhotoMissing(photo));
+  const [left, center, right] = (photos.length === 1 ? [-1, 0, 1] : [0, 1, 2]).map(
+    (photoIndex, index) => {
+      const photo = photos[photoIndex];
+      return photo ? (
+        <Photo photo={photo} style={StyleSheet.absoluteFill} />
+      ) : (
+        <TrendLandscape weights={recap.dailyMeans} palette={getLandscapePalette(index)} />
+      );
+    },
+  );
+  const width = clampValue(freeHeight, MIN_FAN_WIDTH, MAX_FAN_WIDTH);
+  return <PhotoFan width={width} left={left} center={center} right={right} />;
+}
+
+function SummaryTile({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.tile}>
+      <Text preset="caption" style={styles.tileLabel}>
+        {label}
+      </Text>
+      <Text preset="heading" maxScale={1.1}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function RecapSummary({ recap }: { recap: Recap }): ReactNode {
+  const { formatInteger, getWeightChangeParts } = useFormatter();
+  const { year, chapterCount, change, bestMonth } = recap;
+  const counts = [
+    { label: 'Weigh-ins', count: recap.weighInCount },
+    { label: 'Shots', count: recap.injectionDays.length },
+    { label: 'Photos', count: recap.photoCount },
+  ].filter(({ count }) => count > 0);
+
+  return (
+    <View style={styles.page}>
+      <View style={styles.heading}>
+        <RecapFan recap={recap} />
+        <Text role="heading" preset="heading" align="center" style={styles.title}>
+          {year} in {chapterCount > 0 ? formatChapterCount(chapterCount) : 'review'}
+        </Text>
+        {change && (
+          <Headline
+            parts={getWeightChangeParts(change.changeKg)}
+            fontSize={68}
+            color={RECAP_COLORS.highlight}
+          />
+        )}
+      </View>
+      <View style={styles.wrappingRow}>
+        {bestMonth && (
+          <SummaryTile label="Best month" value={formatEpochDay(bestMonth.startDay, 'MMMM')} />
+        )}
+        {counts.map(({ label, count }) => (
+          <SummaryTile key={label} label={label} value={formatInteger(count)} />
+        ))}
+      </View>
+      <View style={styles.wrappingRow}>
+        {recap.topTags.map(({ id, label }) => (
+          <View key={id} style={styles.tag}>
+            <Text preset="label">{label}</Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.xs,
+  },
+  heading: { alignItems: 'center' },
+  title: { marginTop: SPACING.md },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+  tile: {
+    flexGrow: 1,
+    minWidth: '48%',
+    gap: 2,
+    paddingLeft: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.card,
+    backgroundColor: RECAP_COLORS.surface,
+  },
+  tileLabel: { color: RECAP_COLORS.highlight },
+  tag: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 7,
+    borderRadius: RADII.card,
+    backgroundColor: RECAP_COLORS.surface,
+  },
+});
