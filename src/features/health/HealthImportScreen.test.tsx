@@ -153,7 +153,7 @@ describe('the import', () => {
 
     await pressButtons(SOURCE_ROW, 'Import 2 weigh-ins', 'Done');
 
-    expect(screen.getByText('80.0 kg')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Latest: 80\.0 kg/)).toBeOnTheScreen();
   });
 
   it('can be retried after a failed write', async () => {

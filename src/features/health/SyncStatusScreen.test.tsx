@@ -19,7 +19,7 @@ describe('automatic sync', () => {
   it('runs at launch', async () => {
     await renderWithSyncEnabled();
 
-    expect(await screen.findByText('81.0 kg')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Latest: 81\.0 kg/)).toBeOnTheScreen();
   });
 
   it('runs on a return to the foreground', async () => {
@@ -28,7 +28,7 @@ describe('automatic sync', () => {
     services.healthStore.upsertSample('weight', buildHealthSample('second', 80));
     await runAndSettle(services.appLifecycle.emitForeground);
 
-    expect(await screen.findByText('80.0 kg')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Latest: 80\.0 kg/)).toBeOnTheScreen();
   });
 });
 
