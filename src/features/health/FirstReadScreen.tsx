@@ -65,7 +65,7 @@ export function FirstReadScreen({
           message={
             sampleCount > 0
               ? `${formatCount(sampleCount, 'reading')} so far`
-              : 'You’ll see a preview before anything is added.'
+              : 'You’ll see a preview first.'
           }
         />
       </HealthScreen>

@@ -6,9 +6,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconBadge } from '../../components/IconBadge';
 import type { HealthPermission } from '../../services/HealthStore';
 import { useServices } from '../../services/useServices';
+import { AccessInstructions } from './AccessInstructions';
 import { HealthScreen } from './HealthScreen';
 import { SyncRules } from './SyncRules';
 import { useHealthSettingsLink } from './useHealthSettingsLink';
+
+const MANUAL_ENTRY_MESSAGE = 'You can still log weigh-ins by hand or import a file.';
 
 interface HealthAccessScreenProps {
   permission: Exclude<HealthPermission, 'granted'>;
@@ -16,7 +19,7 @@ interface HealthAccessScreenProps {
 }
 
 export function HealthAccessScreen({ permission, onRequest }: HealthAccessScreenProps): ReactNode {
-  const { displayName, permissionInstructions } = useServices().healthStore;
+  const { displayName } = useServices().healthStore;
   const openHealthSettings = useHealthSettingsLink();
   const noAccessBadge = <IconBadge icon={HeartOff} tone="neutral" size={64} />;
 
@@ -27,7 +30,7 @@ export function HealthAccessScreen({ permission, onRequest }: HealthAccessScreen
           <EmptyState
             illustration={<IconBadge icon={Heart} size={64} />}
             title={`Connect ${displayName}`}
-            message="Bring in weight, body fat, lean mass and heart rate from your scale, watch and other apps. Next, you choose what to allow."
+            message="Bring in weight, body fat, lean mass and heart rate from your scale, watch and other apps."
           />
           <SyncRules />
         </HealthScreen>
@@ -40,8 +43,9 @@ export function HealthAccessScreen({ permission, onRequest }: HealthAccessScreen
           <EmptyState
             illustration={noAccessBadge}
             title="Access is off"
-            message={`You can still log weigh-ins by hand or import a file. Changed your mind? ${permissionInstructions}`}
+            message={MANUAL_ENTRY_MESSAGE}
           />
+          <AccessInstructions />
         </HealthScreen>
       );
     case 'unavailable':
@@ -50,7 +54,7 @@ export function HealthAccessScreen({ permission, onRequest }: HealthAccessScreen
           <EmptyState
             illustration={noAccessBadge}
             title="Not available on this phone"
-            message="You can still log weigh-ins by hand or import a file."
+            message={MANUAL_ENTRY_MESSAGE}
           />
         </HealthScreen>
       );

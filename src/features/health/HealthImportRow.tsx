@@ -1,5 +1,1 @@
-import type { ReactNode } from 'react';
-
-export function HealthImportRow(): ReactNode {
-  return null;
-}
+export { HealthSourceRow as HealthImportRow } from '../../components/health/HealthSourceRow';

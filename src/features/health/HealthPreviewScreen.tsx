@@ -5,6 +5,8 @@ import { Button } from '../../components/Button';
 import { ImportSummary } from '../../components/importPreview/ImportSummary';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { ModalHeader } from '../../components/ModalHeader';
+import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useDatabase } from '../../database/useJournal';
 import type { HealthChanges } from '../../domain/health/healthChanges';
@@ -12,7 +14,6 @@ import { planWeighInSync } from '../../domain/health/planWeighInSync';
 import { useFormatter } from '../../services/useFormatter';
 import { useServices } from '../../services/useServices';
 import { HealthDataRows } from './HealthDataRows';
-import { HealthScreen } from './HealthScreen';
 
 export interface ImportControls {
   isImporting: boolean;
@@ -42,7 +43,8 @@ export function HealthPreviewScreen({
   const label = newCount > 0 ? `Import ${formatCount(newCount, 'weigh-in')}` : 'Turn on sync';
 
   return (
-    <HealthScreen
+    <Screen
+      header={<ModalHeader title="Import" />}
       footer={<Button label={label} isBusy={isImporting} onPress={() => onImport(changes)} />}
     >
       <ImportSummary sourceName={displayName} records={records} />
@@ -71,6 +73,6 @@ export function HealthPreviewScreen({
           </ListGroup>
         </Section>
       )}
-    </HealthScreen>
+    </Screen>
   );
 }

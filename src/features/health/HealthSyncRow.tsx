@@ -10,8 +10,6 @@ import { useServices } from '../../services/useServices';
 import { formatLastSync } from './formatLastSync';
 import { useHealthSyncStatus } from './useHealthSync';
 
-const STATUS_LABELS = { idle: 'On', running: 'Syncing…', failed: 'Couldn’t sync' };
-
 export function HealthSyncRow(): ReactNode {
   const { displayName } = useServices().healthStore;
   const { permission } = useHealthPermission();
@@ -23,14 +21,20 @@ export function HealthSyncRow(): ReactNode {
     return null;
   }
 
-  const enabledLabel = permission === 'granted' ? STATUS_LABELS[status] : 'Needs access';
+  const statusTexts = {
+    idle: formatLastSync(state?.lastSyncedAt, formatter),
+    running: 'Syncing…',
+    failed: 'Couldn’t sync',
+  };
+  const statusText = permission === 'granted' ? statusTexts[status] : 'Needs access on this phone';
+  const needsAttention = permission !== 'granted' || status === 'failed';
   return (
     <ListRow
       icon={Heart}
-      tone="neutral"
+      tone={state?.isEnabled && needsAttention ? 'notice' : 'neutral'}
       title={displayName}
-      value={state?.isEnabled ? enabledLabel : 'Off'}
-      subtitle={state?.isEnabled ? formatLastSync(state.lastSyncedAt, formatter) : undefined}
+      value={state?.isEnabled ? undefined : 'Off'}
+      subtitle={state?.isEnabled ? statusText : undefined}
       onPress={() => openModal({ name: 'healthImport' })}
     />
   );

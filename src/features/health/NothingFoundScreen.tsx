@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconBadge } from '../../components/IconBadge';
 import { useServices } from '../../services/useServices';
+import { AccessInstructions } from './AccessInstructions';
 import { HealthScreen } from './HealthScreen';
 import { useHealthSettingsLink } from './useHealthSettingsLink';
 
@@ -17,7 +18,7 @@ export function NothingFoundScreen({
   isEnabling,
   onEnableSync,
 }: NothingFoundScreenProps): ReactNode {
-  const { displayName, permissionInstructions } = useServices().healthStore;
+  const { displayName } = useServices().healthStore;
   const openHealthSettings = useHealthSettingsLink();
   return (
     <HealthScreen
@@ -36,8 +37,9 @@ export function NothingFoundScreen({
       <EmptyState
         illustration={<IconBadge icon={SearchX} tone="neutral" size={64} />}
         title="No weights found"
-        message={`If you expected some, check that access to Weight is on. ${permissionInstructions}`}
+        message="If you expected some, check that access to Weight is on."
       />
+      <AccessInstructions />
     </HealthScreen>
   );
 }

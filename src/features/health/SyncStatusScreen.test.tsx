@@ -39,7 +39,7 @@ describe('the Settings row', () => {
     await openTab('Settings');
 
     expect(
-      screen.getByRole('button', { name: 'Apple Health, On, Last sync: Today, 9:00 AM' }),
+      screen.getByRole('button', { name: 'Apple Health, Last sync: Today, 9:00 AM' }),
     ).toBeOnTheScreen();
   });
 
