@@ -6,7 +6,7 @@ import type { TrendCurve } from '../weight/buildTrendPath';
 // WidgetSnapshot.swift and WidgetSnapshot.kt decode these types from JSON.
 
 export interface WidgetWeight {
-  /** `Latest` on the day of the latest weigh-in, afterwards its date. */
+  /** The latest weigh-in's date: `Today`, `Yesterday` or `Jan 8`. */
   caption: string;
   /** The latest weight or, while that is hidden, the weekly change. */
   headline: QuantityPart[];

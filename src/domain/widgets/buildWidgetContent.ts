@@ -71,7 +71,8 @@ function buildWidgetWeight(
   const formatter = createFormatter(region, profile.unit, day);
   const trend = computeRecentWeeklyTrend(series, day, region.firstWeekday);
   return {
-    caption: latestDay >= day ? 'Latest' : formatter.formatRelativeDate(latestDay),
+    // After westward travel, the weigh-in's local date can be later than `day`.
+    caption: formatter.formatRelativeDate(Math.min(latestDay, day)),
     ...(profile.hideWeightInWidgets
       ? formatHiddenWeight(trend, formatter)
       : formatVisibleWeight(latestWeighIn.weightKg, trend, formatter)),

@@ -78,7 +78,7 @@ describe('weight', () => {
   });
 
   it.each([
-    [0, 'Latest'],
+    [0, 'Today'],
     [1, 'Yesterday'],
     [9, 'Jan 8'],
     [365, 'Jan 8, 2027'],

@@ -18,7 +18,6 @@ import { Wallpaper } from './Wallpaper';
 import { EmptyTile, WidgetTile } from './WidgetTile';
 
 const COUNTER_ICONS = { sinceLastShot: Syringe, offGlp1: Leaf };
-const EMPTY_WEIGHT_PROPS = { icon: CirclePlus, message: EMPTY_WEIGHT_TEXT };
 const TREND_LINE_HEIGHT = 56;
 
 export function HomeScreenPreview({ content }: { content: PreviewContent }): ReactNode {
@@ -40,7 +39,14 @@ function describeWeight({ caption, headline, detail }: WidgetWeight): string {
 
 function WeightTile({ weight }: PreviewContent): ReactNode {
   if (!weight) {
-    return <EmptyTile widgetName="Latest weight widget" size="small" {...EMPTY_WEIGHT_PROPS} />;
+    return (
+      <EmptyTile
+        widgetName="Latest weight widget"
+        size="small"
+        icon={CirclePlus}
+        message={EMPTY_WEIGHT_TEXT}
+      />
+    );
   }
   const isInStones = weight.headline.length > 1;
   return (
@@ -90,7 +96,14 @@ function ProgressTile({ weight, counter }: PreviewContent): ReactNode {
   const { fontScale } = useTheme();
   const trendWeights = getWidgetTrendWeights(useWeightSeries());
   if (!weight) {
-    return <EmptyTile widgetName="Weekly progress widget" size="medium" {...EMPTY_WEIGHT_PROPS} />;
+    return (
+      <EmptyTile
+        widgetName="Weekly progress widget"
+        size="medium"
+        icon={CirclePlus}
+        message="Log your first weigh‑in, and your trend will grow here."
+      />
+    );
   }
   return (
     <WidgetTile size="medium" label={`Weekly progress widget: ${describeWeight(weight)}`}>

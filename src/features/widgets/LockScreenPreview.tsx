@@ -4,7 +4,7 @@ import { Text } from '../../components/Text';
 import { joinQuantityParts } from '../../domain/format/createWeightFormatter';
 import { useFormatter } from '../../services/useFormatter';
 import { useToday } from '../../services/useToday';
-import { RADII, SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { COLORS_BY_SCHEME, RADII, SPACING, TYPOGRAPHY } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { EMPTY_WEIGHT_TEXT, type PreviewContent } from './usePreviewContent';
 import { Wallpaper } from './Wallpaper';
@@ -65,7 +65,7 @@ export function LockScreenPreview({ content }: { content: PreviewContent }): Rea
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  scrim: { backgroundColor: colors.scrim, opacity: 0.6 },
+  scrim: { backgroundColor: COLORS_BY_SCHEME.dark.doseMuted, opacity: 0.75 },
   screen: { alignItems: 'center', paddingVertical: SPACING.sm },
   clock: { fontFamily: TYPOGRAPHY.bodyStrong.fontFamily },
   accessories: { flexDirection: 'row', gap: SPACING.md, marginTop: SPACING.sm },

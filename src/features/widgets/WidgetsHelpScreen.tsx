@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
+import { Text } from '../../components/Text';
 import { useProfileUpdate } from '../../components/useProfileUpdate';
 import { useProfile } from '../../database/useJournal';
 import { useServices } from '../../services/useServices';
@@ -19,7 +20,7 @@ import { useWidgetUpdates } from './useWidgetUpdates';
 const HOME_SCREEN_STEPS = {
   ios: [
     'Touch and hold an empty spot on your home screen.',
-    'Tap Edit, then Add Widget. On iOS 17, tap +.',
+    'In the top corner, tap +, or Edit and then Add Widget.',
     'Choose Weight Journal, pick a widget and tap Add Widget.',
   ],
   android: [
@@ -31,7 +32,7 @@ const HOME_SCREEN_STEPS = {
 
 const LOCK_SCREEN_STEPS = [
   'Touch and hold your lock screen, then tap Customize.',
-  'Tap Add Widgets and choose Weight Journal.',
+  'Tap Add Widgets, then choose Weight Journal from the list.',
 ];
 
 export function WidgetsHelpScreen(): ReactNode {
@@ -68,6 +69,10 @@ export function WidgetsHelpScreen(): ReactNode {
         <Section title="Add to your lock screen">
           <LockScreenPreview content={content} />
           <SetupSteps steps={LOCK_SCREEN_STEPS} />
+          <Text preset="detail" color="textMuted">
+            To hide these until you unlock, turn off Lock Screen Widgets in your phone’s passcode
+            settings.
+          </Text>
         </Section>
       )}
     </Screen>

@@ -10,6 +10,7 @@
     <string name="widget_day_counter_description">The day count from Home, if your journal has one.</string>
     <string name="widget_day_number">Day %1$d</string>
     <string name="widget_empty_weight">Log your first weigh‑in</string>
+    <string name="widget_empty_progress">Log your first weigh‑in, and your trend will grow here.</string>
     <string name="widget_empty_trend">Weigh in on another day to see your trend.</string>
     <string name="widget_empty_counter">Nothing to count yet</string>
 
