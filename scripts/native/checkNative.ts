@@ -18,6 +18,10 @@ interface AutolinkingConfig {
   dependencies: Record<string, { platforms: Record<Platform, object | null> }>;
 }
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 /** Returns the command's standard output. A failure throws with both output streams. */
 function runReactNative(command: string, options: Record<string, string> = {}): string {
   const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
@@ -59,7 +63,8 @@ function checkCodegen(platform: Platform, outputDirectory: string): void {
 }
 
 function checkBundleSources(sourceMapPath: string): void {
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as IndexSourceMap;
+  const sources = sections.flatMap(({ map }) => map.sources);
   if (!sources.includes(path.resolve('index.js'))) {
     throw new Error(`sources in ${sourceMapPath} must be absolute paths that include index.js`);
   }
