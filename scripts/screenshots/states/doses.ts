@@ -108,5 +108,5 @@ export const SCREEN_STATES: ScreenState[] = [
   },
   defineState('side-effects', 'glp1', /^Thursday, January 7/, 'Side effects'),
   { ...defineState('side-effects-invalid', 'glp1', 'Side effects', 'Save'), height: 1400 },
-  defineState('interval', 'taper', /^Shots/),
+  defineState('interval', 'taper', /^Schedule/),
 ];

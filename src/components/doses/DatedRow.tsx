@@ -25,16 +25,18 @@ export function DatedRow({ title, value, detail = '', ...buttonProps }: DatedRow
   return (
     <View style={styles.row}>
       <EntryButton description={[title, value, detail].filter(Boolean).join(', ')} {...buttonProps}>
-        <View style={styles.content}>
-          <View style={styles.text}>
-            <Text preset="bodyStrong">{title}</Text>
-            {detail !== '' && (
-              <Text preset="detail" color="textMuted">
-                {detail}
-              </Text>
-            )}
+        <View>
+          <View style={styles.titleLine}>
+            <Text preset="bodyStrong" style={styles.title}>
+              {title}
+            </Text>
+            <Chip tone="dose" label={value} />
           </View>
-          <Chip tone="dose" label={value} />
+          {detail !== '' && (
+            <Text preset="detail" color="textMuted">
+              {detail}
+            </Text>
+          )}
         </View>
       </EntryButton>
     </View>
@@ -43,6 +45,12 @@ export function DatedRow({ title, value, detail = '', ...buttonProps }: DatedRow
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
-  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  text: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  title: { flexShrink: 1 },
 }));

@@ -4,10 +4,14 @@ import type { Formatter } from '../format/createFormatter';
 import type { Injection } from '../records/injection';
 import type { DayCounter } from './doseSchedule';
 
+export const DAY_COUNTER_LABELS: Record<DayCounter['kind'], string> = {
+  sinceLastShot: 'since last shot',
+  offGlp1: 'off GLP-1',
+};
+
 /** `Day 3 since last shot` or `Day 24 off GLP-1`. */
 export function formatDayCounter({ kind, dayNumber }: DayCounter, formatter: Formatter): string {
-  const suffix = kind === 'offGlp1' ? 'off GLP-1' : 'since last shot';
-  return `Day ${formatter.formatInteger(dayNumber)} ${suffix}`;
+  return `Day ${formatter.formatInteger(dayNumber)} ${DAY_COUNTER_LABELS[kind]}`;
 }
 
 /** `Every day` or `Every 10 days`. */

@@ -16,7 +16,7 @@ function describeStep(
   plan: TaperPlan,
   step: TaperStep,
   today: EpochDay,
-  { formatDose, formatLongDate }: Formatter,
+  { formatDose, formatDate }: Formatter,
 ): TaperDescription {
   const stepIndex = plan.steps.indexOf(step);
   const endDay = toEpochDay(plan.steps[stepIndex + 1]?.startDate ?? plan.stopDate);
@@ -27,7 +27,7 @@ function describeStep(
   }
   return {
     statusLabel,
-    headline: `${doseText} until ${formatLongDate(endDay)}`,
+    headline: `${doseText} until ${formatDate(endDay)}`,
     detail: `Taper ${statusLabel.toLowerCase()} · ${formatInterval(step.intervalDays).toLowerCase()}`,
   };
 }
@@ -41,14 +41,14 @@ export function describeTaper(
   if (currentStep) {
     return describeStep(plan, currentStep, today, formatter);
   }
-  const { formatCount, formatLongDate } = formatter;
+  const { formatCount, formatDate } = formatter;
   const stopDay = toEpochDay(plan.stopDate);
   switch (status) {
     case 'planned':
       return {
         statusLabel: 'Planned',
-        headline: `Taper starts ${formatLongDate(toEpochDay(plan.steps[0].startDate))}`,
-        detail: `${formatCount(plan.steps.length, 'step')} until ${formatLongDate(stopDay)}`,
+        headline: `Taper starts ${formatDate(toEpochDay(plan.steps[0].startDate))}`,
+        detail: `${formatCount(plan.steps.length, 'step')} until ${formatDate(stopDay)}`,
       };
     case 'cancelled':
       return {
@@ -61,13 +61,13 @@ export function describeTaper(
       return {
         statusLabel: 'Shots resumed',
         headline: 'Your story goes on',
-        detail: `You logged a shot after ${formatLongDate(stopDay)}, so Home counts from your last shot again. Your plan and check-ins stay here.`,
+        detail: `You logged a shot after ${formatDate(stopDay)}, so Home counts from your last shot again. Your plan and check-ins stay here.`,
       };
     default:
       return {
         statusLabel: 'Completed',
         headline: formatDayCounter(createOffGlp1Counter(stopDay, today), formatter),
-        detail: `Since ${formatLongDate(stopDay)}`,
+        detail: `Since ${formatDate(stopDay)}`,
       };
   }
 }

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { useMedicationRecords, useVisibleTags } from '../../database/useVisibleRecords';
 import type { EpochDay } from '../../domain/dates/epochDay';
 import { findDailyLog, getInjectionsOnDay } from '../../domain/doses/dayRecords';
-import { formatDrugAndDose, formatTimeAndSite } from '../../domain/doses/doseText';
+import { formatTimeAndSite } from '../../domain/doses/doseText';
 import { describeSymptoms } from '../../domain/doses/symptoms';
 import type { DoseRoute } from '../../navigation/doseRoutes';
 import { useFormatter } from '../../services/useFormatter';
@@ -20,8 +20,8 @@ interface DaySheetProps {
   onClose: (route?: DoseRoute) => void;
 }
 
-function joinLines(lines: string[]): string | undefined {
-  return lines.filter(Boolean).join('\n') || undefined;
+function formatSubtitle(lines: string[], note: string): string | undefined {
+  return [...lines, note && `“${note}”`].filter(Boolean).join('\n') || undefined;
 }
 
 export function DaySheet({ day, onClose }: DaySheetProps): ReactNode {
@@ -45,8 +45,9 @@ export function DaySheet({ day, onClose }: DaySheetProps): ReactNode {
               key={injection.id}
               icon={Syringe}
               tone="dose"
-              title={formatDrugAndDose(injection, formatter)}
-              subtitle={joinLines([formatTimeAndSite(injection, formatter), injection.note])}
+              title={injection.drug}
+              value={formatter.formatDose(injection.doseMg)}
+              subtitle={formatSubtitle([formatTimeAndSite(injection, formatter)], injection.note)}
               onPress={() => onClose({ name: 'injectionEditor', injectionId: injection.id })}
             />
           ))}
@@ -55,7 +56,7 @@ export function DaySheet({ day, onClose }: DaySheetProps): ReactNode {
               icon={Activity}
               tone="notice"
               title="Side effects"
-              subtitle={joinLines([...describeSymptoms(log.symptoms, tags), log.note])}
+              subtitle={formatSubtitle(describeSymptoms(log.symptoms, tags), log.note)}
               onPress={() => onClose({ name: 'sideEffectEditor', day })}
             />
           )}

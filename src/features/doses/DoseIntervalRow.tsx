@@ -15,7 +15,7 @@ export function DoseIntervalRow(): ReactNode {
     <ListRow
       icon={CalendarSync}
       tone="dose"
-      title="Shots"
+      title="Schedule"
       value={formatInterval(doseIntervalDays)}
       subtitle={stepIntervalDays === doseIntervalDays ? undefined : taperText}
       onPress={() => openModal({ name: 'doseIntervalEditor' })}

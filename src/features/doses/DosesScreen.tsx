@@ -53,7 +53,7 @@ export function DosesScreen(): ReactNode {
           <RecentInjections />
         </>
       )}
-      <Section title="Your schedule">
+      <Section title="Your plan">
         <ListGroup>
           <DoseIntervalRow />
           <TaperRow />

@@ -20,7 +20,8 @@ export function InjectionEditor(route: ModalProps<'injectionEditor'>): ReactNode
 
   /** Neither a dose nor an interval of one drug applies to another. */
   function switchDrug(drug: string): void {
-    form.updateValues({ drug, dose: '', typedInterval: undefined });
+    const hasDrug = form.values.drug !== '';
+    form.updateValues(hasDrug ? { drug, dose: '', typedInterval: undefined } : { drug });
   }
 
   return (

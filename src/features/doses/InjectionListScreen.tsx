@@ -29,7 +29,7 @@ export function InjectionListScreen(): ReactNode {
           <EmptyState
             illustration={<IconBadge icon={Syringe} tone="dose" size={64} />}
             title="No shots yet"
-            message="Every shot you log is listed here, newest first."
+            message="Every shot you log is listed here."
           >
             <Button label="Log shot" variant="dose" onPress={openEditor} />
           </EmptyState>

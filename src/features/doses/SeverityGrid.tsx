@@ -31,6 +31,47 @@ function SeverityFill({ severity }: { severity: number | undefined }): ReactNode
   return <View style={[styles.fill, styles.loggedFill, { opacity }]} />;
 }
 
+/** The label moves above the cells when there is too little width for both. */
+function GridRow({ label, cells }: { label: ReactNode; cells: ReactNode[] }): ReactNode {
+  const styles = useStyles();
+  const { fontScale } = useTheme();
+  const isInline = cells.length <= DAYS_PER_WEEK && fontScale <= MAX_INLINE_LABEL_FONT_SCALE;
+  return (
+    <View style={isInline ? styles.cells : styles.stackedRow}>
+      <View style={isInline && styles.inlineLabel}>{label}</View>
+      <View style={[styles.cells, isInline && styles.inlineCells]}>{cells}</View>
+    </View>
+  );
+}
+
+function HeaderRow({ dayCount }: { dayCount: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden>
+      <GridRow
+        label={
+          <Text preset="caption" color="textMuted">
+            1 is shot day
+          </Text>
+        }
+        cells={Array.from({ length: dayCount }, (_, dayIndex) => (
+          <View key={dayIndex} style={styles.dayColumn}>
+            <Text
+              preset="caption"
+              color="textMuted"
+              align="center"
+              maxScale={1.2}
+              style={styles.dayNumber}
+            >
+              {dayIndex + 1}
+            </Text>
+          </View>
+        ))}
+      />
+    </View>
+  );
+}
+
 /** A heat map with one row per symptom. Day 1 is the day of the injection, as in the counter. */
 export function SeverityGrid({
   dayCount,
@@ -38,50 +79,21 @@ export function SeverityGrid({
 }: Pick<SeverityByDay, 'dayCount' | 'rows'>): ReactNode {
   const styles = useStyles();
   const formatter = useFormatter();
-  const { fontScale } = useTheme();
-  const hasInlineLabels = dayCount <= DAYS_PER_WEEK && fontScale <= MAX_INLINE_LABEL_FONT_SCALE;
 
   return (
     <>
       <View style={styles.grid}>
-        <View aria-hidden style={styles.cells}>
-          {hasInlineLabels && (
-            <Text preset="caption" color="textMuted" style={styles.inlineLabel}>
-              1 is shot day
-            </Text>
-          )}
-          {Array.from({ length: dayCount }, (_, dayIndex) => (
-            <View key={dayIndex} style={styles.dayColumn}>
-              <Text
-                preset="caption"
-                color="textMuted"
-                align="center"
-                maxScale={1.2}
-                style={styles.dayNumber}
-              >
-                {dayIndex + 1}
-              </Text>
-            </View>
-          ))}
-        </View>
+        <HeaderRow dayCount={dayCount} />
         {rows.map((row) => (
-          <View
-            key={row.tag.id}
-            accessible
-            role="img"
-            aria-label={describeRow(row, formatter)}
-            style={hasInlineLabels ? styles.cells : styles.grid}
-          >
-            <Text preset="label" style={hasInlineLabels && styles.inlineLabel}>
-              {row.tag.label}
-            </Text>
-            <View style={[styles.cells, hasInlineLabels && styles.inlineCells]}>
-              {row.meanSeverities.map((severity, dayIndex) => (
+          <View key={row.tag.id} accessible role="img" aria-label={describeRow(row, formatter)}>
+            <GridRow
+              label={<Text preset="label">{row.tag.label}</Text>}
+              cells={row.meanSeverities.map((severity, dayIndex) => (
                 <View key={dayIndex} style={styles.cell}>
                   <SeverityFill severity={severity} />
                 </View>
               ))}
-            </View>
+            />
           </View>
         ))}
       </View>
@@ -105,6 +117,7 @@ export function SeverityGrid({
 const useStyles = createThemedStyles((colors) => ({
   grid: { gap: SPACING.xs },
   cells: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  stackedRow: { gap: SPACING.xs, paddingBottom: SPACING.xs },
   inlineLabel: { width: 92 },
   inlineCells: { flex: 1 },
   dayColumn: { flex: 1, alignItems: 'center' },

@@ -38,12 +38,14 @@ function SiteTile({ site, detail, isLeastRecent, value, onChange }: SiteTileProp
         <Text preset="caption" color="textMuted" maxScale={1.4}>
           {detail}
         </Text>
-        {isLeastRecent && (
-          <Text preset="caption" color="dose" maxScale={1.4}>
+      </View>
+      {isLeastRecent && (
+        <View style={styles.badge}>
+          <Text preset="caption" color="dose" maxScale={1.2}>
             Least recent
           </Text>
-        )}
-      </View>
+        </View>
+      )}
       {isSelected && <Icon icon={CircleCheck} color="dose" />}
     </Touchable>
   );
@@ -82,15 +84,14 @@ export function SiteField({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.md },
   tile: {
     flexBasis: '40%',
     flexGrow: 1,
-    minHeight: 68,
+
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 6,
+    padding: SPACING.md,
     borderRadius: RADII.field,
     borderWidth: 1,
     borderColor: colors.border,
@@ -98,4 +99,14 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selectedTile: { borderColor: colors.dose, backgroundColor: colors.doseMuted },
   text: { flex: 1 },
+  badge: {
+    position: 'absolute',
+    top: -9,
+    right: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.dose,
+    backgroundColor: colors.surface,
+  },
 }));

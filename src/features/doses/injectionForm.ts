@@ -35,7 +35,8 @@ export interface InjectionValues extends Pick<Injection, 'drug' | 'note'> {
 export interface InjectionFormContext {
   initialInjection: InitialInjection;
   injections: readonly Injection[];
-  doseIntervalDays: number;
+  /** Undefined while a taper step sets the interval. */
+  doseIntervalDays: number | undefined;
   formatter: Formatter;
   timeZone: TimeZone;
 }
@@ -74,7 +75,7 @@ export function getIntervalInput(
   const changesLatestDrug =
     !lastInjection ||
     (dateTime.day >= getInjectionDay(lastInjection) && !isSameDrug(drug, lastInjection.drug));
-  if (drug.trim() === '' || !changesLatestDrug) {
+  if (drug.trim() === '' || !changesLatestDrug || doseIntervalDays === undefined) {
     return undefined;
   }
   const change = { previousDrug: lastInjection?.drug, drug, currentIntervalDays: doseIntervalDays };

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useCurrentTaper } from '../../components/doses/useCurrentTaper';
 import { useDoseConfirmation } from '../../components/doses/useDoseConfirmation';
 import type { Deletion } from '../../components/form/EditorScreen';
 import { useEditedRecord } from '../../components/form/useEditedRecord';
@@ -49,7 +50,8 @@ export function useInjectionEditor(route: ModalProps<'injectionEditor'>): Inject
   const { clock } = useServices();
   const formatter = useFormatter();
   const history = useDoseHistory();
-  const { doseIntervalDays } = useProfile();
+  const profile = useProfile();
+  const doseIntervalDays = useCurrentTaper()?.currentStep ? undefined : profile.doseIntervalDays;
   const writeAndClose = useEditorWrite();
   const confirmDose = useDoseConfirmation();
   const requestConfirmation = useConfirmation();

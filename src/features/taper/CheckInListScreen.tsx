@@ -23,7 +23,7 @@ export function CheckInListScreen(): ReactNode {
           <EmptyState
             illustration={<IconBadge icon={CalendarPlus} tone="dose" size={64} />}
             title="No check-ins yet"
-            message="Each day you log is listed here, newest first."
+            message="Each day you log is listed here."
           >
             <ButtonRow>
               <LogTaperDayButton />

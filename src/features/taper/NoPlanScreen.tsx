@@ -15,7 +15,7 @@ export function NoPlanScreen(): ReactNode {
       <EmptyState
         illustration={<SceneFan scenes={['dusk', 'beach', 'trail']} />}
         title="No taper plan yet"
-        message="Write down your steps and a stop date, then follow your hunger and weight day by day."
+        message="Write down your steps and stop date, then follow your hunger and weight."
       >
         <Button
           label="Create a plan"

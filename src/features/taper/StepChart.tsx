@@ -5,7 +5,7 @@ import { Text, type TextProps } from '../../components/Text';
 import { toEpochDay, type EpochDay } from '../../domain/dates/epochDay';
 import { formatInterval } from '../../domain/doses/doseText';
 import type { TaperStep } from '../../domain/records/taperPlan';
-import type { CurrentTaper } from '../../domain/taper/taperStatus';
+import { isOffGlp1, type CurrentTaper } from '../../domain/taper/taperStatus';
 import { useFormatter } from '../../services/useFormatter';
 import { useToday } from '../../services/useToday';
 import { SPACING, type ColorName } from '../../theme/tokens';
@@ -59,13 +59,14 @@ function StepColumn({ title, subtitle, day, barHeight, barColor }: Column): Reac
 
 export function StepChart({ taper }: { taper: CurrentTaper }): ReactNode {
   const today = useToday();
-  const { formatDose } = useFormatter();
+  const { formatCount, formatDose } = useFormatter();
   const { steps, stopDate } = taper.plan;
+  const hasOneInterval = steps.every(({ intervalDays }) => intervalDays === steps[0].intervalDays);
   const heightScale = MAX_BAR_HEIGHT / Math.max(...steps.map(getRelativeHeight));
   const columns: Column[] = [
     ...steps.map((step) => ({
       title: formatDose(step.doseMg),
-      subtitle: formatInterval(step.intervalDays).toLowerCase(),
+      subtitle: hasOneInterval ? undefined : formatCount(step.intervalDays, 'day'),
       day: toEpochDay(step.startDate),
       barHeight: Math.max(getRelativeHeight(step) * heightScale, MIN_BAR_HEIGHT),
       barColor: getBarColor(step, taper, today),
@@ -74,30 +75,37 @@ export function StepChart({ taper }: { taper: CurrentTaper }): ReactNode {
       title: 'Stop',
       day: toEpochDay(stopDate),
       barHeight: STOP_BAR_HEIGHT,
-      barColor: taper.status === 'completed' ? 'dose' : 'surfaceMuted',
+      barColor: isOffGlp1(taper) ? 'dose' : 'surfaceMuted',
     },
   ];
   const rowCount = Math.ceil(columns.length / MAX_COLUMNS_PER_ROW);
   const widthPercent = Math.floor(100 / Math.ceil(columns.length / rowCount));
 
   return (
-    <Card style={styles.card}>
-      {columns.map((column, index) => (
-        <View key={index} style={{ width: `${widthPercent}%` }}>
-          <StepColumn {...column} />
-        </View>
-      ))}
+    <Card>
+      <View style={styles.columns}>
+        {columns.map((column, index) => (
+          <View key={index} style={{ width: `${widthPercent}%` }}>
+            <StepColumn {...column} />
+          </View>
+        ))}
+      </View>
+      <Text preset="caption" color="textMuted" align="center">
+        {hasOneInterval
+          ? `A shot ${formatInterval(steps[0].intervalDays).toLowerCase()}`
+          : 'Each step’s dose and days between shots'}
+      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  columns: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
-    columnGap: 0,
-    paddingHorizontal: SPACING.md,
+    rowGap: SPACING.lg,
+    marginHorizontal: -SPACING.xs,
   },
   bar: { margin: SPACING.xs, borderRadius: 10 },
 });

@@ -29,7 +29,7 @@ function getMessage(comparison: StopWeightComparison | undefined): string | unde
 export function StopWeightCard({ stopDay }: { stopDay: EpochDay }): ReactNode {
   const series = useWeightSeries();
   const formatter = useFormatter();
-  const { getWeightParts, getWeightChangeParts } = formatter;
+  const { getWeightParts, formatDateWithoutYear, formatRelativeDate } = formatter;
   const comparison = compareWithStopWeight(series, stopDay);
   const change = comparison?.change;
   const message = getMessage(comparison);
@@ -41,9 +41,16 @@ export function StopWeightCard({ stopDay }: { stopDay: EpochDay }): ReactNode {
       </Text>
       {comparison && (
         <StatRow>
-          <Stat label="At stopping" value={getWeightParts(comparison.stopWeight.weightKg)} />
-          <Stat label="Latest" value={change && getWeightParts(change.last.weightKg)} />
-          <Stat label="Change" value={change && getWeightChangeParts(change.changeKg)} />
+          <Stat
+            label={`At stopping · ${formatDateWithoutYear(comparison.stopWeight.day)}`}
+            value={getWeightParts(comparison.stopWeight.weightKg)}
+          />
+          {change && (
+            <Stat
+              label={`Latest · ${formatRelativeDate(change.last.day)}`}
+              value={getWeightParts(change.last.weightKg)}
+            />
+          )}
         </StatRow>
       )}
       {change && (

@@ -1,3 +1,4 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
@@ -5,6 +6,7 @@ import { Button } from '../../components/Button';
 import { useCurrentTaper } from '../../components/doses/useCurrentTaper';
 import { IconButton } from '../../components/IconButton';
 import { ModalHeader } from '../../components/ModalHeader';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { toEpochDay } from '../../domain/dates/epochDay';
@@ -68,15 +70,22 @@ function PlanScreen({ taper }: { taper: CurrentTaper }): ReactNode {
       ) : (
         <StepChart taper={taper} />
       )}
+      {taper.status === 'planned' && (
+        <Notice
+          icon={CalendarClock}
+          tone="dose"
+          message="Daily check-ins begin with your first step. Until then, your usual schedule applies."
+        />
+      )}
       {hasCheckIn && <CheckInCard form={form} />}
       <HungerCard />
       <RecentCheckIns canAdd={hasCheckIn} />
       {isOffGlp1(taper) && (
         <Section title="Your plan">
           <StepChart taper={taper} />
+          <NewPlanButton variant="doseMuted" />
         </Section>
       )}
-      {taper.status === 'completed' && <NewPlanButton variant="doseMuted" />}
       {isPlanInEffect(taper) && <CancelPlanButton plan={taper.plan} />}
     </Screen>
   );
