@@ -1,8 +1,8 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
+import { NativeModules } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { launchCamera } from 'react-native-image-picker';
 import { mockAndroidPlatform } from '../../test/mockAndroidPlatform';
-import { createNativePhotoLibrary } from './createNativePhotoLibrary';
 
 jest.mock('@react-native-camera-roll/camera-roll', () => ({
   CameraRoll: { getPhotos: jest.fn(), saveAsset: jest.fn() },
@@ -11,6 +11,10 @@ jest.mock('react-native-blob-util', () => ({ fs: { unlink: jest.fn() } }));
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn() }));
 
 const ANDROID_ASSET_ID = 'content://media/external/images/media/42';
+
+// The adapter looks up its Turbo Module when it is loaded.
+NativeModules.NativeCameraAccess = { requestAccess: jest.fn(async () => true) };
+const { createNativePhotoLibrary } = require('./createNativePhotoLibrary');
 
 const { capturePhoto, getImageUri, listPhotos } = createNativePhotoLibrary();
 
@@ -97,6 +101,13 @@ describe('capturePhoto', () => {
     const { photos } = await listPhotos({ pageSize: 1 });
 
     expect(result).toEqual({ status: 'captured', photo: photos[0] });
+  });
+
+  it('does not open the camera while iOS denies access to it', async () => {
+    NativeModules.NativeCameraAccess.requestAccess.mockResolvedValueOnce(false);
+
+    expect(await capturePhoto()).toEqual({ status: 'denied' });
+    expect(launchCamera).not.toHaveBeenCalled();
   });
 
   it('deletes the temporary file', async () => {

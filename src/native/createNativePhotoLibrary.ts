@@ -11,6 +11,7 @@ import type { PhotoReference } from '../domain/records/weighIn';
 import type { CaptureResult, PhotoLibrary, PhotoPage, PhotoQuery } from '../services/PhotoLibrary';
 import { createPhotoPermissions } from './createPhotoPermissions';
 import { toFilePath } from './fileUri';
+import { NativeCameraAccess } from './specs/NativeCameraAccess';
 
 const MS_PER_SECOND = 1000;
 
@@ -61,6 +62,9 @@ async function listPhotos(query: PhotoQuery): Promise<PhotoPage> {
 }
 
 async function capturePhoto(): Promise<CaptureResult> {
+  if (NativeCameraAccess && !(await NativeCameraAccess.requestAccess())) {
+    return { status: 'denied' };
+  }
   // With `saveToPhotos`, the reply would not identify the new asset.
   const { assets, didCancel } = await launchCamera({
     mediaType: 'photo',
