@@ -6,7 +6,6 @@ import { getInjectionDay } from '../records/injection';
 import type { Journal } from '../records/journal';
 import type { Reminder, ReminderKind, ReminderSchedule } from '../records/reminder';
 import { getWeighInDay } from '../records/weighIn';
-import { sliceByDayRange } from '../sortedArrays';
 import { getCurrentTaper, isCheckInOffered, type DoseHistory } from '../taper/taperStatus';
 
 const LOOKAHEAD_DAY_COUNT = 365;
@@ -44,12 +43,14 @@ function isScheduledDay(
   }
 }
 
+/** `records` are oldest first, so the search for today or a later `day` ends at once. */
 function hasRecordOnDay<Item>(
   records: readonly Item[],
   day: EpochDay,
   getDay: (record: Item) => EpochDay,
 ): boolean {
-  return sliceByDayRange(records, { startDay: day, endDay: day }, getDay).length > 0;
+  const latestRecord = records.findLast((record) => getDay(record) <= day);
+  return latestRecord !== undefined && getDay(latestRecord) === day;
 }
 
 /** True if an entry of `kind` applies to `day` and does not exist yet. */

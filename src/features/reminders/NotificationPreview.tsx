@@ -8,12 +8,13 @@ import type { ReminderRule } from '../../domain/reminders/reminderDays';
 import { SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { DETAILS_BY_KIND } from './reminderKinds';
+import { ScheduleSummary } from './ScheduleSummary';
 import { useReminderDescription } from './useReminders';
 
 /** Shows the notification's text, and when it will arrive. */
 export function NotificationPreview({ rule }: { rule: ReminderRule }): ReactNode {
   const styles = useStyles();
-  const { scheduleText, statusText } = useReminderDescription(rule);
+  const description = useReminderDescription(rule);
   const { tone, notificationText } = DETAILS_BY_KIND[rule.kind];
   return (
     <Card>
@@ -24,7 +25,7 @@ export function NotificationPreview({ rule }: { rule: ReminderRule }): ReactNode
           <Text preset="detail">{notificationText.body}</Text>
         </View>
       </View>
-      <Text preset="detail" color="textMuted">{`${scheduleText} · ${statusText}`}</Text>
+      <ScheduleSummary {...description} />
     </Card>
   );
 }

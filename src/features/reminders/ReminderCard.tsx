@@ -13,6 +13,7 @@ import { useFormatter } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
 import { DETAILS_BY_KIND } from './reminderKinds';
 import { ReminderTime } from './ReminderTime';
+import { ScheduleSummary } from './ScheduleSummary';
 import { useReminderDescription } from './useReminders';
 
 export function ReminderCard({ reminder }: { reminder: Reminder }): ReactNode {
@@ -23,12 +24,12 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactNode {
   const { id, kind, time, enabled } = reminder;
   const { label, icon, tone } = DETAILS_BY_KIND[kind];
   const accentColor = enabled ? tone : 'textMuted';
-  const detailTexts = [scheduleText, enabled ? statusText : 'Off'];
+  const stateText = enabled ? statusText : 'Off';
 
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={[label, formatTime(time), ...detailTexts].join(', ')}
+        aria-label={[label, formatTime(time), scheduleText, stateText].join(', ')}
         onPress={() => openModal({ name: 'reminderEditor', reminderId: id })}
         style={styles.summary}
       >
@@ -39,9 +40,7 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactNode {
           </Text>
         </View>
         <ReminderTime time={time} preset="title" color={enabled ? 'text' : 'textMuted'} />
-        <Text preset="detail" color="textMuted">
-          {detailTexts.join(' · ')}
-        </Text>
+        <ScheduleSummary scheduleText={scheduleText} statusText={stateText} />
       </Touchable>
       <Touchable
         role="switch"

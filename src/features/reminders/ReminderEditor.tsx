@@ -57,8 +57,7 @@ export function ReminderEditor({ reminderId }: ModalProps<'reminderEditor'>): Re
         )}
         {scheduleType === 'doseInterval' && (
           <Text preset="detail" color="textMuted">
-            Counts from your last shot, using the days between shots from Settings or your taper
-            step.
+            Counts from your last shot, at the interval in Settings or your taper plan.
           </Text>
         )}
       </Section>
