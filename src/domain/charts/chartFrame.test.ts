@@ -1,0 +1,78 @@
+import { buildWeighInSequence, getDateDaysAgo, TODAY } from '../../../test/builders';
+import { buildModel, buildViewport } from '../../../test/chartBuilders';
+import { buildChartFrame } from './chartFrame';
+import { DEFAULT_LAYERS } from './chartLayers';
+import { WHOLE_NUMBER_UNIT } from './valueAxis';
+
+function buildFrame(modelOptions, viewport, layerChanges = {}) {
+  const layers = { ...DEFAULT_LAYERS, ...layerChanges };
+  return buildChartFrame(buildModel(modelOptions), {
+    viewport,
+    layers,
+    axisUnit: WHOLE_NUMBER_UNIT,
+  });
+}
+
+function listTickValues({ ticks }) {
+  return ticks.map(({ value }) => value);
+}
+
+describe('buildChartFrame', () => {
+  it('fits the axis to the visible weights', () => {
+    expect(listTickValues(buildFrame({}, buildViewport(-40, -30)).valueAxis)).toEqual([
+      92, 93, 94, 95,
+    ]);
+  });
+
+  it('leaves a distant goal outside the axis', () => {
+    const { valueAxis } = buildFrame({ profile: { goalKg: 60 } }, buildViewport(-40, 0));
+
+    expect(valueAxis.minValue).toBeCloseTo(89.4);
+  });
+
+  it('extends the axis to a nearby goal', () => {
+    const { valueAxis } = buildFrame({ profile: { goalKg: 89 } }, buildViewport(-40, 0));
+
+    expect(valueAxis.minValue).toBeCloseTo(88.25);
+  });
+
+  it('breaks the average where it is undefined', () => {
+    const weighIns = buildWeighInSequence([80, 80, 80, ...Array(10), 81, 81, 81]);
+
+    const { segments } = buildFrame({ weighIns }, buildViewport(-15, 0)).average;
+
+    expect(segments.map((segment) => segment.map(({ day }) => day - TODAY))).toEqual([
+      [-13, -12, -11, -10, -9],
+      [0],
+    ]);
+  });
+
+  it('takes the axis of an empty range from the weigh-ins around it', () => {
+    const weighIns = buildWeighInSequence([80, 84], 200);
+
+    expect(listTickValues(buildFrame({ weighIns }, buildViewport(-120, -100)).valueAxis)).toEqual([
+      80, 81, 82, 83, 84,
+    ]);
+  });
+
+  it('shows hidden weigh-ins in a range without an average', () => {
+    const weighIns = buildWeighInSequence([82, 81, 80], 7);
+
+    expect(
+      buildFrame({ weighIns }, buildViewport(-14, 0), { weighIns: false }).weighIns.points,
+    ).toHaveLength(3);
+  });
+
+  it('gives the heart rate its own axis', () => {
+    const heartRateSamples = [
+      { date: getDateDaysAgo(1), bpm: 58 },
+      { date: getDateDaysAgo(0), bpm: 62 },
+    ];
+
+    const { heartRate } = buildFrame({ heartRateSamples }, buildViewport(-40, 0), {
+      heartRate: true,
+    });
+
+    expect(listTickValues(heartRate.axis)).toEqual([50, 55, 60, 65, 70]);
+  });
+});

@@ -1,0 +1,112 @@
+import fc from 'fast-check';
+import { buildChartLine, clipSegment, getVisibleLine } from './chartLine';
+
+const TEN_YEARS = { startDay: 0, endDay: 3649 };
+
+function buildDailyPoints(dayCount: number, getValue = (day: number) => 80 + Math.sin(day)) {
+  return Array.from({ length: dayCount }, (_, day) => ({ day, value: getValue(day) }));
+}
+
+function listSegmentDays({ segments }) {
+  return segments.map((segment) => segment.map(({ day }) => day));
+}
+
+describe('getVisibleLine', () => {
+  it('returns every point of a short range in a long history', () => {
+    const line = buildChartLine(buildDailyPoints(3650), 1);
+
+    expect(getVisibleLine(line, { startDay: 1000, endDay: 1199 }).points).toHaveLength(200);
+  });
+
+  it('returns at most 200 points for any range', () => {
+    const points = buildDailyPoints(36_500).map(({ day, value }) => ({
+      day: Math.floor(day / 10),
+      value,
+    }));
+    const line = buildChartLine(points, 1);
+
+    fc.assert(
+      fc.property(fc.nat(3649), fc.nat(3649), (startDay, spanDays) => {
+        const visibleLine = getVisibleLine(line, { startDay, endDay: startDay + spanDays });
+
+        expect(visibleLine.points.length).toBeLessThanOrEqual(200);
+      }),
+      { seed: 1 },
+    );
+  });
+
+  it.each([120, 50])('keeps a single reading of %d in ten years', (extremeValue) => {
+    const points = buildDailyPoints(3650, (day) =>
+      day === 1234 ? extremeValue : 80 + Math.sin(day),
+    );
+
+    expect(getVisibleLine(buildChartLine(points, 1), TEN_YEARS).points).toContainEqual(
+      expect.objectContaining({ day: 1234, value: extremeValue }),
+    );
+  });
+
+  it('keeps both end points in ten years', () => {
+    const { points } = getVisibleLine(buildChartLine(buildDailyPoints(3650), 1), TEN_YEARS);
+
+    expect([points[0].day, points.at(-1).day]).toEqual([0, 3649]);
+  });
+
+  it.each([
+    {
+      maxGapDays: 1,
+      expectedDays: [
+        [0, 1],
+        [3, 4],
+      ],
+    },
+    { maxGapDays: 2, expectedDays: [[0, 1, 3, 4]] },
+  ])('splits a gap of 2 days by a maxGapDays of $maxGapDays', ({ maxGapDays, expectedDays }) => {
+    const points = buildDailyPoints(5).filter(({ day }) => day !== 2);
+
+    expect(listSegmentDays(getVisibleLine(buildChartLine(points, maxGapDays), TEN_YEARS))).toEqual(
+      expectedDays,
+    );
+  });
+
+  it('keeps a gap of three months in ten years', () => {
+    const points = buildDailyPoints(3650).filter(({ day }) => day < 2000 || day > 2090);
+
+    expect(getVisibleLine(buildChartLine(points, 1), TEN_YEARS).segments).toHaveLength(2);
+  });
+
+  it('joins gaps that are too narrow to see in ten years', () => {
+    const points = buildDailyPoints(3650).filter(({ day }) => day % 10 > 2);
+
+    expect(getVisibleLine(buildChartLine(points, 1), TEN_YEARS).segments).toHaveLength(1);
+  });
+
+  it('draws a line that crosses a range without a point', () => {
+    const line = buildChartLine(
+      [
+        { day: 0, value: 80 },
+        { day: 30, value: 83 },
+      ],
+      45,
+    );
+
+    expect(listSegmentDays(getVisibleLine(line, { startDay: 10, endDay: 20 }))).toEqual([[10, 20]]);
+  });
+});
+
+describe('clipSegment', () => {
+  const segment = [
+    { day: 0, value: 80 },
+    { day: 10, value: 90 },
+  ];
+
+  it('interpolates the values at the edges', () => {
+    expect(clipSegment(segment, { startDay: 2.5, endDay: 5 })).toEqual([
+      { day: 2.5, value: 82.5 },
+      { day: 5, value: 85 },
+    ]);
+  });
+
+  it('returns no point outside the segment', () => {
+    expect(clipSegment(segment, { startDay: 11, endDay: 20 })).toEqual([]);
+  });
+});

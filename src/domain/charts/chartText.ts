@@ -1,0 +1,95 @@
+import { formatEpochDay } from '../dates/calendar';
+import type { DayRange } from '../dates/epochDay';
+import { findDosePeriod } from '../doses/dosePeriods';
+import type { Formatter } from '../format/createFormatter';
+import { joinQuantityParts } from '../format/createWeightFormatter';
+import { computePeriodChange } from '../weight/computePeriodChange';
+import { getSevenDayAverage } from '../weight/weightSeries';
+import type { LayerFlags } from './chartLayers';
+import { findIndexRange, getVisibleLine } from './chartLine';
+import { getMetricFormat, METRIC_LABELS } from './chartMetrics';
+import type { ChartModel, WeighInPoint } from './chartModel';
+import type { Viewport } from './viewport';
+
+export interface ChartCaption {
+  title: string;
+  detail: string;
+}
+
+function formatValue(value: number, { metric }: ChartModel, formatter: Formatter): string {
+  return joinQuantityParts(getMetricFormat(metric, formatter).getValueParts(value));
+}
+
+/** Returns the whole days of `viewport`, without the projected ones unless it shows only those. */
+function getDescribedRange(viewport: Viewport, { today }: ChartModel): DayRange {
+  const startDay = Math.ceil(viewport.startDay);
+  const endDay = Math.floor(viewport.endDay);
+  return { startDay, endDay: startDay < today ? Math.min(endDay, today) : endDay };
+}
+
+export function describeViewport(
+  viewport: Viewport,
+  model: ChartModel,
+  formatter: Formatter,
+): ChartCaption {
+  const range = getDescribedRange(viewport, model);
+  const title = formatter.formatDateRange(range);
+  const [startIndex, endIndex] = findIndexRange(model.points, viewport);
+  if (startIndex === endIndex) {
+    const isProjected = range.startDay > model.today;
+    return {
+      title,
+      detail: isProjected ? 'Projected at your current pace' : 'Nothing logged on these days',
+    };
+  }
+
+  const countText = formatter.formatCount(endIndex - startIndex, 'weigh-in');
+  const average =
+    range.endDay === model.today ? getSevenDayAverage(model.series, model.today) : undefined;
+  return {
+    title,
+    detail:
+      average === undefined
+        ? `${countText} · tap for details`
+        : `${countText} · 7-day average ${formatValue(average, model, formatter)}`,
+  };
+}
+
+export function describePoint(
+  { day, value }: WeighInPoint,
+  { model, layers }: { model: ChartModel; layers: LayerFlags },
+  formatter: Formatter,
+): ChartCaption {
+  const average = getSevenDayAverage(model.series, day);
+  const dosePeriod = layers.injections ? findDosePeriod(model.dosePeriods, day) : undefined;
+  const [heartRate] = layers.heartRate
+    ? getVisibleLine(model.heartRateLine, { startDay: day, endDay: day }).points
+    : [];
+  const details = [
+    average === undefined
+      ? 'No 7-day average'
+      : `Average ${formatValue(average, model, formatter)}`,
+    dosePeriod && `on ${formatter.formatDose(dosePeriod.doseMg)}`,
+    heartRate && `${formatter.formatInteger(heartRate.value)} bpm`,
+  ];
+  return {
+    title: `${formatValue(value, model, formatter)} · ${formatEpochDay(day, 'ddd')}, ${formatter.formatDate(day)}`,
+    detail: details.filter(Boolean).join(' · '),
+  };
+}
+
+/** Returns the text that a screen reader speaks in place of the chart. */
+export function summarizeChart(
+  viewport: Viewport,
+  model: ChartModel,
+  formatter: Formatter,
+): string {
+  const { title, detail } = describeViewport(viewport, model, formatter);
+  const summary = `${METRIC_LABELS[model.metric]} chart, ${title}. ${detail}.`;
+  const change = computePeriodChange(model.series, viewport);
+  if (!change) {
+    return summary;
+  }
+  const firstText = formatValue(change.first.weightKg, model, formatter);
+  return `${summary} From ${firstText} to ${formatValue(change.last.weightKg, model, formatter)}.`;
+}

@@ -1,0 +1,43 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { AddWeighInButton } from '../../components/AddWeighInButton';
+import { EmptyState } from '../../components/EmptyState';
+import { IconBadge } from '../../components/IconBadge';
+import { Notice } from '../../components/Notice';
+import type { ChartMetric } from '../../domain/charts/chartMetrics';
+
+const EMPTY_TEXTS: Record<ChartMetric, { title: string; message: string }> = {
+  weightKg: {
+    title: 'Your line starts here.',
+    message:
+      'One weigh-in draws the first point. A few more add your average, weekly trend and pace.',
+  },
+  bodyFatPct: {
+    title: 'No body fat logged yet.',
+    message: 'Add body fat to a weigh-in, and it is charted here.',
+  },
+  leanKg: {
+    title: 'No lean mass logged yet.',
+    message: 'Add lean mass to a weigh-in, and it is charted here.',
+  },
+};
+
+export function EmptyChart({ metric }: { metric: ChartMetric }): ReactNode {
+  return (
+    <EmptyState illustration={<IconBadge icon={ChartLine} size={64} />} {...EMPTY_TEXTS[metric]}>
+      <AddWeighInButton />
+    </EmptyState>
+  );
+}
+
+export function ChartFailure({ onRetry }: { onRetry: () => void }): ReactNode {
+  return (
+    <Notice
+      icon={CircleAlert}
+      title="The chart could not be drawn"
+      message="Your journal is safe."
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
+  );
+}

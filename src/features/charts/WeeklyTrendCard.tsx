@@ -1,0 +1,76 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { getMetricFormat } from '../../domain/charts/chartMetrics';
+import type { ChartModel } from '../../domain/charts/chartModel';
+import { getTrendBarIndex, listTrendBars, type TrendBarRange } from '../../domain/charts/trendBars';
+import { DAYS_PER_WEEK } from '../../domain/dates/epochDay';
+import { joinQuantityParts } from '../../domain/format/createWeightFormatter';
+import { computeRecentWeeklyTrend } from '../../domain/weight/weeklyTrend';
+import { useFormatter, useRegion } from '../../services/useFormatter';
+import { SPACING } from '../../theme/tokens';
+import { TrendBarsCanvas } from './canvas/TrendBarsCanvas';
+import { CardHeader } from './CardHeader';
+import { useProgressCheck } from './useProgressCheck';
+
+interface WeeklyTrendCardProps extends TrendBarRange {
+  model: ChartModel;
+}
+
+/** Its props are whole bars, so most gesture steps do not render it. */
+export const WeeklyTrendCard = memo(({ model, ...range }: WeeklyTrendCardProps): ReactNode => {
+  const formatter = useFormatter();
+  const isProgress = useProgressCheck(model.metric);
+  const { getChangeParts } = getMetricFormat(model.metric, formatter);
+  const formatChange = (change: number): string => joinQuantityParts(getChangeParts(change));
+
+  const recentTrend = computeRecentWeeklyTrend(model.series, model.today, useRegion().firstWeekday);
+  const bars = listTrendBars(model.series, range);
+  const changes = bars.filter((change) => change !== undefined);
+  const lastDay = range.startDay + range.barCount * range.weeksPerBar * DAYS_PER_WEEK - 1;
+  const datesText = formatter.formatDateRange({
+    startDay: range.startDay,
+    endDay: Math.min(lastDay, model.today),
+  });
+
+  return (
+    <Card style={styles.card}>
+      <CardHeader
+        title="Weekly trend"
+        value={
+          recentTrend &&
+          `${formatChange(recentTrend.changeKg)} ${recentTrend.isCurrentWeek ? 'this' : 'last'} week`
+        }
+        valueColor={recentTrend && isProgress(recentTrend.changeKg) ? 'primary' : 'textMuted'}
+      />
+      {changes.length > 0 ? (
+        <View
+          accessible
+          role="img"
+          aria-label={`Weekly trend, ${datesText}: between ${formatChange(Math.min(...changes))} and ${formatChange(Math.max(...changes))} a week`}
+        >
+          <TrendBarsCanvas
+            bars={bars}
+            highlightedIndex={recentTrend && getTrendBarIndex(range, recentTrend.weekStartDay)}
+            isProgress={isProgress}
+            formatTick={(change) => getChangeParts(change)[0]?.value ?? ''}
+          />
+          <Text preset="caption" color="textMuted">
+            {range.weeksPerBar > 1
+              ? `Each bar is the average of ${range.weeksPerBar} weeks`
+              : datesText}
+          </Text>
+        </View>
+      ) : (
+        <Text preset="detail" color="textMuted">
+          A bar appears once two weeks in a row in this range have a weigh-in.
+        </Text>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+});

@@ -1,0 +1,88 @@
+import { DashPathEffect, Line, Rect, RoundedRect } from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+import { clampValue } from '../../../domain/math';
+import { CanvasLabel, measureLabelWidth } from './CanvasLabel';
+import type { PlotContext } from './plotContext';
+
+const LABEL_PADDING = 3;
+
+/** Draws the goal, and the range around it in maintenance. The plot clips both. */
+export function GoalLine({ model: { goal }, layout, yScale, colors }: PlotContext): ReactNode {
+  if (!goal) {
+    return null;
+  }
+  const { goalKg, rangeKg = 0 } = goal;
+  const goalY = yScale(goalKg);
+  const rangeHeight = yScale(goalKg - rangeKg) - yScale(goalKg + rangeKg);
+  return (
+    <>
+      <Rect
+        x={0}
+        y={goalY - rangeHeight / 2}
+        width={layout.width}
+        height={rangeHeight}
+        color={colors.primary}
+        opacity={0.08}
+      />
+      <Line
+        p1={{ x: 0, y: goalY }}
+        p2={{ x: layout.width, y: goalY }}
+        color={colors.textMuted}
+        strokeWidth={1}
+      >
+        <DashPathEffect intervals={[2, 3]} />
+      </Line>
+    </>
+  );
+}
+
+function getDirectionSuffix(goalY: number, { top, bottom }: PlotContext['layout']['plot']): string {
+  if (goalY > bottom) {
+    return ' ↓';
+  }
+  return goalY < top ? ' ↑' : '';
+}
+
+/**
+ * Is drawn on the goal line, or on the lower end of the maintenance range. For a goal outside the
+ * axis it is drawn at the nearest edge, with an arrow.
+ */
+export function GoalLabel({
+  model: { goal },
+  layout,
+  formatter,
+  yScale,
+  colors,
+  font,
+}: PlotContext): ReactNode {
+  if (!goal) {
+    return null;
+  }
+  const { plot, fontSize } = layout;
+  const { goalKg, rangeKg = 0 } = goal;
+  const goalY = yScale(goalKg - rangeKg);
+  const rangeText = rangeKg > 0 ? ` ± ${formatter.formatWeightDifference(rangeKg)}` : '';
+  const text = `Goal ${formatter.formatWeight(goalKg)}${rangeText}${getDirectionSuffix(goalY, plot)}`;
+  const height = fontSize + 2 * LABEL_PADDING;
+  const centerY = clampValue(goalY, plot.top + height / 2, plot.bottom - height / 2);
+  return (
+    <>
+      <RoundedRect
+        x={plot.left - LABEL_PADDING}
+        y={centerY - height / 2}
+        width={measureLabelWidth(text, font) + 3 * LABEL_PADDING}
+        height={height}
+        r={height / 3}
+        color={colors.surface}
+        opacity={0.9}
+      />
+      <CanvasLabel
+        text={text}
+        x={plot.left}
+        centerY={centerY}
+        color={colors.textMuted}
+        font={font}
+      />
+    </>
+  );
+}

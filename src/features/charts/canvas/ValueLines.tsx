@@ -1,0 +1,69 @@
+import { Circle, DashPathEffect, LinearGradient, Points } from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+import { Area, Line } from 'victory-native';
+import { toCanvasPoint, toPathPoints, type PlotContext } from './plotContext';
+
+const MAX_LARGE_DOT_COUNT = 40;
+const LARGE_DOT_DIAMETER = 7;
+const SMALL_DOT_DIAMETER = 3.5;
+const ROUND_STROKE = { strokeCap: 'round', strokeJoin: 'round' } as const;
+
+/** Draws the weigh-ins, the average and the projection. Without an average, the weigh-ins lead. */
+export function ValueLines(context: PlotContext): ReactNode {
+  const { model, frame, layout, colors } = context;
+  const { top, bottom } = layout.plot;
+  const hasAverage = frame.average.segments.length > 0;
+  const weighInPoints = toPathPoints(frame.weighIns.segments, context);
+  const mainPoints = hasAverage ? toPathPoints(frame.average.segments, context) : weighInPoints;
+  const dots = frame.weighIns.points.map((point) => toCanvasPoint(point, context));
+  const todayAverage = frame.average.points.findLast(({ day }) => day === model.today);
+
+  return (
+    <>
+      <Area points={mainPoints} y0={bottom} opacity={0.18}>
+        <LinearGradient
+          start={{ x: 0, y: top }}
+          end={{ x: 0, y: bottom }}
+          colors={[colors.primary, `${colors.primary}00`]}
+        />
+      </Area>
+      {hasAverage && (
+        <Line
+          points={weighInPoints}
+          color={colors.primary}
+          opacity={0.3}
+          strokeWidth={1}
+          strokeJoin="bevel"
+        />
+      )}
+      {dots.length > 0 && (
+        <Points
+          mode="points"
+          points={dots}
+          color={colors.primary}
+          opacity={hasAverage ? 0.5 : 1}
+          style="stroke"
+          strokeCap="round"
+          strokeWidth={dots.length > MAX_LARGE_DOT_COUNT ? SMALL_DOT_DIAMETER : LARGE_DOT_DIAMETER}
+        />
+      )}
+      <Line
+        points={mainPoints}
+        color={colors.primary}
+        strokeWidth={hasAverage ? 2.75 : 2}
+        {...ROUND_STROKE}
+      />
+      <Line
+        points={toPathPoints([frame.projection], context)}
+        color={colors.primary}
+        strokeWidth={2}
+        {...ROUND_STROKE}
+      >
+        <DashPathEffect intervals={[4, 6]} />
+      </Line>
+      {todayAverage && (
+        <Circle c={toCanvasPoint(todayAverage, context)} r={4} color={colors.primary} />
+      )}
+    </>
+  );
+}
