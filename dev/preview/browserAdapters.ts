@@ -27,6 +27,10 @@ export async function captureElement(view: unknown, size: PixelSize): Promise<By
       const width = `${element.offsetWidth}px`;
       Object.assign(clone.style, { position: 'absolute', top: 0, left: 0, width });
       body.append(clone);
+      // html2canvas draws a CSS background at half the resolution of the hidden <img> above it.
+      clone.querySelectorAll('img').forEach(({ style }) => {
+        Object.assign(style, { opacity: 1, objectFit: 'cover', zIndex: 0 });
+      });
     },
   });
 

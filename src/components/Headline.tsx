@@ -10,10 +10,16 @@ interface HeadlineProps {
   color: string;
 }
 
-/** A poster-sized figure or word, with smaller units. */
+/** A poster-sized figure or word on one line, with smaller units. */
 export function Headline({ parts, fontSize, color }: HeadlineProps): ReactNode {
   const lineHeight = Math.round(fontSize * 1.16);
-  const valueStyle = { color, fontSize, lineHeight, letterSpacing: fontSize * -0.02 };
+  const valueStyle = {
+    color,
+    fontSize,
+    lineHeight,
+    height: lineHeight,
+    letterSpacing: fontSize * -0.02,
+  };
   const unitStyle = { color, fontSize: fontSize * 0.36, lineHeight, letterSpacing: 0 };
   return (
     <Text preset="display" style={valueStyle}>

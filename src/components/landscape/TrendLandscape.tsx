@@ -50,6 +50,7 @@ interface TrendLandscapeProps {
   palette: LandscapePalette;
   /** Extends the nearest hill downward, as a background for text. */
   groundHeight?: DimensionValue;
+  hasSun?: boolean;
 }
 
 /** Fills its parent with a landscape in which the outlined ridge is the trend of `weights`. */
@@ -57,25 +58,29 @@ export function TrendLandscape({
   weights,
   palette: { sky, sun, sunX, hills, hasStars },
   groundHeight = 0,
+  hasSun = true,
 }: TrendLandscapeProps): ReactNode {
   const trendRidge = buildTrendPath(weights, TREND_BOX)?.pathData;
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: hills[3] }]}>
-      <View style={styles.sky}>
-        <Gradient stops={[{ color: sky[0] }, { color: sky[1], offset: 0.66 }]} />
+      <View style={styles.aboveGround}>
+        <View style={styles.sky}>
+          <Gradient stops={[{ color: sky[0] }, { color: sky[1], offset: 0.66 }]} />
+        </View>
         <View style={styles.scene}>
           <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
             {hasStars && <Path d={STARS_PATH} fill={sun} fillOpacity={0.7} />}
-            {SUN_DISCS.map(({ radius, opacity }) => (
-              <Circle
-                key={radius}
-                cx={sunX}
-                cy={SUN_Y}
-                r={radius}
-                fill={sun}
-                fillOpacity={opacity}
-              />
-            ))}
+            {hasSun &&
+              SUN_DISCS.map(({ radius, opacity }) => (
+                <Circle
+                  key={radius}
+                  cx={sunX}
+                  cy={SUN_Y}
+                  r={radius}
+                  fill={sun}
+                  fillOpacity={opacity}
+                />
+              ))}
             <Hill ridge={FAR_RIDGE} color={hills[0]} />
             <Hill ridge={MIDDLE_RIDGE} color={hills[1]} />
             <G transform={`translate(0 ${TREND_TOP})`}>
@@ -102,7 +107,8 @@ export function TrendLandscape({
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  sky: { flex: 1 },
-  // The overlap hides a seam of sky where the scene ends between two pixels.
-  scene: { position: 'absolute', bottom: -1, width: '100%', aspectRatio: 1 },
+  aboveGround: { flex: 1 },
+  // The margin prevents a seam of sky where the scene ends between two pixels.
+  sky: { flex: 1, marginBottom: 4 },
+  scene: { position: 'absolute', bottom: 0, width: '100%', aspectRatio: 1 },
 });

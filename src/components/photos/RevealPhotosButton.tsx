@@ -1,4 +1,3 @@
-import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PhotoReference } from '../../domain/records/weighIn';
@@ -13,7 +12,7 @@ export function RevealPhotosButton({ photos }: { photos: readonly PhotoReference
       <View style={[StyleSheet.absoluteFill, styles.layer]}>
         <Button
           label={photos.length === 1 ? 'Show photo' : 'Show photos'}
-          icon={Eye}
+
           variant="neutral"
           onPress={() => photos.forEach(revealPhoto)}
         />

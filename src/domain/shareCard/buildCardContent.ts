@@ -52,10 +52,7 @@ export function buildCardContent(
   const tagLabels = tags.filter((tag) => isTagShareable(tag, theme)).map(({ label }) => label);
   const injections =
     theme === 'glp1' ? sliceByDayRange(source.injections, range, getInjectionDay) : [];
-  const injectionStats =
-    injections.length > 0 && !summary.isAboutMedication
-      ? [{ label: 'Shots', value: formatter.formatInteger(injections.length) }]
-      : [];
+  const hasInjectionLabel = injections.length > 0 && !summary.isAboutMedication;
 
   return {
     theme,
@@ -64,7 +61,10 @@ export function buildCardContent(
     caption,
     dateLabel,
     exactWeightLabel: joinLabels(exactWeightsKg.map(formatter.formatWeight), ' to '),
-    stats: [...stats, ...injectionStats],
+    injectionLabel: hasInjectionLabel
+      ? formatter.formatCount(injections.length, 'shot')
+      : undefined,
+    stats,
     tagsLabel: joinLabels(tagLabels, ' · '),
     brandLabel: options.hasBranding ? 'Weight Journal' : undefined,
     weights,

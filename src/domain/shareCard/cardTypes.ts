@@ -38,6 +38,7 @@ export interface CardContent {
   headline: QuantityPart[];
   caption: string;
   exactWeightLabel: string | undefined;
+  injectionLabel: string | undefined;
   stats: CardStat[];
   tagsLabel: string | undefined;
   dateLabel: string;

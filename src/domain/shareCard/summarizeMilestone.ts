@@ -1,6 +1,8 @@
-import { listWeighInsOnDay } from '../compare/weighInSelection';
+import { DAYS_PER_WEEK } from '../dates/epochDay';
 import type { Formatter } from '../format/createFormatter';
 import type { Milestone } from '../milestones/milestone';
+import { getWeighInDay } from '../records/weighIn';
+import { sliceByDayRange } from '../sortedArrays';
 import type { CardSource } from './cardTypes';
 import { listEndpointWeights } from './listEndpointWeights';
 import type { SubjectSummary } from './SubjectSummary';
@@ -13,9 +15,13 @@ function formatMilestoneText(
   const duration = formatter.formatCount(Math.max(dayCount, 1), 'day');
   switch (milestone.kind) {
     case 'change': {
-      const amount = milestone.amount * milestone.direction;
+      const decimalCount = Number.isInteger(milestone.amount) ? 0 : 1;
+      const value = formatter.formatSignedDecimal(
+        milestone.amount * milestone.direction,
+        decimalCount,
+      );
       return {
-        headline: [{ value: formatter.formatSignedDecimal(amount, 1), unit: formatter.unit }],
+        headline: [{ value, unit: formatter.unit }],
         caption: dayCount > 1 ? `${duration}, one at a time` : 'One day at a time',
       };
     }
@@ -49,6 +55,7 @@ export function summarizeMilestone(
   formatter: Formatter,
 ): SubjectSummary {
   const { range } = milestone;
+  const photoRange = { startDay: range.endDay - DAYS_PER_WEEK, endDay: range.endDay };
   return {
     ...formatMilestoneText(milestone, formatter),
     overline: 'Milestone',
@@ -58,9 +65,9 @@ export function summarizeMilestone(
       milestone.category === 'weight'
         ? [milestone.startKg, milestone.reachedKg]
         : listEndpointWeights(series, range),
-    photos: listWeighInsOnDay(weighIns, range.endDay)
-      .flatMap(({ photos }) => photos)
-      .slice(0, 1),
+    photos: sliceByDayRange(weighIns, photoRange, getWeighInDay)
+      .flatMap(({ photos }) => photos[0] ?? [])
+      .slice(-1),
     isAboutMedication: milestone.category === 'medication',
   };
 }

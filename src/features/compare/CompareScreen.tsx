@@ -23,7 +23,7 @@ function EmptyCompareScreen(): ReactNode {
       <EmptyState
         illustration={<SceneFan />}
         title="It takes two days to compare."
-        message="After a weigh-in on another day, you’ll see them side by side, with or without photos."
+        message="Weigh in on another day to see the two side by side. Photos are optional."
       >
         <AddWeighInButton />
       </EmptyState>

@@ -39,7 +39,10 @@ function SidePane({ comparison, side }: PicturesProps & { side: ComparisonSide }
   return (
     <View style={styles.pane}>
       {photo && !isPhotoMissing(photo) ? (
-        <Photo photo={photo} style={StyleSheet.absoluteFill} />
+        <>
+          <Photo photo={photo} style={StyleSheet.absoluteFill} />
+          <RevealPhotosButton photos={[photo]} />
+        </>
       ) : (
         <>
           <TrendLandscape weights={[]} palette={SIDE_PALETTES[side]} groundHeight="22%" />
@@ -84,6 +87,7 @@ export function ComparisonPictures({ comparison }: PicturesProps): ReactNode {
     return (
       <View style={styles.pane}>
         <PhotoBlend key={mode} mode={mode} beforePhoto={beforePhoto} afterPhoto={afterPhoto} />
+        <RevealPhotosButton photos={photos} />
         <WeightCaptions comparison={comparison} />
       </View>
     );
@@ -94,10 +98,7 @@ export function ComparisonPictures({ comparison }: PicturesProps): ReactNode {
       {beforePhoto && afterPhoto && (
         <SegmentedControl label="View" options={MODE_OPTIONS} value={mode} onChange={setMode} />
       )}
-      <View style={styles.frame}>
-        {renderPanes()}
-        <RevealPhotosButton photos={photos} />
-      </View>
+      <View style={styles.frame}>{renderPanes()}</View>
     </>
   );
 }

@@ -28,7 +28,7 @@ function MilestoneNotice({ milestone }: { milestone: Milestone }): ReactNode {
       icon={Sparkles}
       tone={milestone.category === 'medication' ? 'dose' : 'primary'}
       title={`Milestone: ${formatMilestone(milestone, formatter)}`}
-      message="Mark it with a card, to keep or to share."
+      message="Worth a card, to keep or share."
       action={{ label: 'Make a card', onPress: acceptOffer }}
       onDismiss={saveDismissal}
     />

@@ -1,13 +1,11 @@
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Touchable } from '../../components/Touchable';
 import { useIsScreenVisible } from '../../navigation/useNavigation';
 import { useServices } from '../../services/useServices';
 import { ThemeProvider } from '../../theme/ThemeProvider';
-import { TRANSITION_DURATION_MS } from '../../theme/tokens';
 import { StoryHeader, type StoryHeaderProps } from './StoryHeader';
 
 const BACKGROUND_COLOR = '#183F33';
@@ -70,13 +68,7 @@ export function StoryPager({
         <ScrollView ref={scrollViewRef} bounces={false} contentContainerStyle={styles.page}>
           <GestureDetector gesture={swipeGesture} touchAction="pan-y">
             <View collapsable={false} style={styles.page}>
-              <Animated.View
-                key={pageIndex}
-                entering={FadeIn.duration(TRANSITION_DURATION_MS)}
-                style={styles.page}
-              >
-                {children}
-              </Animated.View>
+              {children}
               <View style={[StyleSheet.absoluteFill, styles.tapAreas]}>
                 <Touchable
                   aria-label="Previous page"

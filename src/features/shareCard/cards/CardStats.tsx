@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { CardContent } from '../../../domain/shareCard/cardTypes';
 import { CardText } from './CardText';
 
@@ -8,6 +8,7 @@ interface CardStatsProps {
   valueColor: string;
   labelColor: string;
   isCentered?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The labeled figures and the tags. Renders nothing without a figure. */
@@ -16,11 +17,12 @@ export function CardStats({
   valueColor,
   labelColor,
   isCentered,
+  style,
 }: CardStatsProps): ReactNode {
   const alignment = isCentered && styles.centered;
   return (
     stats.length > 0 && (
-      <View style={[styles.block, alignment]}>
+      <View style={[styles.block, alignment, style]}>
         <View style={styles.row}>
           {stats.map(({ label, value }) => (
             <View key={label} style={alignment}>

@@ -15,7 +15,7 @@ const SPINE_WIDTH = 30;
 const DOT_SPACING = 27;
 const DOT_COLUMN_COUNT = 19;
 const DOT_ROW_COUNT = 24;
-const RIBBON_PATH = 'M466,0 h32 v84 l-16,-14 l-16,14 Z';
+const RIBBON_PATH = 'M466,0 h32 v66 l-16,-14 l-16,14 Z';
 const DOT_GRID_PATH = buildDotsPath(
   Array.from({ length: DOT_COLUMN_COUNT * DOT_ROW_COUNT }, (_, index) => ({
     x: ((index % DOT_COLUMN_COUNT) + 1) * DOT_SPACING,
@@ -57,7 +57,7 @@ export function JournalCard({ content }: { content: CardContent }): ReactNode {
         <Headline parts={content.headline} fontSize={92} color={COLORS.ink} />
         <CardText variant="caption" color={COLORS.ink} text={content.caption} />
         <CardText
-          variant="label"
+          variant="detail"
           color={COLORS.ink}
           text={content.exactWeightLabel}
           style={styles.exactWeight}
@@ -81,13 +81,16 @@ const styles = StyleSheet.create({
     paddingBottom: 26,
     backgroundColor: COLORS.paper,
   },
-  prints: { flex: 1, flexDirection: 'row', justifyContent: 'center', marginTop: 22 },
+  prints: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    marginTop: 22,
+    marginBottom: 4,
+  },
   exactWeight: {
     alignSelf: 'flex-start',
-    marginTop: 6,
     paddingHorizontal: 8,
-    paddingVertical: 2,
-    fontSize: 20,
     backgroundColor: COLORS.tape,
   },
   footer: { marginTop: 4, paddingTop: 12, borderTopWidth: 1.5, borderTopColor: COLORS.ink },

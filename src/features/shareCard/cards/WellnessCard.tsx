@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Headline } from '../../../components/Headline';
 import { LANDSCAPE_PALETTES } from '../../../components/landscape/landscapePalettes';
 import { TrendLandscape } from '../../../components/landscape/TrendLandscape';
+import { CARD_WIDTH } from '../../../components/sharing/useCardCapture';
 import type { CardContent } from '../../../domain/shareCard/cardTypes';
 import { CardFooter } from './CardFooter';
 import { CardPhoto } from './CardPhoto';
 import { CardStats } from './CardStats';
 import { CardText } from './CardText';
 
-const COLORS = { onSky: '#1B4334', onGround: '#FFFBEE', onGroundMuted: '#CFE0D0' };
-const MAX_ARCH_WIDTH = 250;
-const ARCH_ROW_WIDTH = 432;
+const COLORS = { text: '#1B4334', surface: '#FFFBEE', footer: '#CFE0D0' };
+const MAX_ARCH_WIDTH = 270;
+const PADDING_X = 38;
+const ARCH_GAP = 16;
 const ARCH_BORDER_WIDTH = 6;
 const ARCH_BOTTOM_RADIUS = 18;
 
-function getArchCorners(width: number, inset: number): Record<string, number> {
+function getArchCorners(width: number, inset: number): ViewStyle {
   return {
     borderRadius: ARCH_BOTTOM_RADIUS - inset,
     borderTopLeftRadius: width / 2 - inset,
@@ -24,7 +26,8 @@ function getArchCorners(width: number, inset: number): Record<string, number> {
 }
 
 function PhotoArches({ photos }: Pick<CardContent, 'photos'>): ReactNode {
-  const width = Math.min(ARCH_ROW_WIDTH / photos.length, MAX_ARCH_WIDTH);
+  const freeWidth = CARD_WIDTH - 2 * PADDING_X - (photos.length - 1) * ARCH_GAP;
+  const width = Math.min(freeWidth / photos.length, MAX_ARCH_WIDTH);
   return (
     <View style={styles.arches}>
       {photos.map((photo) => (
@@ -46,36 +49,33 @@ export function WellnessCard({ content }: { content: CardContent }): ReactNode {
       <TrendLandscape
         weights={content.weights}
         palette={LANDSCAPE_PALETTES.sunrise}
-        groundHeight={content.stats.length > 0 ? 64 : 24}
+        groundHeight={24}
+        hasSun={content.photos.length === 0}
       />
       <View style={styles.heading}>
-        <CardText variant="overline" color={COLORS.onSky} text={content.overline} />
-        <Headline parts={content.headline} fontSize={108} color={COLORS.onSky} />
-        <CardText variant="caption" color={COLORS.onSky} align="center" text={content.caption} />
-        <CardText
-          variant="label"
-          color={COLORS.onSky}
-          text={content.exactWeightLabel}
-          style={styles.exactWeight}
-        />
+        <CardText variant="overline" color={COLORS.text} text={content.overline} />
+        <Headline parts={content.headline} fontSize={108} color={COLORS.text} />
+        <CardText variant="caption" color={COLORS.text} align="center" text={content.caption} />
+        <CardText variant="detail" color={COLORS.text} text={content.exactWeightLabel} />
       </View>
       <PhotoArches photos={content.photos} />
       <CardStats
         isCentered
         content={content}
-        valueColor={COLORS.onGround}
-        labelColor={COLORS.onGround}
+        valueColor={COLORS.text}
+        labelColor={COLORS.text}
+        style={styles.stats}
       />
-      <CardFooter content={content} color={COLORS.onGroundMuted} />
+      <CardFooter content={content} color={COLORS.footer} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: 18, paddingHorizontal: 38, paddingTop: 46, paddingBottom: 28 },
+  card: { flex: 1, gap: 18, paddingHorizontal: PADDING_X, paddingTop: 46, paddingBottom: 28 },
   heading: { alignItems: 'center' },
-  exactWeight: { marginTop: 8, fontSize: 21 },
-  arches: { flex: 1, flexDirection: 'row', justifyContent: 'center', gap: 16 },
-  arch: { padding: ARCH_BORDER_WIDTH, backgroundColor: COLORS.onGround },
+  stats: { padding: 14, borderRadius: ARCH_BOTTOM_RADIUS, backgroundColor: COLORS.surface },
+  arches: { flex: 1, flexDirection: 'row', justifyContent: 'center', gap: ARCH_GAP },
+  arch: { padding: ARCH_BORDER_WIDTH, backgroundColor: COLORS.surface },
   photo: { flex: 1 },
 });

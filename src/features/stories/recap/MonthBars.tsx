@@ -7,7 +7,7 @@ import { useFormatter } from '../../../services/useFormatter';
 import { SPACING } from '../../../theme/tokens';
 import { RECAP_COLORS } from './RecapPage';
 
-const CHART_HEIGHT = 240;
+const CHART_HEIGHT = 290;
 const MIN_BAR_HEIGHT = 3;
 
 interface MonthBarsProps {

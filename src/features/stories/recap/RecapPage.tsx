@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Headline } from '../../../components/Headline';
 import { Text } from '../../../components/Text';
-import { joinQuantityParts, type QuantityPart } from '../../../domain/format/createWeightFormatter';
+import type { QuantityPart } from '../../../domain/format/createWeightFormatter';
 import { SPACING } from '../../../theme/tokens';
 
 export const RECAP_COLORS = { highlight: '#CDEBD9', surface: 'rgba(255, 255, 255, 0.08)' };
@@ -20,11 +20,17 @@ interface RecapPageProps {
   children?: ReactNode;
 }
 
+function computeHeadlineSize(parts: readonly QuantityPart[], maxWidth: number): number {
+  const characterCount = parts.reduce(
+    (count, { value, unit = '' }) => count + value.length + unit.length / 2,
+    0,
+  );
+  return Math.min(maxWidth / (characterCount * CHARACTER_WIDTH_RATIO), MAX_HEADLINE_SIZE);
+}
+
 export function RecapPage({ title, headline, message, children }: RecapPageProps): ReactNode {
-  const textWidth = useWindowDimensions().width - 2 * SPACING.xl;
+  const textWidth = useSafeAreaFrame().width - 2 * SPACING.xl;
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.xxl;
-  const fittingSize =
-    textWidth / (joinQuantityParts(headline ?? []).length * CHARACTER_WIDTH_RATIO);
 
   return (
     <View style={[styles.page, { paddingBottom }]}>
@@ -35,7 +41,7 @@ export function RecapPage({ title, headline, message, children }: RecapPageProps
         {headline && (
           <Headline
             parts={headline}
-            fontSize={Math.min(fittingSize, MAX_HEADLINE_SIZE)}
+            fontSize={computeHeadlineSize(headline, textWidth)}
             color={RECAP_COLORS.highlight}
           />
         )}

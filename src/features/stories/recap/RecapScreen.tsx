@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { LANDSCAPE_PALETTES } from '../../../components/landscape/landscapePalettes';
@@ -11,7 +12,7 @@ import { useRecapSource } from '../../../components/useRecapSource';
 import { computeRecap, type Recap } from '../../../domain/recap/computeRecap';
 import type { ModalProps } from '../../../navigation/routes';
 import { useNavigation } from '../../../navigation/useNavigation';
-import { SPACING } from '../../../theme/tokens';
+import { SPACING, TRANSITION_DURATION_MS } from '../../../theme/tokens';
 import { StoryPager } from '../StoryPager';
 import { listRecapPages } from './listRecapPages';
 
@@ -61,11 +62,18 @@ export function RecapScreen({ year }: ModalProps<'recap'>): ReactNode {
       }
       footer={pageIndex === pages.length - 1 && <SummaryActions recap={recap} />}
     >
-      {pages[pageIndex]}
+      <Animated.View
+        key={pageIndex}
+        entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+        style={styles.page}
+      >
+        {pages[pageIndex]}
+      </Animated.View>
     </StoryPager>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
   actions: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Headline } from '../../../components/Headline';
 import { getLandscapePalette } from '../../../components/landscape/landscapePalettes';
 import { TrendLandscape } from '../../../components/landscape/TrendLandscape';
@@ -23,7 +24,7 @@ const RESERVED_HEIGHT = 560;
 /** Landscapes of the year's trend take the position of absent and missing photos. */
 function RecapFan({ recap }: { recap: Recap }): ReactNode {
   const { isPhotoMissing } = usePhotoState();
-  const freeHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const freeHeight = useSafeAreaFrame().height - RESERVED_HEIGHT;
   const photos = recap.featuredPhotos.filter((photo) => !isPhotoMissing(photo));
   const [left, center, right] = (photos.length === 1 ? [-1, 0, 1] : [0, 1, 2]).map(
     (photoIndex, index) => {
@@ -75,6 +76,11 @@ export function RecapSummary({ recap }: { recap: Recap }): ReactNode {
             color={RECAP_COLORS.highlight}
           />
         )}
+        {change?.trend !== 'towardGoal' && (
+          <Text preset="reflection" align="center">
+            One year in a longer story.
+          </Text>
+        )}
       </View>
       <View style={styles.wrappingRow}>
         {bestMonth && (
@@ -113,7 +119,7 @@ const styles = StyleSheet.create({
   },
   tile: {
     flexGrow: 1,
-    minWidth: '48%',
+    flexBasis: '40%',
     gap: 2,
     paddingLeft: SPACING.lg,
     paddingVertical: SPACING.md,

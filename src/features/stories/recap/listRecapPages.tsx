@@ -34,7 +34,7 @@ function OpeningPage({ recap }: PageProps): ReactNode {
     <RecapPage
       title={isInProgress ? 'Your year so far' : 'This was your'}
       headline={[{ value: String(recap.year) }]}
-      message="Take a moment to look back."
+      message="Tap to look back."
     />
   );
 }
@@ -47,7 +47,7 @@ function ChangePage({ recap, change }: PageProps & { change: YearChange }): Reac
         <TrendLine
           hasEndDot
           weights={recap.dailyMeans}
-          height={210}
+          height={change.trend === 'towardGoal' ? 260 : 120}
           strokeColor={RECAP_COLORS.highlight}
         />
         <View style={styles.endpoints}>
@@ -85,8 +85,8 @@ function WeighInsPage({ recap }: PageProps): ReactNode {
       headline={[{ value, unit: weighInCount === 1 ? 'time' : 'times' }]}
       message={
         weighInCount > MAX_SPARSE_WEIGH_IN_COUNT
-          ? 'Each bright dot is a day you made time for yourself.'
-          : 'A story doesn’t need every day. Each weigh-in counts.'
+          ? 'Each bright dot is time you gave yourself.'
+          : 'Few or many, every weigh-in counts.'
       }
     >
       <YearGrid recap={recap} />

@@ -1,48 +1,16 @@
 import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { buildDotsPath } from '../../../components/buildDotsPath';
-import { Gradient } from '../../../components/Gradient';
-import { CARD_WIDTH, MIN_CARD_HEIGHT } from '../../../components/sharing/useCardCapture';
 import { useLayoutSize } from '../../../components/useLayoutSize';
 import { clampValue } from '../../../domain/math';
 import type { CardContent } from '../../../domain/shareCard/cardTypes';
 import { buildTrendPath } from '../../../domain/weight/buildTrendPath';
-import { CardPhoto } from './CardPhoto';
+import { GLP1_COLORS } from './glp1Colors';
 
-export const GLP1_COLORS = {
-  top: '#7351BC',
-  bottom: '#2A1B55',
-  text: '#FFFFFF',
-  textMuted: '#DDD0FA',
-};
-
-const RING_CENTER = { cx: 480, cy: 54 };
-const RING_RADII = [56, 120, 196, 284, 384];
 const CHART_INSET = 14;
 const MARKER_ROW_HEIGHT = 30;
 const MAX_MARKER_RADIUS = 5;
-
-export function RingBackground(): ReactNode {
-  return (
-    <>
-      <Gradient stops={[{ color: GLP1_COLORS.top }, { color: GLP1_COLORS.bottom }]} />
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width={CARD_WIDTH} height={MIN_CARD_HEIGHT}>
-          {RING_RADII.map((radius) => (
-            <Circle
-              key={radius}
-              {...RING_CENTER}
-              r={radius}
-              fill={GLP1_COLORS.textMuted}
-              fillOpacity={0.045}
-            />
-          ))}
-        </Svg>
-      </View>
-    </>
-  );
-}
 
 /** Daily injections over years round to the same points, and each point is drawn once. */
 function buildMarkersPath(positions: readonly number[], width: number, y: number): string {
@@ -66,7 +34,7 @@ export function DoseChart({
   const trend = width > 0 && buildTrendPath(weights, trendBox);
 
   return (
-    <View aria-hidden onLayout={onLayout} style={StyleSheet.absoluteFill}>
+    <View aria-hidden onLayout={onLayout} style={styles.frame}>
       {trend && (
         <Svg width={width} height={height}>
           <Defs>
@@ -95,22 +63,6 @@ export function DoseChart({
   );
 }
 
-export function PhotoPanel({ photos }: Pick<CardContent, 'photos'>): ReactNode {
-  return (
-    <View style={styles.panel}>
-      {photos.map((photo) => (
-        <CardPhoto
-          key={photo.assetId}
-          photo={photo}
-          fit={photos.length === 1 ? 'banner' : 'cover'}
-          style={styles.photo}
-        />
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  panel: { flex: 1, flexDirection: 'row', gap: 10 },
-  photo: { flex: 1, borderRadius: 22 },
+  frame: { position: 'absolute', top: 0, bottom: 0, left: -CHART_INSET, right: -CHART_INSET },
 });
