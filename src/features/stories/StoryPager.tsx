@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -36,6 +36,7 @@ export function StoryPager({
   const { screenReader } = useServices();
   const isVisible = useIsScreenVisible();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
@@ -51,8 +52,13 @@ export function StoryPager({
 
   const swipeGesture = usePanGesture({
     activeOffsetX: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(setIsSwiping, true);
+    },
     onDeactivate: ({ canceled, translationX }) => {
       'worklet';
+      scheduleOnRN(setIsSwiping, false);
       if (!canceled && Math.abs(translationX) > SWIPE_COMPLETION_DISTANCE) {
         scheduleOnRN(movePage, -Math.sign(translationX));
       }
@@ -69,7 +75,7 @@ export function StoryPager({
           <GestureDetector gesture={swipeGesture} touchAction="pan-y">
             <View collapsable={false} style={styles.page}>
               {children}
-              <View style={[StyleSheet.absoluteFill, styles.tapAreas]}>
+              <View style={[StyleSheet.absoluteFill, styles.tapAreas, isSwiping && styles.inert]}>
                 <Touchable
                   aria-label="Previous page"
                   disabled={pageIndex === 0}
@@ -97,6 +103,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: BACKGROUND_COLOR },
   page: { flexGrow: 1 },
   tapAreas: { flexDirection: 'row' },
+  // A swipe that ends inside a tap area must not also press it.
+  inert: { pointerEvents: 'none' },
   previousArea: { flex: 1 },
   nextArea: { flex: 2 },
 });
