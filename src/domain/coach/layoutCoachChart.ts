@@ -1,0 +1,96 @@
+import {
+  buildChartLine,
+  getVisibleLine,
+  type ChartPoint,
+  type LineSegment,
+} from '../charts/chartLine';
+import { getMetricFormat } from '../charts/chartMetrics';
+import { listTimeTicks } from '../charts/listTimeTicks';
+import { fitValueAxis, getAxisFraction } from '../charts/valueAxis';
+import { getSpanDays } from '../charts/viewport';
+import type { Weekday } from '../dates/calendar';
+import type { Formatter } from '../format/createFormatter';
+import type { DailyWeight } from '../weight/weightSeries';
+import type { CoachRecords } from './coachRecords';
+
+/** Monthly weigh-ins are joined by a line. A longer gap is left empty. */
+const MAX_WEIGH_IN_GAP_DAYS = 45;
+/** Keeps the dots of the first and last day inside the plot, as a fraction of the range. */
+const EDGE_MARGIN_RATIO = 0.015;
+/** Spaces the dates further apart than the least at which they fit. */
+const TIME_TICK_SPACING = 1.2;
+
+interface ChartOptions {
+  width: number;
+  plotHeight: number;
+  fontSize: number;
+  firstWeekday: Weekday;
+  formatter: Formatter;
+}
+
+/** Positions are in points from the top left corner of the plot. */
+export interface CoachChartLayout {
+  /** The width that remains beside the value labels. */
+  plotWidth: number;
+  valueTicks: { y: number; label: string }[];
+  timeTicks: { x: number; label: string }[];
+  dots: { x: number; y: number }[];
+  /** SVG path data of the 7-day average, or of the daily means when there is no average. */
+  linePath: string;
+  areaPath: string;
+  doseBands: { x: number; width: number; label: string }[];
+}
+
+/** `records` must have a weigh-in or an average, and a range of at least two days. */
+export function layoutCoachChart(
+  { range, series, averages, dosePeriods }: CoachRecords,
+  { width, plotHeight, fontSize, firstWeekday, formatter }: ChartOptions,
+): CoachChartLayout {
+  const { axisUnit } = getMetricFormat('weightKg', formatter);
+  const plotWidth = width - (axisUnit.labelWidthEm + 0.5) * fontSize;
+  const marginDays = getSpanDays(range) * EDGE_MARGIN_RATIO;
+  const viewport = { startDay: range.startDay - marginDays, endDay: range.endDay + marginDays };
+
+  const toPoint = ({ day, weightKg }: DailyWeight): ChartPoint => ({ day, value: weightKg });
+  const weights = getVisibleLine(
+    buildChartLine(series.dailyMeans.map(toPoint), MAX_WEIGH_IN_GAP_DAYS),
+    range,
+  );
+  const average = getVisibleLine(buildChartLine(averages.map(toPoint), 1), range);
+  const axis = fitValueAxis(
+    [...weights.points, ...average.points].map(({ value }) => value),
+    axisUnit,
+  );
+
+  const getX = (day: number): number =>
+    ((day - viewport.startDay) / getSpanDays(viewport)) * plotWidth;
+  const getY = (value: number): number => (1 - getAxisFraction(axis, value)) * plotHeight;
+  const formatPath = (segment: LineSegment): string =>
+    `M${segment.map(({ day, value }) => `${getX(day).toFixed(1)},${getY(value).toFixed(1)}`).join('L')}`;
+  const closeAtBaseline = (segment: LineSegment): LineSegment => [
+    ...segment,
+    ...[...segment.slice(-1), ...segment.slice(0, 1)].map(({ day }) => ({
+      day,
+      value: axis.minValue,
+    })),
+  ];
+  const { segments } = averages.length > 0 ? average : weights;
+
+  return {
+    plotWidth,
+    valueTicks: axis.ticks.map(({ value, label }) => ({ y: getY(value), label })),
+    timeTicks: listTimeTicks(range, {
+      axisWidthEm: plotWidth / fontSize / TIME_TICK_SPACING,
+      firstWeekday,
+      formatDay: formatter.formatDateWithoutYear,
+    }).map(({ value, label }) => ({ x: getX(value), label })),
+    dots: weights.points.map(({ day, value }) => ({ x: getX(day), y: getY(value) })),
+    linePath: segments.map(formatPath).join(''),
+    areaPath: segments.map(closeAtBaseline).map(formatPath).join(''),
+    doseBands: dosePeriods.map(({ startDay, endDay, doseMg }) => ({
+      x: getX(startDay),
+      width: Math.min(getX(endDay + 1), plotWidth) - getX(startDay),
+      label: formatter.formatDose(doseMg),
+    })),
+  };
+}
