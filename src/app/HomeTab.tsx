@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { HealthSourceRow } from '../components/health/HealthSourceRow';
 import { BackupReminder } from '../features/backup/BackupReminder';
 import { RestoreRow } from '../features/backup/RestoreRow';
 import { CompareButton } from '../features/compare/CompareButton';
 import { LastShotCard } from '../features/doses/LastShotCard';
 import { LogShotButton } from '../features/doses/LogShotButton';
-import { HealthImportRow } from '../features/health/HealthImportRow';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { FileImportRow } from '../features/import/FileImportRow';
 import { MilestoneOffer } from '../features/shareCard/MilestoneOffer';
@@ -36,7 +36,7 @@ export function HomeTab(): ReactNode {
       }
       historyRows={
         <>
-          <HealthImportRow />
+          <HealthSourceRow />
           <FileImportRow />
           <RestoreRow />
         </>

@@ -6,7 +6,7 @@ import { useServices } from '../../services/useServices';
 import { useConfirmation } from '../sheets/useConfirmation';
 import { useExclusiveTask } from '../useExclusiveTask';
 
-interface HealthAccess {
+export interface HealthAccess {
   /** Undefined until the first reply. */
   permission: HealthPermission | undefined;
   /** Reports a failure to the user and offers a retry. */

@@ -1,6 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactNode } from 'react';
-import { useHealthPermission } from '../../components/health/useHealthPermission';
 import { ImportResultScreen } from '../../components/importPreview/ImportResultScreen';
 import { Notice } from '../../components/Notice';
 import { useRecords } from '../../database/useJournal';
@@ -10,21 +9,14 @@ import { HealthAccessScreen } from './HealthAccessScreen';
 import { HealthScreen } from './HealthScreen';
 import { SyncStatusScreen } from './SyncStatusScreen';
 import { useFirstImport } from './useFirstImport';
-import { useHealthSync } from './useHealthSync';
+import { useHealthAccess } from './useHealthAccess';
 
 export function HealthImportScreen(): ReactNode {
-  const { permission, requestPermission } = useHealthPermission();
-  const { runSync } = useHealthSync();
+  const { permission, requestPermission } = useHealthAccess();
   const { selectTab } = useNavigation();
   const { result, isImporting, importChanges, undoImport } = useFirstImport();
   const [state] = useRecords('healthSyncStates');
   const [readAttemptCount, setReadAttemptCount] = useState(0);
-
-  /** A restored journal can have sync enabled before this phone has permission. */
-  async function requestAccess(): Promise<void> {
-    await requestPermission();
-    await runSync();
-  }
 
   if (result) {
     return (
@@ -46,7 +38,7 @@ export function HealthImportScreen(): ReactNode {
     return <HealthScreen />;
   }
   if (permission !== 'granted') {
-    return <HealthAccessScreen permission={permission} onRequest={requestAccess} />;
+    return <HealthAccessScreen permission={permission} onRequest={requestPermission} />;
   }
   if (state?.isEnabled && !isImporting) {
     return <SyncStatusScreen lastSyncedAt={state.lastSyncedAt} />;

@@ -1,13 +1,13 @@
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
-import { useHealthPermission } from '../../components/health/useHealthPermission';
 import { PermissionRow } from '../../components/PermissionRow';
 import { useServices } from '../../services/useServices';
+import { useHealthAccess } from './useHealthAccess';
 import { useHealthSettingsLink } from './useHealthSettingsLink';
 
 export function HealthPermissionRow(): ReactNode {
   const { displayName } = useServices().healthStore;
-  const { permission, requestPermission } = useHealthPermission();
+  const { permission, requestPermission } = useHealthAccess();
   const openHealthSettings = useHealthSettingsLink();
   if (permission === undefined || permission === 'unavailable') {
     return null;

@@ -1,1 +1,0 @@
-export { HealthSourceRow as HealthImportRow } from '../../components/health/HealthSourceRow';
