@@ -54,7 +54,7 @@ async function inspectFile(): Promise<ImportPreview> {
   };
   const questions = Object.values(validateMapping(table, mapping));
   if (questions.length > 0) {
-    throw new Error([...questions, USAGE].join('\n'));
+    throw new Error(questions.join('\n'));
   }
 
   const now = createTimestampAtInstant(Date.now(), HOST_TIME_ZONE);

@@ -15,7 +15,10 @@ export function formatRecordCounts(
   if (injections.length === 0) {
     return weighInText;
   }
-  return weighIns.length === 0 ? injectionText : `${weighInText} and ${injectionText}`;
+  // The no-break space keeps the second count on the line of its noun.
+  return weighIns.length === 0
+    ? injectionText
+    : `${weighInText} and ${injectionText.replace(' ', '\u00a0')}`;
 }
 
 /** `Mar 2024 to Jan 2027`, with days for a short range. Undefined without records. */

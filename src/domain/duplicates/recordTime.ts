@@ -1,5 +1,6 @@
 import { MS_PER_DAY, type EpochDay } from '../dates/epochDay';
-import { getUtcOffset, MS_PER_MINUTE, toEpochMs, type Timestamp } from '../dates/timestamp';
+import { readTwoDigits, readWallClockMs } from '../dates/readWallClockMs';
+import { MS_PER_MINUTE, type Timestamp } from '../dates/timestamp';
 
 const MINUTES_PER_DAY = MS_PER_DAY / MS_PER_MINUTE;
 
@@ -14,14 +15,13 @@ export interface RecordTime {
 }
 
 function getOffsetMinutes(timestamp: Timestamp): number {
-  const offset = getUtcOffset(timestamp);
-  const magnitude = Number(offset.slice(1, 3)) * 60 + Number(offset.slice(4));
-  return offset.startsWith('-') ? -magnitude : magnitude;
+  const magnitude = readTwoDigits(timestamp, 20) * 60 + readTwoDigits(timestamp, 23);
+  return timestamp[19] === '-' ? -magnitude : magnitude;
 }
 
 export function toRecordTime(timestamp: Timestamp, isDateOnly = false): RecordTime {
-  const utcMinute = Math.floor(toEpochMs(timestamp) / MS_PER_MINUTE);
-  const localMinute = utcMinute + getOffsetMinutes(timestamp);
+  const localMinute = Math.floor(readWallClockMs(timestamp) / MS_PER_MINUTE);
+  const utcMinute = localMinute - getOffsetMinutes(timestamp);
   const localDay = Math.floor(localMinute / MINUTES_PER_DAY);
   const minuteOfDay = localMinute - localDay * MINUTES_PER_DAY;
   return {

@@ -25,7 +25,8 @@ export const REFUSALS = {
   },
   invalidJson: {
     title: 'That JSON file is damaged',
-    message: 'It’s cut short or isn’t valid JSON. Export it again from the other app.',
+    message:
+      'It’s cut short, or has something JSON doesn’t allow, such as a comment, a stray comma or NaN. Export it again from the other app.',
   },
   noRows: {
     title: 'That file has column names but no rows',

@@ -6,7 +6,7 @@ const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 const NO_VALUE_PATTERN = /^(?:[-–— ]+|null|none|n\/?a)$/i;
 const NO_TEXT_PATTERN = /^(?:[-–— ]+|null)$/;
 /** The apostrophe with which a CSV export keeps a spreadsheet from evaluating a cell. */
-const FORMULA_GUARD_PATTERN = /^'(?='*[=+\-@\t\r\n])/;
+const FORMULA_GUARD_PATTERN = /^'(?='*[=+\-@\t\r])/;
 
 /** Lower case, without accents, and with plain forms of full-width characters and spaces. */
 export function normalizeCell(cell: string): string {
@@ -26,16 +26,15 @@ export function parseText(cell: string): string {
   return cell.replace(FORMULA_GUARD_PATTERN, '').normalize('NFC');
 }
 
-/** Reads the first word, so `Not taken` is false. */
 export function parseFlag(cell: string): boolean | undefined {
   if (cell === '') {
     return undefined;
   }
-  const [word = ''] = normalizeCell(cell).split(' ');
+  const word = normalizeCell(cell);
   if (TRUE_WORDS.has(word)) {
     return true;
   }
-  return FALSE_WORDS.has(word) ? false : undefined;
+  return FALSE_WORDS.has(word) || word.startsWith('not ') ? false : undefined;
 }
 
 export function abbreviateCell(cell: string): string {

@@ -1,4 +1,5 @@
 import { MS_PER_DAY, type EpochDay } from '../../dates/epochDay';
+import { readWallClockMs } from '../../dates/readWallClockMs';
 import { MONTH_BY_NAME, WEEKDAY_WORDS } from '../vocabulary/calendarNames';
 import { normalizeCell } from './cellText';
 import { parseTime, type TimeOfDay } from './parseTime';
@@ -19,15 +20,18 @@ const SECONDS_PER_DAY = MS_PER_DAY / 1000;
 /** A spreadsheet's serial number for 1970-01-01. */
 const EPOCH_SERIAL_NUMBER = 25_569;
 
+/** The fast path for the most common format. Every match is valid, since the day is at most 28. */
+const PLAIN_ISO_PATTERN =
+  /^20\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])[T ](?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?Z?$/;
 /** Ten digits of seconds, alone or continued as milliseconds, microseconds or nanoseconds. */
 const EPOCH_PATTERN = /^([12]\d{9})(?:\d{3}){0,3}(?:\.\d+)?$/;
 const SERIAL_NUMBER_PATTERN = /^(?:3[7-9]|[45]\d)\d{3}(?:[.,]\d+)?$/;
 const COMPACT_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[t _]?(\d\d)(\d\d)(\d\d)?)?(?!\d)/;
 const TIME_PREFIX_PATTERN = /^[ ,._@-]*(?:t|at |um |om |a las? |a )?/;
+const LEADING_TIME_PATTERN = /^(\d\d?:[\d:]+(?: ?[ap]m)?),? +(.+)$/;
 const LEADING_WORD_PATTERN = /^([a-z]+)[., ]+/;
-
-/** Captures the first two numbers of a date whose meaning depends on the DateOrder. */
-export const DAY_AND_MONTH_PATTERN = /^\D*(\d\d?)[-/.\s]+(\d\d?)[-/.\s]/;
+const YEAR_FIRST_PATTERN = /^\d{4}/;
+const DAY_AND_MONTH_PATTERN = /^(?:\d\d?:[\d:]+\D)?\D*(\d\d?)[-/.\s]+(\d\d?)[-/.\s]/;
 
 /** Each pattern captures the three parts of the date, then the rest of the cell. */
 const DATE_FORMATS: { pattern: RegExp; order?: DateOrder | 'ymd' }[] = [
@@ -102,20 +106,27 @@ function parseNumericDate(text: string): ParsedDate | undefined {
     : splitSeconds(Math.round(day * SECONDS_PER_DAY), undefined);
 }
 
-/** Removes a leading weekday, and adds separators to `20260314` and `20260314T0705`. */
-function simplifyDateText(text: string): string {
-  const compact = COMPACT_PATTERN.exec(text);
-  if (!compact) {
-    return text.replace(LEADING_WORD_PATTERN, (prefix, word: string) =>
-      WEEKDAY_WORDS.has(word) ? '' : prefix,
-    );
+function removeWeekday(text: string): string {
+  return text.replace(LEADING_WORD_PATTERN, (prefix, word: string) =>
+    WEEKDAY_WORDS.has(word) ? '' : prefix,
+  );
+}
+
+/** Adds separators to `20260314` and `20260314T0705`. */
+function expandCompactDate(text: string): string {
+  const match = COMPACT_PATTERN.exec(text);
+  if (!match) {
+    return text;
   }
-  const timeText = compact.slice(4).filter(Boolean).join(':');
-  return `${compact.slice(1, 4).join('-')} ${timeText}${text.slice(compact[0].length)}`;
+  const timeText = match.slice(4).filter(Boolean).join(':');
+  return `${match.slice(1, 4).join('-')} ${timeText}${text.slice(match[0].length)}`;
 }
 
 /** Reads a date with an optional time. `dateOrder` applies only to dates such as `03/04/2026`. */
 export function parseDate(cell: string, dateOrder: DateOrder): ParsedDate | undefined {
+  if (PLAIN_ISO_PATTERN.test(cell)) {
+    return splitSeconds(readWallClockMs(cell) / 1000, cell.endsWith('Z') ? 0 : undefined);
+  }
   if (cell.length > MAX_CELL_LENGTH) {
     return undefined;
   }
@@ -123,8 +134,16 @@ export function parseDate(cell: string, dateOrder: DateOrder): ParsedDate | unde
   return (
     parseFormattedDate(text, dateOrder) ??
     parseNumericDate(text) ??
-    parseFormattedDate(simplifyDateText(text), dateOrder)
+    parseFormattedDate(expandCompactDate(text), dateOrder) ??
+    parseFormattedDate(removeWeekday(text), dateOrder) ??
+    parseFormattedDate(text.replace(LEADING_TIME_PATTERN, '$2 $1'), dateOrder)
   );
+}
+
+/** Returns the first two numbers of a date whose meaning depends on the DateOrder. */
+export function readDayAndMonth(cell: string): [number, number] | undefined {
+  const match = !YEAR_FIRST_PATTERN.test(cell) && DAY_AND_MONTH_PATTERN.exec(normalizeCell(cell));
+  return match ? [Number(match[1]), Number(match[2])] : undefined;
 }
 
 export function isDateCell(cell: string): boolean {

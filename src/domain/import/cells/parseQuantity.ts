@@ -2,17 +2,17 @@ import { convertToKg, POUNDS_PER_STONE } from '../../weight/units';
 import { UNIT_BY_NAME, type MassUnit, type Unit } from '../vocabulary/unitNames';
 import { normalizeCell } from './cellText';
 
-const OUNCES_PER_POUND = 16;
+export const OUNCES_PER_POUND = 16;
 const GRAMS_PER_KG = 1000;
 
 const PLAIN_NUMBER_PATTERN = /^\d+(?:\.\d+)?$/;
 const QUANTITY_PATTERN = /^([-+]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[-+]?\d+)?) *(?:([a-zμ%]+)\.?)?$/;
 const LABELED_STONES_PATTERN =
   /^(\d+) ?st(?:ones?)?[., ]*(\d+(?:[.,]\d+)?) ?(?:lbs?|pounds?)?(?: (\d+(?:[.,]\d+)?) ?oz)?$/;
-const STONE_PAIR_PATTERNS: Partial<Record<Unit, RegExp>> = {
-  st: /^(\d+)[ :'/-]+(\d+(?:[.,]\d+)?)$/,
-  'st+lb': /^(\d+)[ :'/.,-]+(\d+(?:[.,]\d+)?)$/,
-};
+const STONE_PAIR_PATTERNS = new Map<Unit | undefined, RegExp>([
+  ['st', /^(\d+)[ :'/-]+(\d+(?:[.,]\d+)?)$/],
+  ['st+lb', /^(\d+)[ :'/.,-]+(\d+(?:[.,]\d+)?)$/],
+]);
 
 export interface Quantity {
   amount: number;
@@ -32,9 +32,9 @@ export function parseUnit(cell: string): Unit | undefined {
  * `defaultUnit`. Returns undefined for any other text, and for an unknown unit.
  */
 export function parseQuantity(cell: string, defaultUnit?: Unit): Quantity | undefined {
-  const stonePairPattern = defaultUnit && STONE_PAIR_PATTERNS[defaultUnit];
+  const stonePairPattern = STONE_PAIR_PATTERNS.get(defaultUnit);
   if (!stonePairPattern && PLAIN_NUMBER_PATTERN.test(cell)) {
-    return { amount: Number(cell), unit: defaultUnit };
+    return { amount: parseFloat(cell), unit: defaultUnit };
   }
 
   const text = normalizeCell(cell);

@@ -59,7 +59,8 @@ function findUnnamedWeightColumn(table: Table): Column | undefined {
       (hasRole(candidate, 'value') || !(candidate.name || candidate.unit)) &&
       sampleColumn(table, candidate).some((cell) => parseQuantity(cell) && !isDateCell(cell)),
   );
-  return otherColumn || findColumn(table, 'metric') ? undefined : column;
+  const isDescribedByRow = findColumn(table, 'metric') ?? findColumn(table, 'drug');
+  return otherColumn || isDescribedByRow ? undefined : column;
 }
 
 /** Returns undefined if two columns are equally likely, so that the user chooses. */

@@ -11,6 +11,8 @@ import { findPreset } from './findPreset';
 import { findWeightColumn } from './findWeightColumn';
 import type { MappedColumns } from './mapping';
 
+const MAX_SINGLE_ROW_PROFILE_COUNT = 8;
+
 function isText(cell: string): boolean {
   return parseQuantity(cell) === undefined;
 }
@@ -46,7 +48,11 @@ function findBodyFatColumn(table: Table): Column | undefined {
   return candidates.find((column) => !toMassUnit(getStatedUnit(table, column))) ?? candidates[0];
 }
 
-function findUnitColumn(table: Table, weight: Column | undefined): Column | undefined {
+/** Beside `weight_kg`, a unit column is the other app's display setting, and is not read. */
+export function findUnitColumn(table: Table, weight: Column | undefined): Column | undefined {
+  if (weight?.unit) {
+    return undefined;
+  }
   const nextColumn = weight && table.columns[weight.index + 1];
   const samples = sampleColumn(table, nextColumn);
   const holdsUnits = samples.length > 0 && samples.every(isMassUnitName);
@@ -64,6 +70,15 @@ function findTimeColumn(table: Table, date: Column | undefined): Column | undefi
   return findColumn({ ...table, columns: otherColumns }, 'time', parseTime);
 }
 
+/** A `Name` column in which no value repeats names the entries, not people. */
+function findProfileColumn(table: Table): Column | undefined {
+  const column = findColumn(table, 'profile');
+  const samples = sampleColumn(table, column);
+  const namesEntries =
+    samples.length > MAX_SINGLE_ROW_PROFILE_COUNT && new Set(samples).size === samples.length;
+  return namesEntries ? undefined : column;
+}
+
 function inferInjectionColumns(table: Table): MappedColumns {
   const drug = findColumn(table, 'drug', (cell) => isText(cell) && parseFlag(cell) === undefined);
   const dose =
@@ -79,7 +94,8 @@ function inferInjectionColumns(table: Table): MappedColumns {
     site: findColumn(table, 'site'),
     injectionTime: findColumn(table, 'injectionTime', parseTime),
     injectionNote: listColumns(table, 'injectionNote')[0],
-    isTaken: listColumns(table, 'isTaken').find((column) => column !== drug),
+    isTaken: findColumn(table, 'isTaken', (cell) => parseFlag(cell) === true),
+    status: findColumn(table, 'isTaken', (cell) => parseFlag(cell) === false),
     isSkipped: findColumn(table, 'isSkipped'),
   };
 }
@@ -98,7 +114,7 @@ export function inferColumns(table: Table): MappedColumns {
       (column) => column.unit !== '%' && sampleColumn(table, column).length > 0,
     ),
     note: findColumn(table, 'note'),
-    profile: findColumn(table, 'profile'),
+    profile: findProfileColumn(table),
     isDeleted: findColumn(table, 'isDeleted'),
     isWeightEstimated: findColumn(table, 'isWeightEstimated'),
     isFatEstimated: findColumn(table, 'isFatEstimated'),

@@ -1,11 +1,10 @@
-import { normalizeCell } from '../cells/cellText';
-import { DAY_AND_MONTH_PATTERN, parseDate, type DateOrder } from '../cells/parseDate';
+import { parseDate, readDayAndMonth, type DateOrder } from '../cells/parseDate';
 import { hasWordFrom, parseLabel, type Column } from '../table/columns';
 import { getCell, type Table } from '../table/table';
 import { toMassUnit, type MassUnit } from '../vocabulary/unitNames';
 import { UNIT_WORDS, WEIGHT_WORDS } from '../vocabulary/words';
 import { findPreset } from './findPreset';
-import { inferColumns } from './inferColumns';
+import { findUnitColumn, inferColumns } from './inferColumns';
 import type { MappedField, Mapping } from './mapping';
 
 /** Reads `#Units: kg` or `Weight log (kg)`. A caption with a number, such as a goal, is ignored. */
@@ -30,9 +29,9 @@ function inferDateOrder(table: Table, date: Column | undefined): DateOrder | und
   const provenOrders = new Set<DateOrder>();
   for (const row of table.rows) {
     const cell = getCell(row, date);
-    const match = DAY_AND_MONTH_PATTERN.exec(normalizeCell(cell));
-    if (match && Math.max(Number(match[1]), Number(match[2])) > 12) {
-      const order = Number(match[1]) > 12 ? 'dmy' : 'mdy';
+    const numbers = readDayAndMonth(cell);
+    if (numbers && Math.max(...numbers) > 12) {
+      const order = numbers[0] > 12 ? 'dmy' : 'mdy';
       if (!provenOrders.has(order) && parseDate(cell, order)) {
         provenOrders.add(order);
       }
@@ -64,10 +63,19 @@ export function assignColumn(
   field: MappedField,
   column: Column | undefined,
 ): Mapping {
-  return {
-    columns: { ...mapping.columns, [field]: column },
-    unit: field === 'weight' ? inferUnit(table, column) : mapping.unit,
-    dateOrder: field === 'date' ? inferDateOrder(table, column) : mapping.dateOrder,
-    profileName: field === 'profile' ? undefined : mapping.profileName,
-  };
+  const columns = { ...mapping.columns, [field]: column };
+  switch (field) {
+    case 'date':
+      return { ...mapping, columns, dateOrder: inferDateOrder(table, column) };
+    case 'weight':
+      return {
+        ...mapping,
+        columns: { ...columns, unit: findUnitColumn(table, column) },
+        unit: inferUnit(table, column),
+      };
+    case 'profile':
+      return { ...mapping, columns, profileName: undefined };
+    default:
+      return { ...mapping, columns };
+  }
 }

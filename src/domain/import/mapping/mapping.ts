@@ -18,7 +18,10 @@ export type MappedField =
   | 'site'
   | 'injectionTime'
   | 'injectionNote'
+  /** Marks the injections that were taken. */
   | 'isTaken'
+  /** Marks only the injections that were not taken, with a value such as `Missed`. */
+  | 'status'
   | 'isSkipped'
   | 'isDeleted'
   | 'isWeightEstimated'

@@ -1,6 +1,6 @@
 import type { FormErrors } from '../../forms/FormErrors';
-import { isBlankCell, normalizeCell } from '../cells/cellText';
-import { DAY_AND_MONTH_PATTERN, parseDate } from '../cells/parseDate';
+import { isBlankCell } from '../cells/cellText';
+import { parseDate, readDayAndMonth } from '../cells/parseDate';
 import { parseQuantity } from '../cells/parseQuantity';
 import { getCell, type Table } from '../table/table';
 import type { MappedColumns, Mapping } from './mapping';
@@ -9,7 +9,7 @@ import type { MappedColumns, Mapping } from './mapping';
 export function findAmbiguousDate({ rows }: Table, { date }: MappedColumns): string | undefined {
   const ambiguousRow = rows.find((row) => {
     const cell = getCell(row, date);
-    if (!DAY_AND_MONTH_PATTERN.test(normalizeCell(cell))) {
+    if (!readDayAndMonth(cell)) {
       return false;
     }
     const dayFirst = parseDate(cell, 'dmy');
@@ -52,7 +52,7 @@ export function validateMapping(table: Table, mapping: Mapping): FormErrors<Mapp
     errors.columns = 'Choose the column that holds your weight.';
   }
   if (!mapping.unit && findWeightWithoutUnit(table, columns)) {
-    errors.unit = 'Choose the unit of the weights. The file doesn’t say.';
+    errors.unit = 'Choose the unit. The file doesn’t state one.';
   }
   if (!mapping.dateOrder && findAmbiguousDate(table, columns)) {
     errors.dateOrder = 'Choose the date order: day first or month first.';

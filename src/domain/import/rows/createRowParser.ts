@@ -1,8 +1,9 @@
-import { isBlankCell, parseFlag, parseText } from '../cells/cellText';
+import { isBlankCell, normalizeCell, parseFlag, parseText } from '../cells/cellText';
 import { isDateCell } from '../cells/parseDate';
 import type { ImportedInjection, ImportedWeighIn } from '../importedRecords';
 import type { Mapping } from '../mapping/mapping';
 import { getCell, type Row, type Table } from '../table/table';
+import { SUMMARY_WORDS } from '../vocabulary/words';
 import { isCellError, type CellError } from './cellError';
 import { createCompositionReader } from './createCompositionReader';
 import { createRowAligner } from './createRowAligner';
@@ -34,10 +35,16 @@ export function createRowParser(
     return isOtherProfile || parseFlag(getCell(row, columns.isDeleted)) === true;
   }
 
+  function isSummaryRow(row: Row): boolean {
+    return SUMMARY_WORDS.has(normalizeCell(getCell(row, columns.date)).replace(':', ''));
+  }
+
   /** A day without a weight is no error, but a line that was not split into cells is one. */
   function parseRowWithoutWeight(row: Row): ParsedRow {
     const cell = row.cells.length === 1 ? row.cells.join().trim() : getCell(row, columns.date);
-    return isBlankCell(cell) || isDateCell(cell) ? {} : { error: createDateError(cell) };
+    return isBlankCell(cell) || isDateCell(cell) || isSummaryRow(row)
+      ? {}
+      : { error: createDateError(cell) };
   }
 
   function parseWeighIn(row: Row): ParsedRow {
@@ -47,7 +54,7 @@ export function createRowParser(
     }
     const time = readTimestamp(row, getCell(row, columns.time));
     if (isCellError(time)) {
-      return { error: time };
+      return isSummaryRow(row) ? {} : { error: time };
     }
     if (isCellError(weight)) {
       return { error: weight };

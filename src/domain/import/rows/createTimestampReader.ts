@@ -1,4 +1,4 @@
-import { MS_PER_DAY, toEpochDay, toLocalDate } from '../../dates/epochDay';
+import { MS_PER_DAY, toEpochDay, toLocalDate, type EpochDay } from '../../dates/epochDay';
 import {
   formatUtcOffset,
   MS_PER_MINUTE,
@@ -19,6 +19,7 @@ import { UTC_WORDS } from '../vocabulary/words';
 import { createCellError, type CellError } from './cellError';
 
 const NOON_MS = MS_PER_DAY / 2;
+const TWO_DIGIT_TEXTS = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, '0'));
 
 export interface TimeContext {
   now: Timestamp;
@@ -33,14 +34,10 @@ interface RecordTimestamp {
 /** `timeCell` is used if the date cell of `row` has no time of its own, or midnight. */
 export type ReadTimestamp = (row: Row, timeCell: string) => RecordTimestamp | CellError;
 
-function formatTwoDigits(value: number): string {
-  return value < 10 ? `0${value}` : String(value);
-}
-
 function formatClockTime(secondOfDay: number): string {
-  const hours = formatTwoDigits(Math.floor(secondOfDay / 3600));
-  const minutes = formatTwoDigits(Math.floor(secondOfDay / 60) % 60);
-  return `${hours}:${minutes}:${formatTwoDigits(secondOfDay % 60)}`;
+  const hours = TWO_DIGIT_TEXTS[Math.floor(secondOfDay / 3600)];
+  const minutes = TWO_DIGIT_TEXTS[Math.floor(secondOfDay / 60) % 60];
+  return `${hours}:${minutes}:${TWO_DIGIT_TEXTS[secondOfDay % 60]}`;
 }
 
 export function createTimestampReader(
@@ -56,6 +53,18 @@ export function createTimestampReader(
   const getLocalDate = memoizeByKey(toLocalDate);
   const getOffsetText = memoizeByKey(formatUtcOffset);
   const getOffsetMinutes = memoizeByKey(parseUtcOffset);
+  const getMidnightOffset = memoizeByKey((day: EpochDay) =>
+    resolveOffsetMinutes(day * MS_PER_DAY, timeZone),
+  );
+
+  /** A time zone lookup is a platform call, so only a day with a transition has one per row. */
+  function getPhoneOffset(wallClockMs: number): number {
+    const day = Math.floor(wallClockMs / MS_PER_DAY);
+    const offsetMinutes = getMidnightOffset(day);
+    return offsetMinutes === getMidnightOffset(day + 1)
+      ? offsetMinutes
+      : resolveOffsetMinutes(wallClockMs, timeZone);
+  }
 
   /** A UTC time takes the offset of its row, or else that of the phone. */
   function resolveLocalTime(
@@ -70,7 +79,7 @@ export function createTimestampReader(
     }
     return {
       wallClockMs: writtenMs,
-      offsetMinutes: time?.offsetMinutes ?? rowOffset ?? resolveOffsetMinutes(writtenMs, timeZone),
+      offsetMinutes: time?.offsetMinutes ?? rowOffset ?? getPhoneOffset(writtenMs),
     };
   }
 

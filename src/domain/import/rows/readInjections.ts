@@ -63,13 +63,19 @@ function readDrugAndDose(
   return drug === '' ? createCellError(doseText, 'has no medication name.') : { drug, doseMg };
 }
 
+function wasTaken(getItem: GetItem, columns: MappedColumns): boolean {
+  const isUnmarked = columns.isTaken !== undefined && isBlankCell(getItem('isTaken'));
+  const isDenied = [getItem('isTaken'), getItem('status')].map(parseFlag).includes(false);
+  return !isUnmarked && !isDenied && !parseFlag(getItem('isSkipped'));
+}
+
 function readInjection(
   row: Row,
   getItem: GetItem,
   columns: MappedColumns,
   readTimestamp: ReadTimestamp,
 ): ImportedInjection | CellError | undefined {
-  if (parseFlag(getItem('isTaken')) === false || parseFlag(getItem('isSkipped'))) {
+  if (!wasTaken(getItem, columns)) {
     return undefined;
   }
   const drugAndDose = readDrugAndDose(getItem, columns);

@@ -3,10 +3,10 @@ import { isDateCell } from '../cells/parseDate';
 import { memoizeByKey } from '../memoizeByKey';
 import { processInBatches, type ReportProgress } from '../processInBatches';
 import { MAX_COLUMN_COUNT, RefusalError } from '../refusals';
-import { NON_MEASUREMENT_WORDS } from '../vocabulary/words';
-import { createColumn, hasRole, hasWordFrom, parseLabel } from './columns';
+import { createColumn, hasRole, parseLabel } from './columns';
 import { isJsonContainer } from './parseJson';
 import { parseMetric } from './pivotMetrics';
+import { isNonMeasurementTitle } from './tableTitles';
 import { splitIntoTables } from './splitIntoTables';
 import type { Table } from './table';
 
@@ -32,10 +32,10 @@ interface KeyTraits {
 function computeKeyTraits(key: string): KeyTraits {
   const label = parseLabel(key);
   return {
-    isDateField: hasRole(label, 'date'),
+    isDateField: hasRole(label, 'date', 'creationDate'),
     isInherited: hasRole(label, 'date', 'unit', 'metric', 'profile'),
     isDate: isDateCell(key),
-    isCaption: parseMetric(key) !== undefined || hasWordFrom(label, NON_MEASUREMENT_WORDS),
+    isCaption: parseMetric(key) !== undefined || isNonMeasurementTitle(key),
   };
 }
 
@@ -44,6 +44,10 @@ function formatCell(value: unknown): string {
     return String(value);
   }
   return typeof value === 'string' ? value : '';
+}
+
+function isCellList(value: unknown): boolean {
+  return Array.isArray(value) && !value.some(isJsonContainer);
 }
 
 function createRecordTable(caption: string, records: readonly Fields[]): Table {
@@ -125,9 +129,8 @@ export async function flattenJson(root: unknown, reportProgress: ReportProgress)
       const sharedFields = new Map([...fields].filter(([key]) => getKeyTraits(key).isInherited));
       childKeys.forEach((key) => enqueueChild(key, object[key], node.caption, sharedFields));
     }
-    const isWrapper =
-      childKeys.length > 0 &&
-      (object === root || !keys.some((key) => getKeyTraits(key).isDateField));
+    const hasOwnDate = object !== root && keys.some((key) => getKeyTraits(key).isDateField);
+    const isWrapper = !hasOwnDate && childKeys.some((key) => !isCellList(object[key]));
     if (!isWrapper) {
       appendToBucket(recordsByCaption, node.caption, fields);
     }
@@ -140,7 +143,7 @@ export async function flattenJson(root: unknown, reportProgress: ReportProgress)
     }
     if (!Array.isArray(value)) {
       visitObject(value, node);
-    } else if (value.some(isJsonContainer)) {
+    } else if (!isCellList(value)) {
       value.forEach((item) => queue.push({ ...node, value: item }));
     } else if (value.length <= MAX_COLUMN_COUNT) {
       appendToBucket(cellListsByCaption, node.caption, value.map(formatCell));

@@ -5,9 +5,12 @@ import { detectDelimiter } from './detectDelimiter';
 import { splitAtSpaces } from './splitAtSpaces';
 import type { Row } from './table';
 
+const PADDING_SAMPLE_LENGTH = 2000;
 const CHUNK_LENGTH = 250_000;
 /** Allows for titles, empty rows and line breaks in notes. The table has the exact limit. */
 const MAX_LINE_COUNT = 2 * MAX_ROW_COUNT;
+/** Excludes a carriage return after a formula guard, by which parseText recognizes the guard. */
+const LINE_END_PATTERN = /\r(?<!"'+\r)\n?/g;
 
 function appendRow(rows: Row[], rowNumber: number, cells: string[]): void {
   if (cells.length > MAX_COLUMN_COUNT && cells.slice(MAX_COLUMN_COUNT).some(Boolean)) {
@@ -77,13 +80,15 @@ function splitDelimitedLine(line: string, delimiter: string): string[] {
 
 /** papaparse recognizes a quoted cell only directly after the delimiter. */
 function removePaddingBeforeQuotes(text: string, delimiter: string): string {
-  const isPadded = !text.includes(`${delimiter}"`);
+  const cells = text.slice(0, PADDING_SAMPLE_LENGTH).split(delimiter).slice(1);
+  const paddedCount = cells.filter((cell) => cell.startsWith(' ')).length;
+  const isPadded = paddedCount * 2 > cells.length && !text.includes(`${delimiter}"`);
   return isPadded ? text.replace(new RegExp(`[${delimiter}] +"`, 'g'), `${delimiter}"`) : text;
 }
 
 /** Returns the rows of delimited text that are not empty. */
 export async function readCsvRows(rawText: string, reportProgress: ReportProgress): Promise<Row[]> {
-  const text = rawText.replace(/\r\n?/g, '\n');
+  const text = rawText.replace(LINE_END_PATTERN, '\n');
   const delimiter = detectDelimiter(text);
   if (delimiter === undefined) {
     return readLines(text, splitAtSpaces, reportProgress);

@@ -1,19 +1,13 @@
+import { computeMedian } from '../../math';
 import { POUNDS_PER_STONE } from '../../weight/units';
 import { isBlankCell } from '../cells/cellText';
 import { isDateCell } from '../cells/parseDate';
-import { appendUnit, isBareNumber, parseQuantity } from '../cells/parseQuantity';
+import { appendUnit, isBareNumber, OUNCES_PER_POUND, parseQuantity } from '../cells/parseQuantity';
 import { parseTime } from '../cells/parseTime';
 import { listWeightColumns } from '../mapping/findWeightColumn';
 import { parseLabel, type Column } from './columns';
 import { pivotMetrics } from './pivotMetrics';
-import {
-  findColumn,
-  getCell,
-  listFilledCells,
-  replaceCell,
-  sampleColumn,
-  type Table,
-} from './table';
+import { findColumn, getCell, replaceCell, sampleColumn, type Table } from './table';
 
 /** Joins the cells of `parts` in the first of them, which is then read as if titled `readAs`. */
 function joinColumns(
@@ -55,22 +49,26 @@ function joinMeridiemColumn(table: Table): Table {
   return time ? joinColumns(table, [time, meridiem], 'Time', (cells) => cells.join(' ')) : table;
 }
 
-/** A pounds column directly after a stones column is its remainder, unless it holds totals. */
+/** A pounds column beside a stones column holds either the remainder or the whole weight. */
+function holdsRemainders(table: Table, column: Column): boolean {
+  const amounts = sampleColumn(table, column).map((cell) => parseQuantity(cell)?.amount ?? 0);
+  return computeMedian(amounts) < (column.unit === 'oz' ? OUNCES_PER_POUND : POUNDS_PER_STONE);
+}
+
 function joinStoneColumns(table: Table): Table {
   const stones = listWeightColumns(table).find(({ unit }) => unit === 'st');
-  const [pounds, ounces] = stones ? table.columns.slice(stones.index + 1) : [];
-  const isRemainder = (cell: string): boolean =>
-    (parseQuantity(cell)?.amount ?? 0) < POUNDS_PER_STONE;
-  const poundSamples = sampleColumn(table, pounds);
-  const holdsTotals = poundSamples.filter(isRemainder).length * 2 < poundSamples.length;
-  if (!stones || pounds?.unit !== 'lb' || ![stones.name, ''].includes(pounds.name) || holdsTotals) {
+  const [pounds, ounces] = (stones ? ['lb', 'oz'] : []).map((unit) =>
+    table.columns.find(
+      (column) =>
+        column.unit === unit &&
+        [stones?.name, ''].includes(column.name) &&
+        holdsRemainders(table, column),
+    ),
+  );
+  if (!stones || !pounds) {
     return table;
   }
-  const parts = [
-    stones,
-    pounds,
-    ...(ounces?.unit === 'oz' && !ounces.name ? [ounces] : []),
-  ] as const;
+  const parts = [stones, pounds, ...(ounces ? [ounces] : [])] as const;
   return joinColumns(table, parts, 'Weight (st)', (cells) =>
     cells.map((cell, index) => appendUnit(cell || '0', parts[index]?.unit)).join(' '),
   );
@@ -108,7 +106,7 @@ function distributeDateRows(table: Table): Table {
     if (parseTime(cell) && !isDateCell(cell)) {
       return replaceCell(row, column, `${dateCell} ${cell}`);
     }
-    dateCell = listFilledCells(row).length === 1 ? cell : '';
+    dateCell = cell;
     return row;
   });
   return { ...table, rows };

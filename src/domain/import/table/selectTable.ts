@@ -1,27 +1,15 @@
 import { findDateColumn } from '../mapping/findDateColumn';
 import { listWeightColumns } from '../mapping/findWeightColumn';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, RefusalError } from '../refusals';
-import { NON_MEASUREMENT_WORDS } from '../vocabulary/words';
-import { createColumn, hasWordFrom, parseLabel, type Column } from './columns';
-import { findMetricColumn, parseMetric } from './pivotMetrics';
+import type { Column } from './columns';
+import { findMetricColumn } from './pivotMetrics';
 import { findColumn, type Table } from './table';
-
-function getTitle({ captions }: Table): string {
-  return captions.at(-1) ?? '';
-}
-
-/** Adds a metric column to a table such as `"weight": [{ "date": …, "value": … }]`. */
-function addMetricFromTitle(table: Table): Table {
-  const title = getTitle(table);
-  if (!parseMetric(title) || !findColumn(table, 'value') || findColumn(table, 'metric')) {
-    return table;
-  }
-  return {
-    ...table,
-    columns: ['Metric', ...table.columns.map((column) => column.title)].map(createColumn),
-    rows: table.rows.map(({ rowNumber, cells }) => ({ rowNumber, cells: [title, ...cells] })),
-  };
-}
+import {
+  addMetricFromTitle,
+  addProfilesFromTitles,
+  getTitle,
+  isNonMeasurementTitle,
+} from './tableTitles';
 
 function hasImportedColumns(table: Table): boolean {
   return Boolean(
@@ -83,7 +71,7 @@ export function selectTable(allTables: readonly Table[]): Table {
 
   const tables = preferTables(
     datedTables.filter(hasImportedColumns),
-    (table) => !hasWordFrom(parseLabel(getTitle(table)), NON_MEASUREMENT_WORDS),
+    (table) => !isNonMeasurementTitle(getTitle(table)),
   );
   const [firstTable] = tables;
   if (!firstTable) {
@@ -91,5 +79,7 @@ export function selectTable(allTables: readonly Table[]): Table {
       next.rows.length > longest.rows.length ? next : longest,
     );
   }
-  return tables.length === 1 ? firstTable : mergeTables(tables, firstTable.captions);
+  return tables.length === 1
+    ? firstTable
+    : mergeTables(addProfilesFromTitles(tables), firstTable.captions);
 }

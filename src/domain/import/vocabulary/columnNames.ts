@@ -9,7 +9,7 @@ export const COLUMN_NAMES = {
     recorded at, logged at, measured, recorded, logged, timestamp, time, zeitstempel, zeitpunkt,
     messzeit, zeit, horodatage, heure, temps, hora, tiempo, tijdstip, tijd, start date, start time,
     start, from, day, tag, jour, dia, dag, when, epoch, ts, shot date, injection date, dose date,
-    injected at, taken at`,
+    injected at, taken at, duree`,
   /** Read only from a table without any other date. */
   creationDate: 'created at, created, creation date, create time',
   time: `time, time of day, weigh in time, uhrzeit, zeit, messzeit, heure, temps, hora, tiempo,

@@ -39,9 +39,14 @@ export const OTHER_DATE_WORDS = createWordSet(
 /** Dose units that cannot be converted to mg without the concentration. */
 export const SYRINGE_UNIT_WORDS = createWordSet('unit units iu ml click clicks');
 
-export const TRUE_WORDS = createWordSet('true yes y x 1 ja oui si wahr vrai');
+/** Stand in place of the date in a row that summarizes the rows above it. */
+export const SUMMARY_WORDS = createWordSet(
+  'total totals sum average mean summe gesamt durchschnitt moyenne promedio totaal gemiddelde',
+);
+
+export const TRUE_WORDS = createWordSet('true yes y x 1 ✓ ✔ ✅ ja oui si wahr vrai taken done');
 export const FALSE_WORDS = createWordSet(
-  'false no n 0 nein non nee falsch faux not skipped missed planned scheduled pending upcoming',
+  'false no n 0 nein non nee falsch faux skipped missed planned scheduled pending upcoming',
 );
 
 /** Names of body fat that a food log uses for the fat that was eaten. */

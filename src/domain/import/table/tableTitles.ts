@@ -1,0 +1,46 @@
+import { listWeightColumns } from '../mapping/findWeightColumn';
+import { MONTH_BY_NAME } from '../vocabulary/calendarNames';
+import { NON_MEASUREMENT_WORDS } from '../vocabulary/words';
+import { createColumn, hasRole, hasWordFrom, parseLabel } from './columns';
+import { findMetricColumn, parseMetric } from './pivotMetrics';
+import { findColumn, type Table } from './table';
+
+export function getTitle({ captions }: Table): string {
+  return captions.at(-1) ?? '';
+}
+
+/** True for `Goals`, `schedules`, `user` and the like. */
+export function isNonMeasurementTitle(title: string): boolean {
+  const label = parseLabel(title);
+  return hasWordFrom(label, NON_MEASUREMENT_WORDS) || hasRole(label, 'profile');
+}
+
+function prependTitleColumn(table: Table, columnTitle: string): Table {
+  const title = getTitle(table);
+  return {
+    ...table,
+    columns: [columnTitle, ...table.columns.map((column) => column.title)].map(createColumn),
+    rows: table.rows.map(({ rowNumber, cells }) => ({ rowNumber, cells: [title, ...cells] })),
+  };
+}
+
+/** Adds a metric column to a table such as `"weight": [{ "date": …, "value": … }]`. */
+export function addMetricFromTitle(table: Table): Table {
+  const isNamedByTitle = parseMetric(getTitle(table)) && findColumn(table, 'value');
+  return isNamedByTitle && !findMetricColumn(table) ? prependTitleColumn(table, 'Metric') : table;
+}
+
+function isPeriodTitle(title: string): boolean {
+  return /\d{4}/.test(title) || MONTH_BY_NAME.has(parseLabel(title).name);
+}
+
+/** Weight tables under different titles can belong to different people, so the user chooses. */
+export function addProfilesFromTitles(tables: readonly Table[]): readonly Table[] {
+  const titles = tables
+    .filter((table) => listWeightColumns(table).length > 0 && !findColumn(table, 'profile'))
+    .map(getTitle)
+    .filter((title) => title !== '' && !isPeriodTitle(title));
+  return new Set(titles).size > 1
+    ? tables.map((table) => prependTitleColumn(table, 'Profile'))
+    : tables;
+}
