@@ -1,10 +1,10 @@
 import path from 'node:path';
-import { resolveDeepLink } from '../../src/features/widgets/resolveDeepLink';
-import { COLORS_BY_SCHEME } from '../../src/theme/tokens';
 import { resolveRegion } from '../../src/domain/format/region';
 import { EMPTY_JOURNAL } from '../../src/domain/records/journal';
 import { computeWeightSeries } from '../../src/domain/weight/weightSeries';
 import { buildWidgetSnapshot } from '../../src/domain/widgets/buildWidgetSnapshot';
+import { resolveDeepLink } from '../../src/features/widgets/resolveDeepLink';
+import { COLORS_BY_SCHEME } from '../../src/theme/tokens';
 import {
   buildProfile,
   buildTaperPlan,

@@ -6,7 +6,7 @@ import type { TrendCurve } from '../weight/buildTrendPath';
 // WidgetSnapshot.swift and WidgetSnapshot.kt decode these types from JSON.
 
 export interface WidgetWeight {
-  /** The latest weigh-in's date: `Today`, `Yesterday` or `Jan 8`. */
+  /** The date or period of `headline`: `Today`, `Jan 8` or `This week`. */
   caption: string;
   /** The latest weight or, while that is hidden, the weekly change. */
   headline: QuantityPart[];

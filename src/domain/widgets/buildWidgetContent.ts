@@ -1,20 +1,19 @@
 import type { EpochDay } from '../dates/epochDay';
 import { getDayCounter } from '../doses/doseSchedule';
+import { DAY_COUNTER_LABELS } from '../doses/doseText';
 import { createFormatter } from '../format/createFormatter';
-import type { WeightFormatter } from '../format/createWeightFormatter';
 import type { Region } from '../format/region';
 import type { Journal } from '../records/journal';
 import type { Profile } from '../records/profile';
 import { getWeighInDay } from '../records/weighIn';
 import { buildTrendPath } from '../weight/buildTrendPath';
 import { isChangeTowardGoal } from '../weight/isChangeTowardGoal';
-import { computeRecentWeeklyTrend, type RecentWeeklyTrend } from '../weight/weeklyTrend';
+import { computeRecentWeeklyTrend } from '../weight/weeklyTrend';
 import { getDailyMeans, type DailyWeight, type WeightSeries } from '../weight/weightSeries';
 import type { WidgetContent, WidgetWeight } from './WidgetSnapshot';
 
 const TREND_DAY_COUNT = 90;
 const UNIT_SQUARE = { width: 1, height: 1, inset: 0 };
-const COUNTER_LABELS = { sinceLastShot: 'since last shot', offGlp1: 'off GLP-1' };
 
 export interface WidgetSource {
   journal: Journal;
@@ -22,40 +21,12 @@ export interface WidgetSource {
   region: Region;
 }
 
-type WeightText = Pick<WidgetWeight, 'headline' | 'detail'>;
-
 /** Returns the daily means that the trend line covers. They end at the latest weigh-in. */
 export function getWidgetTrendWeights(series: WeightSeries): DailyWeight[] {
   const endDay = series.dailyMeans.at(-1)?.day;
   return endDay === undefined
     ? []
     : getDailyMeans(series, { startDay: endDay - TREND_DAY_COUNT, endDay });
-}
-
-function formatWeekName(trend: RecentWeeklyTrend): string {
-  return trend.isCurrentWeek ? 'this week' : 'last week';
-}
-
-function formatVisibleWeight(
-  weightKg: number,
-  trend: RecentWeeklyTrend | undefined,
-  formatter: WeightFormatter,
-): WeightText {
-  return {
-    headline: formatter.getWeightParts(weightKg),
-    detail: trend
-      ? `${formatter.formatWeightChange(trend.changeKg)} ${formatWeekName(trend)}`
-      : 'Tap to weigh in',
-  };
-}
-
-function formatHiddenWeight(
-  trend: RecentWeeklyTrend | undefined,
-  formatter: WeightFormatter,
-): WeightText {
-  return trend
-    ? { headline: formatter.getWeightChangeParts(trend.changeKg), detail: formatWeekName(trend) }
-    : { headline: [{ value: 'Logged' }], detail: 'Weight hidden' };
 }
 
 function buildWidgetWeight(
@@ -67,18 +38,34 @@ function buildWidgetWeight(
   if (!latestWeighIn) {
     return undefined;
   }
-  const latestDay = getWeighInDay(latestWeighIn);
   const formatter = createFormatter(region, profile.unit, day);
   const trend = computeRecentWeeklyTrend(series, day, region.firstWeekday);
-  return {
+  const base = {
     // After westward travel, the weigh-in's local date can be later than `day`.
-    caption: formatter.formatRelativeDate(Math.min(latestDay, day)),
-    ...(profile.hideWeightInWidgets
-      ? formatHiddenWeight(trend, formatter)
-      : formatVisibleWeight(latestWeighIn.weightKg, trend, formatter)),
-    isDetailHighlighted:
-      trend !== undefined && isChangeTowardGoal(trend.changeKg, profile, weighIns),
+    caption: formatter.formatRelativeDate(Math.min(getWeighInDay(latestWeighIn), day)),
+    isDetailHighlighted: false,
     trendCurves: buildTrendPath(getWidgetTrendWeights(series), UNIT_SQUARE)?.curves ?? [],
+  };
+
+  if (profile.hideWeightInWidgets) {
+    const detail = 'Weight hidden';
+    if (!trend) {
+      return { ...base, headline: [{ value: 'Logged' }], detail };
+    }
+    const caption = trend.isCurrentWeek ? 'This week' : 'Last week';
+    return { ...base, caption, headline: formatter.getWeightChangeParts(trend.changeKg), detail };
+  }
+
+  const headline = formatter.getWeightParts(latestWeighIn.weightKg);
+  if (!trend) {
+    return { ...base, headline, detail: 'Tap to weigh in' };
+  }
+  const weekName = trend.isCurrentWeek ? 'this week' : 'last week';
+  return {
+    ...base,
+    headline,
+    detail: `${formatter.formatWeightChange(trend.changeKg)} ${weekName}`,
+    isDetailHighlighted: isChangeTowardGoal(trend.changeKg, profile, weighIns),
   };
 }
 
@@ -97,5 +84,5 @@ export function buildWidgetContent(
     return { ...content, emptyCounterText: 'Log your first shot' };
   }
   const { kind, startDay } = counter;
-  return { ...content, counter: { kind, startDay, label: COUNTER_LABELS[kind] } };
+  return { ...content, counter: { kind, startDay, label: DAY_COUNTER_LABELS[kind] } };
 }

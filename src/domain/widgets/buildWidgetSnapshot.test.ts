@@ -141,7 +141,7 @@ describe('hidden weight', () => {
   });
 
   it.each([
-    [[88, 87], { headline: [{ value: '−1.0', unit: 'kg' }], detail: 'this week' }],
+    [[88, 87], { headline: [{ value: '−1.0', unit: 'kg' }], caption: 'This week' }],
     [[87], { headline: [{ value: 'Logged' }], detail: 'Weight hidden' }],
   ])('replaces the latest of %j with %j', (weightsKg, expectedText) => {
     expect(getContent(buildHiddenSource(weightsKg)).weight).toMatchObject(expectedText);

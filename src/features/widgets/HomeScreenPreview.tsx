@@ -1,5 +1,5 @@
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import Leaf from 'lucide-react-native/icons/leaf';
+import Sunrise from 'lucide-react-native/icons/sunrise';
 import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,7 +17,7 @@ import { EMPTY_WEIGHT_TEXT, type PreviewContent, type PreviewCounter } from './u
 import { Wallpaper } from './Wallpaper';
 import { EmptyTile, WidgetTile } from './WidgetTile';
 
-const COUNTER_ICONS = { sinceLastShot: Syringe, offGlp1: Leaf };
+const COUNTER_ICONS = { sinceLastShot: Syringe, offGlp1: Sunrise };
 const TREND_LINE_HEIGHT = 56;
 
 export function HomeScreenPreview({ content }: { content: PreviewContent }): ReactNode {
@@ -69,7 +69,7 @@ function CounterTile({ counter, emptyCounterText }: PreviewContent): ReactNode {
         <EmptyTile
           widgetName="Day counter widget"
           size="small"
-          icon={Leaf}
+          icon={Sunrise}
           message={emptyCounterText}
         />
       )

@@ -1,5 +1,4 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ModalHeader } from '../../components/ModalHeader';
@@ -55,7 +54,6 @@ export function WidgetsHelpScreen(): ReactNode {
       <HomeScreenPreview content={content} />
       <ListGroup>
         <SwitchRow
-          icon={EyeOff}
           title="Hide weight in widgets"
           subtitle="Show only the change"
           isOn={hideWeightInWidgets}
