@@ -170,8 +170,16 @@ it('counts duplicates of the journal together with those inside the file', async
   expect(preview).toMatchObject({ weighIns: [{ weightKg: 81 }], duplicateCount: 2 });
 });
 
-it('lists the unread columns that have values', async () => {
-  const preview = await previewFile(['Date,BMI,Kg,Waist', '2026-03-01,25,80,']);
+it('keeps the spaces of a note in a file separated by spaces', async () => {
+  const { weighIns } = await previewFile(['Date Weight Note', '2026-03-01 80 kg after travel']);
 
-  expect(preview.unreadColumnTitles).toEqual(['BMI']);
+  expect(weighIns).toMatchObject([{ note: 'after travel' }]);
+});
+
+it.each([
+  ['a column with values', 'Date,Steps,Kg,Waist\n2026-03-01,25,80,'],
+  ['another table', 'Date,Kg\n2026-03-01,80\nDate,Steps\n2026-03-01,25'],
+  ['another metric', 'Date,Metric,Value\n2026-03-01,Weight,80 kg\n2026-03-01,Steps,25'],
+])('lists %s as unread', async (_, content) => {
+  expect((await previewFile(content)).unreadColumnTitles).toEqual(['Steps']);
 });

@@ -1,7 +1,9 @@
 import { createDuplicateFilter, type UniqueRecords } from '../duplicates/removeDuplicates';
+import { abbreviateCell } from './cells/cellText';
 import type { ImportedInjection, ImportedRecords, ImportedWeighIn } from './importedRecords';
 import { ignoreProgress, processInBatches } from './processInBatches';
 import type { MappedTable } from './readImportFile';
+import { MAX_COLUMN_COUNT } from './refusals';
 import { createRowParser } from './rows/createRowParser';
 import type { TimeContext } from './rows/createTimestampReader';
 import { sampleColumn, type Row } from './table/table';
@@ -35,10 +37,12 @@ export interface ImportContext extends TimeContext {
 
 function listUnreadColumnTitles({ table, mapping }: MappedTable): string[] {
   const readIndexes = Object.values(mapping.columns).map((column) => column?.index);
-  return table.columns
+  const columnTitles = table.columns
     .filter(({ index }) => !readIndexes.includes(index))
     .filter((column) => sampleColumn(table, column).length > 0)
     .map(({ title }) => title);
+  const titles = new Set(columnTitles.concat(table.omittedTitles ?? []).filter(Boolean));
+  return [...titles].slice(0, MAX_COLUMN_COUNT).map(abbreviateCell);
 }
 
 /** Parses every row and removes duplicates. The mapping must have passed validateMapping. */

@@ -91,7 +91,7 @@ function inferInjectionColumns(table: Table): MappedColumns {
     drug,
     dose,
     doseUnit: findColumn(table, 'doseUnit', (cell) => !isBareNumber(cell) && !isMassUnitName(cell)),
-    site: findColumn(table, 'site'),
+    site: listColumns(table, 'site')[0],
     injectionTime: findColumn(table, 'injectionTime', parseTime),
     injectionNote: listColumns(table, 'injectionNote')[0],
     isTaken: findColumn(table, 'isTaken', (cell) => parseFlag(cell) === true),
@@ -113,7 +113,7 @@ export function inferColumns(table: Table): MappedColumns {
     leanMass: listColumns(table, 'leanMass').find(
       (column) => column.unit !== '%' && sampleColumn(table, column).length > 0,
     ),
-    note: findColumn(table, 'note'),
+    note: findColumn(table, 'note') ?? listColumns(table, 'note')[0],
     profile: findProfileColumn(table),
     isDeleted: findColumn(table, 'isDeleted'),
     isWeightEstimated: findColumn(table, 'isWeightEstimated'),

@@ -9,6 +9,7 @@ it.each([
   ['Drug,Dose (mg),Units', 'Wegovy,0.25,10'],
   ['Drug,Dose', 'Wegovy 0.25 mg,0.25'],
   ['Injection', 'Wegovy (0.25mg)'],
+  ['Wegovy dose (mg)', '0.25'],
 ])('reads %s with %s as 0.25 mg of Wegovy', async (titles, cells) => {
   const { injections } = await previewFile([`Date,${titles}`, `2026-03-14,${cells}`]);
 
@@ -25,6 +26,23 @@ it.each([
   const preview = await previewFile([`Date,Drug,${titles}`, `2026-03-14,${cells}`]);
 
   expect(preview).toMatchObject({ injections: [], rowErrors: [{ rowNumber: 2, message }] });
+});
+
+it.each(['Avg Tirzepatide Level (mg)', 'Ozempic'])(
+  'reads no dose from the column %s',
+  async (title) => {
+    expect((await previewFile([`Date,Kg,${title}`, '2026-03-14,80,1'])).injections).toEqual([]);
+  },
+);
+
+it('reads an injection from a table with one metric per row', async () => {
+  const { injections } = await previewFile([
+    'Date,Type,Medication,Value,Unit',
+    '2026-03-14,Weight,,80,kg',
+    '2026-03-14,Injection,Zepbound,2.5,mg',
+  ]);
+
+  expect(injections).toMatchObject([{ drug: 'Zepbound', doseMg: 2.5 }]);
 });
 
 it('keeps a concentration in the name of the drug', async () => {

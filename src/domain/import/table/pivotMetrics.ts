@@ -9,6 +9,7 @@ import { findColumn, getCell, listColumns, type Row, type Table } from './table'
 
 const METRIC_ROLES = ['weight', 'bodyFat', 'fatMass', 'leanMass'] as const;
 const METRIC_TITLES = ['Weight', 'Body fat', 'Fat mass', 'Lean mass'];
+const EMPTY_METRIC_CELLS = METRIC_ROLES.map(() => '');
 const SOURCE_SUFFIX_PATTERN = /\([^()]*\)$/;
 
 interface Metric {
@@ -37,58 +38,78 @@ export function findMetricColumn(table: Table): Column | undefined {
   );
 }
 
-/**
- * Turns one row per metric into one row per weight, with the body composition that has the same
- * date, time and profile. A row of another metric keeps its other cells, such as an injection.
- */
+function listKeyColumns(table: Table, metricColumn: Column): (Column | undefined)[] {
+  return [findDateColumn(table), findColumn(table, 'time')]
+    .concat(listColumns(table, 'profile'))
+    .filter((column) => column !== metricColumn);
+}
+
+/** Returns, for each weight row, the cell of each metric with the same date, time and profile. */
+function joinMetricRows(
+  table: Table,
+  metricColumn: Column,
+  getValue: (row: Row) => string,
+): Map<Row, string[]> {
+  const getMetric = memoizeByKey(parseMetric);
+  const keyColumns = listKeyColumns(table, metricColumn);
+  const rowsByKey = new Map<string, (Metric & { row: Row })[]>();
+  for (const row of table.rows) {
+    const metric = getMetric(getCell(row, metricColumn));
+    if (metric) {
+      const key = keyColumns.map((column) => getCell(row, column)).join();
+      appendToBucket(rowsByKey, key, { role: metric.role, unit: metric.unit, row });
+    }
+  }
+
+  const cellsByWeightRow = new Map<Row, string[]>();
+  rowsByKey.forEach((metricRows) => {
+    const groups = METRIC_ROLES.map((role) => metricRows.filter((item) => item.role === role));
+    groups[0]?.forEach(({ row }, index, weightRows) => {
+      // Unequal counts leave open which weight a value belongs to.
+      const items = groups.map((group) => group.length === weightRows.length && group[index]);
+      cellsByWeightRow.set(
+        row,
+        items.map((item) => (item ? appendUnit(getValue(item.row), item.unit) : '')),
+      );
+    });
+  });
+  return cellsByWeightRow;
+}
+
+/** Replaces the metric, value and unit columns with one column per imported metric. */
 export function pivotMetrics(table: Table): Table {
   const metricColumn = findMetricColumn(table);
   if (!metricColumn) {
     return table;
   }
-  const getMetric = memoizeByKey(parseMetric);
   const valueColumn = findColumn(table, 'value');
   const unitColumn = findColumn(table, 'unit');
-  const keyColumns = [findDateColumn(table), findColumn(table, 'time')]
-    .concat(listColumns(table, 'profile'))
-    .filter((column) => column !== metricColumn);
-  const getJoinKey = (row: Row): string => keyColumns.map((column) => getCell(row, column)).join();
+  const getValue = (row: Row): string =>
+    appendUnit(getCell(row, valueColumn), getCell(row, unitColumn));
+  const cellsByWeightRow = joinMetricRows(table, metricColumn, getValue);
 
-  const cellsByKey = new Map<string, string[]>();
-  const weightIndexByRow = new Map<Row, number>();
-  for (const row of table.rows) {
-    const metric = getMetric(getCell(row, metricColumn));
-    if (metric) {
-      const key = metric.role + getJoinKey(row);
-      if (metric.role === 'weight') {
-        weightIndexByRow.set(row, cellsByKey.get(key)?.length ?? 0);
-      }
-      const unitName = getCell(row, unitColumn) || metric.unit;
-      appendToBucket(cellsByKey, key, appendUnit(getCell(row, valueColumn), unitName));
-    }
-  }
-
-  function listMetricCells(row: Row): string[] {
-    const weightIndex = weightIndexByRow.get(row);
-    if (weightIndex === undefined) {
-      return METRIC_ROLES.map(() => '');
-    }
-    const joinKey = getJoinKey(row);
-    const cellLists = METRIC_ROLES.map((role) => cellsByKey.get(role + joinKey) ?? []);
-    // Unequal counts leave open which weight a value belongs to.
-    const weightCount = cellLists[0]?.length;
-    return cellLists.map((cells) => (cells.length === weightCount && cells[weightIndex]) || '');
-  }
+  const metricNames = [...new Set(table.rows.map((row) => getCell(row, metricColumn)))];
+  const hasDrugs = findColumn(table, 'drug') !== undefined;
+  const doseNames = metricNames.filter(
+    (name) => hasDrugs && hasRole(parseLabel(name), 'drug', 'dose'),
+  );
+  const omittedNames = metricNames.filter(
+    (name) => !parseMetric(name) && !doseNames.includes(name),
+  );
 
   const replacedIndexes = [metricColumn, valueColumn, unitColumn].map((column) => column?.index);
   const isKept = (_: unknown, index: number): boolean => !replacedIndexes.includes(index);
   const keptTitles = table.columns.filter(isKept).map(({ title }) => title);
   return {
-    ...table,
-    columns: [...METRIC_TITLES, ...keptTitles].map(createColumn),
+    captions: table.captions,
+    omittedTitles: omittedNames.concat(table.omittedTitles ?? []),
+    columns: [...METRIC_TITLES, 'Dose', ...keptTitles].map(createColumn),
     rows: table.rows.map((row) => ({
       rowNumber: row.rowNumber,
-      cells: listMetricCells(row).concat([...row.cells].filter(isKept)),
+      cells: (cellsByWeightRow.get(row) ?? EMPTY_METRIC_CELLS).concat(
+        doseNames.includes(getCell(row, metricColumn)) ? getValue(row) : '',
+        row.cells.filter(isKept),
+      ),
     })),
   };
 }

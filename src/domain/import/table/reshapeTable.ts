@@ -5,6 +5,7 @@ import { isDateCell } from '../cells/parseDate';
 import { appendUnit, isBareNumber, OUNCES_PER_POUND, parseQuantity } from '../cells/parseQuantity';
 import { parseTime } from '../cells/parseTime';
 import { listWeightColumns } from '../mapping/findWeightColumn';
+import { addDrugFromTitle } from './addDrugFromTitle';
 import { parseLabel, type Column } from './columns';
 import { pivotMetrics } from './pivotMetrics';
 import { findColumn, getCell, replaceCell, sampleColumn, type Table } from './table';
@@ -117,6 +118,7 @@ const RESHAPING_STEPS = [
   joinDateColumns,
   joinMeridiemColumn,
   pivotMetrics,
+  addDrugFromTitle,
   joinStoneColumns,
   fillWeightsFromOtherUnit,
 ];

@@ -18,7 +18,7 @@ function hasImportedColumns(table: Table): boolean {
 }
 
 /** Stacks `tables`. Their date columns become one, and so do columns with equal titles. */
-function mergeTables(tables: readonly Table[], captions: readonly string[]): Table {
+function mergeTables(tables: readonly Table[]): Table {
   const columnByKey = new Map<string, Column>();
   const targetIndexLists = tables.map((table) => {
     const dateColumn = findDateColumn(table);
@@ -47,7 +47,20 @@ function mergeTables(tables: readonly Table[], captions: readonly string[]): Tab
         .concat(cells.slice(table.columns.length)),
     }));
   });
-  return { captions, columns, rows };
+  return { captions: tables[0]?.captions ?? [], columns, rows };
+}
+
+function findLongestTable(tables: readonly Table[]): Table {
+  return tables.reduce((longest, next) =>
+    next.rows.length > longest.rows.length ? next : longest,
+  );
+}
+
+function listIdentifyingTitles(table: Table): string[] {
+  const dateColumn = findDateColumn(table);
+  return getTitle(table) === ''
+    ? table.columns.filter((column) => column !== dateColumn).map(({ title }) => title)
+    : [getTitle(table)];
 }
 
 function preferTables(tables: Table[], isPreferred: (table: Table) => boolean): Table[] {
@@ -71,15 +84,13 @@ export function selectTable(allTables: readonly Table[]): Table {
 
   const tables = preferTables(
     datedTables.filter(hasImportedColumns),
-    (table) => !isNonMeasurementTitle(getTitle(table)),
+    (candidate) => !isNonMeasurementTitle(getTitle(candidate)),
   );
-  const [firstTable] = tables;
-  if (!firstTable) {
-    return datedTables.reduce((longest, next) =>
-      next.rows.length > longest.rows.length ? next : longest,
-    );
-  }
-  return tables.length === 1
-    ? firstTable
-    : mergeTables(addProfilesFromTitles(tables), firstTable.captions);
+  const table =
+    tables.length > 1
+      ? mergeTables(addProfilesFromTitles(tables))
+      : (tables[0] ?? findLongestTable(datedTables));
+  const selectedTables = new Set([table, ...tables]);
+  const omittedTables = datedTables.filter((candidate) => !selectedTables.has(candidate));
+  return { ...table, omittedTitles: omittedTables.flatMap(listIdentifyingTitles) };
 }

@@ -1,9 +1,14 @@
 import { isDateCell } from '../cells/parseDate';
-import { parseUnit } from '../cells/parseQuantity';
+import { parseQuantity, parseUnit } from '../cells/parseQuantity';
+import { hasRole, parseLabel } from './columns';
 
 const MAX_DATE_WORD_COUNT = 7;
 const SEPARATOR_PATTERN = /^[-–—:=]$/;
 const DECIMAL_PATTERN = /^\d+\.\d+$/;
+
+function isTextWord(word: string): boolean {
+  return !parseQuantity(word) && !parseUnit(word);
+}
 
 /** Returns how many of the first `words` form a date. A decimal after it is a value, not a time. */
 function countDateWords(words: readonly string[]): number {
@@ -16,7 +21,7 @@ function countDateWords(words: readonly string[]): number {
   return lastIndex + 1;
 }
 
-/** Splits a line such as `14 Mar 2026: 91.4 kg`. A leading date and a quantity stay whole. */
+/** Splits a line such as `14 Mar 2026: 91.4 kg after travel` into date, quantity and text. */
 export function splitAtSpaces(line: string): string[] {
   const words = line
     .replace(/^#/, '')
@@ -24,10 +29,20 @@ export function splitAtSpaces(line: string): string[] {
     .split(/:?\s+/)
     .filter((word) => !SEPARATOR_PATTERN.test(word));
   const dateWordCount = countDateWords(words);
+
+  function continuesCell(word: string, index: number): boolean {
+    if (index < dateWordCount || parseUnit(word)) {
+      return true;
+    }
+    // A time stays in the cell of its date, so its title stays with that of the date.
+    return dateWordCount === 0
+      ? index === 1 && hasRole(parseLabel(word), 'time')
+      : index > dateWordCount && isTextWord(word) && isTextWord(words[index - 1] ?? '');
+  }
+
   const cells: string[] = [];
   words.forEach((word, index) => {
-    const continuesCell = index > 0 && (index < dateWordCount || parseUnit(word) !== undefined);
-    cells.push(continuesCell ? `${cells.pop()} ${word}` : word);
+    cells.push(index > 0 && continuesCell(word, index) ? `${cells.pop()} ${word}` : word);
   });
   return cells;
 }

@@ -1,9 +1,11 @@
 import { isDateCell } from '../cells/parseDate';
 import { parseQuantity, parseUnit } from '../cells/parseQuantity';
+import { MAX_COLUMN_COUNT } from '../refusals';
 import { createColumn, hasRole, parseLabel } from './columns';
 import { listFilledCells, type Row, type Table } from './table';
 
 const MAX_CAPTION_COUNT = 50;
+const LOOKAHEAD_ROW_COUNT = 200;
 const LEADING_DIGIT_PATTERN = /^\s*\d/;
 const COMMENT_PATTERN = /^(?:#[# ]|\/\/|```)/;
 
@@ -39,7 +41,7 @@ function createTable(captionRows: Row[], titles: readonly string[], bodyRows: Ro
   const unitRow = isUnitRow(bodyRows[0]) ? bodyRows[0] : undefined;
   return {
     captions: captionRows.slice(-MAX_CAPTION_COUNT).map((row) => listFilledCells(row).join(' ')),
-    columns: titles.map((title, index) => {
+    columns: titles.slice(0, MAX_COLUMN_COUNT).map((title, index) => {
       const unit = parseUnit(unitRow?.cells[index]?.trim() ?? '');
       return createColumn(unit ? `${title} (${unit})` : title, index);
     }),
@@ -51,7 +53,7 @@ function createTable(captionRows: Row[], titles: readonly string[], bodyRows: Ro
 
 /** Finds a table that has no header, or one whose date column has an unknown name. */
 function findTableByContent(rows: readonly Row[]): Table[] {
-  const dataIndex = rows.slice(0, MAX_CAPTION_COUNT).findIndex(isDataRow);
+  const dataIndex = rows.slice(0, LOOKAHEAD_ROW_COUNT).findIndex(isDataRow);
   const dataRow = rows[dataIndex];
   if (!dataRow) {
     return [];
@@ -68,11 +70,26 @@ function findTableByContent(rows: readonly Row[]): Table[] {
   return [createTable(rows.slice(0, bodyIndex), titles, rows.slice(bodyIndex))];
 }
 
+/** Distinguishes a further header from a text row such as `Week 2,,Start` inside a table. */
+function isAboveDates({ cells: titles }: Row, nextRows: readonly Row[]): boolean {
+  const datedRow = nextRows.find((row) => listFilledCells(row).some(isDateCell));
+  const dateTitles = datedRow?.cells.flatMap((cell, index) =>
+    isDateCell(cell.trim()) ? parseLabel(titles[index] ?? '') : [],
+  );
+  return (
+    !dateTitles ||
+    (dateTitles[0]?.title !== '' && dateTitles.some((title) => hasRole(title, 'date')))
+  );
+}
+
 /** Starts a table at each header row. */
 export function splitIntoTables(rows: readonly Row[]): Table[] {
   const headers: { captionIndex: number; index: number; titles: readonly string[] }[] = [];
   rows.forEach((row, index) => {
-    if (isHeaderRow(row)) {
+    if (!isHeaderRow(row)) {
+      return;
+    }
+    if (headers.length === 0 || isAboveDates(row, rows.slice(index, index + LOOKAHEAD_ROW_COUNT))) {
       const titleIndex = isTitleRow(rows[index - 1]) ? index - 1 : index;
       headers.push({
         captionIndex: headers.length === 0 ? 0 : titleIndex,

@@ -16,6 +16,8 @@ export interface Table {
   captions: readonly string[];
   columns: readonly Column[];
   rows: readonly Row[];
+  /** Names of the file's other tables, columns and metrics, which this table leaves out. */
+  omittedTitles?: readonly string[];
 }
 
 /** Returns the trimmed cell, or an empty string without a column or a cell. */
@@ -24,13 +26,14 @@ export function getCell({ cells }: Row, column: Column | undefined): string {
 }
 
 export function replaceCell({ rowNumber, cells }: Row, column: Column, cell: string): Row {
-  const newCells = [...cells];
+  const length = Math.max(cells.length, column.index);
+  const newCells = Array.from({ length }, (_, index) => cells[index] ?? '');
   newCells[column.index] = cell;
   return { rowNumber, cells: newCells };
 }
 
 export function listFilledCells({ cells }: Row): string[] {
-  return cells.flatMap((cell) => cell?.trim() || []);
+  return cells.flatMap((cell) => cell.trim() || []);
 }
 
 /** Returns the first values of `column` that are not blank. */

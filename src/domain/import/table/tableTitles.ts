@@ -1,7 +1,7 @@
 import { listWeightColumns } from '../mapping/findWeightColumn';
 import { MONTH_BY_NAME } from '../vocabulary/calendarNames';
 import { NON_MEASUREMENT_WORDS } from '../vocabulary/words';
-import { createColumn, hasRole, hasWordFrom, parseLabel } from './columns';
+import { createColumn, hasRole, parseLabel } from './columns';
 import { findMetricColumn, parseMetric } from './pivotMetrics';
 import { findColumn, type Table } from './table';
 
@@ -9,10 +9,10 @@ export function getTitle({ captions }: Table): string {
   return captions.at(-1) ?? '';
 }
 
-/** True for `Goals`, `schedules`, `user` and the like. */
+/** True for `Goals`, `schedules` and `user`, but not for `Goal: 70 kg` or `My goal tracker`. */
 export function isNonMeasurementTitle(title: string): boolean {
   const label = parseLabel(title);
-  return hasWordFrom(label, NON_MEASUREMENT_WORDS) || hasRole(label, 'profile');
+  return NON_MEASUREMENT_WORDS.has(label.words.at(-1) ?? '') || hasRole(label, 'profile');
 }
 
 function prependTitleColumn(table: Table, columnTitle: string): Table {

@@ -25,7 +25,8 @@ export const NON_MEASUREMENT_WORDS = createWordSet(
 export const DERIVED_WEIGHT_WORDS = createWordSet(
   `change loss lost lose gain gained diff difference delta remaining to average avg mean moving
   rolling smoothed min max minimum maximum lowest highest start starting initial previous last
-  standard control level lean fat free muscle bone water protein lifted unit units id is date time
+  standard control level lean fat free muscle bone water protein lifted unit units id date time
+  interpolated estimated
   differenz anderung perte variation moyen cambio perdido inicial medio promedio minimo
   maximo verschil gemiddeld durchschnittliches minimales maximales minimal maximal`,
 );
