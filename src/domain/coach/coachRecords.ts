@@ -3,7 +3,7 @@ import { computeDosePeriods, type DosePeriod } from '../doses/dosePeriods';
 import { getInjectionDay } from '../records/injection';
 import type { Journal } from '../records/journal';
 import { getWeighInDay } from '../records/weighIn';
-import { sliceByDayRange } from '../sortedArrays';
+import { findLowerBound, sliceByDayRange } from '../sortedArrays';
 import {
   computeWeightSeries,
   listSevenDayAverages,
@@ -45,18 +45,40 @@ export function getJournalRange(records: DatedRecords, today: EpochDay): DayRang
   return { startDay: Math.min(today, ...firstDays), endDay: today };
 }
 
+/** A dose that was already being taken starts on `startDay`, not at its next injection. */
+function computeClippedDosePeriods(
+  { injections, taperPlans, doseIntervalDays }: CoachSource,
+  { startDay, endDay }: DayRange,
+): DosePeriod[] {
+  const startIndex = findLowerBound(
+    injections,
+    (injection) => getInjectionDay(injection) >= startDay,
+  );
+  const endIndex = findLowerBound(injections, (injection) => getInjectionDay(injection) > endDay);
+  // One earlier injection shows whether the first dose continues. It is not counted.
+  const history = {
+    injections: injections.slice(Math.max(startIndex - 1, 0), endIndex),
+    taperPlans,
+  };
+  return computeDosePeriods(history, doseIntervalDays, endDay)
+    .map((period) =>
+      period.startDay < startDay
+        ? { ...period, startDay, injectionCount: period.injectionCount - 1 }
+        : period,
+    )
+    .filter(({ injectionCount }) => injectionCount > 0);
+}
+
 export function sliceCoachRecords(source: CoachSource, range: DayRange): CoachRecords {
-  const { doseIntervalDays, tags, taperPlans } = source;
   const weighIns = sliceByDayRange(source.weighIns, range, getWeighInDay);
-  const injections = sliceByDayRange(source.injections, range, getInjectionDay);
   return {
     range,
-    tags,
+    tags: source.tags,
     weighIns,
     series: computeWeightSeries(weighIns),
     averages: weighIns.length > 0 ? listSevenDayAverages(source.series, range) : [],
-    injections,
-    dosePeriods: computeDosePeriods({ injections, taperPlans }, doseIntervalDays, range.endDay),
+    injections: sliceByDayRange(source.injections, range, getInjectionDay),
+    dosePeriods: computeClippedDosePeriods(source, range),
     sideEffectLogs: sliceByDayRange(source.sideEffectLogs, range, getLogDay),
     taperCheckIns: sliceByDayRange(source.taperCheckIns, range, getLogDay),
   };

@@ -11,7 +11,7 @@ import { joinQuantityParts } from '../format/createWeightFormatter';
 import { buildNoteExcerpts } from './buildNoteExcerpts';
 import { buildCheckInTable, buildDoseTable, buildSideEffectTable } from './medicationSummary';
 import { createSummaryFormatter } from './summaryTable';
-import { buildTrendTable, listKeyFigures } from './weightSummary';
+import { buildRecentWeightTable, buildTrendTable, listKeyFigures } from './weightSummary';
 
 function summarizeRecords(buildSummary, source, dayCount?: number) {
   const records = buildCoachRecords(source, dayCount);
@@ -78,6 +78,16 @@ describe('buildTrendTable', () => {
   });
 });
 
+describe('buildRecentWeightTable', () => {
+  it('shows the change on each of the last five days', () => {
+    const weighIns = buildWeighInSequence([90, 86, 85, 85, 85.5, 83, 82.8]);
+
+    const { rows } = summarizeRecords(buildRecentWeightTable, { weighIns });
+
+    expect(rows.map(({ detail }) => detail).join()).toBe('−1.0 kg,0.0 kg,+0.5 kg,−2.5 kg,−0.2 kg');
+  });
+});
+
 describe('buildDoseTable', () => {
   function buildWeeklyInjections(dosesMg: number[]) {
     return dosesMg.map((doseMg, index) =>
@@ -92,6 +102,15 @@ describe('buildDoseTable', () => {
       { label: 'Zepbound 5 mg', detail: 'Dec 25 to Jan 7', value: '2 shots' },
       { label: 'Zepbound 7.5 mg', detail: 'Jan 8', value: '1 shot' },
     ]);
+  });
+
+  it.each([
+    ['a continued dose from the start of the range', [5, 5, 5], 'Dec 30 to Jan 8'],
+    ['a new dose from its first injection', [2.5, 5, 5], 'Jan 1 to Jan 8'],
+  ])('dates %s', (_, dosesMg, detail) => {
+    const injections = buildWeeklyInjections(dosesMg);
+
+    expect(summarizeRecords(buildDoseTable, { injections }, 10).rows).toMatchObject([{ detail }]);
   });
 
   it.each([
@@ -119,7 +138,7 @@ describe('buildSideEffectTable', () => {
 
   it('counts the days with a severity above 0', () => {
     expect(summarizeDays({ nausea: 1 }, { nausea: 2 }, { nausea: 0 }, {}).rows).toEqual([
-      { label: 'Nausea', detail: 'Moderate at worst', value: '2 days', barFraction: 0.5 },
+      { label: 'Nausea', detail: 'Worst day: moderate', value: '2 days', barFraction: 0.5 },
     ]);
   });
 

@@ -9,6 +9,7 @@ import { listTimeTicks } from '../charts/listTimeTicks';
 import { fitValueAxis, getAxisFraction } from '../charts/valueAxis';
 import { getSpanDays } from '../charts/viewport';
 import type { Weekday } from '../dates/calendar';
+import { DAYS_PER_WEEK } from '../dates/epochDay';
 import type { Formatter } from '../format/createFormatter';
 import type { DailyWeight } from '../weight/weightSeries';
 import type { CoachRecords } from './coachRecords';
@@ -56,7 +57,7 @@ export function layoutCoachChart(
     buildChartLine(series.dailyMeans.map(toPoint), MAX_WEIGH_IN_GAP_DAYS),
     range,
   );
-  const average = getVisibleLine(buildChartLine(averages.map(toPoint), 1), range);
+  const average = getVisibleLine(buildChartLine(averages.map(toPoint), DAYS_PER_WEEK), range);
   const axis = fitValueAxis(
     [...weights.points, ...average.points].map(({ value }) => value),
     axisUnit,

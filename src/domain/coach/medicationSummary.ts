@@ -65,7 +65,7 @@ export function buildSideEffectTable(
     caption: `${formatCount(sideEffectLogs.length, 'day')} logged`,
     rows: symptoms.slice(0, MAX_ROW_COUNT).map(({ label, dayCount, maxSeverity }) => ({
       label,
-      detail: `${formatSeverity(maxSeverity)} at worst`,
+      detail: `Worst day: ${formatSeverity(maxSeverity).toLowerCase()}`,
       value: formatCount(dayCount, 'day'),
       barFraction: dayCount / sideEffectLogs.length,
     })),

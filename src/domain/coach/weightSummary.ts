@@ -8,6 +8,8 @@ import type { DailyWeight } from '../weight/weightSeries';
 import type { CoachRecords } from './coachRecords';
 import type { SummaryFormatter, SummaryRow, SummaryTable } from './summaryTable';
 
+const RECENT_DAY_COUNT = 5;
+
 export interface KeyFigure {
   label: string;
   parts: QuantityPart[];
@@ -97,4 +99,23 @@ export function buildTrendTable(
     buildRow('Lean mass', listFieldValues(weighIns, 'leanKg'), formatWeight),
   ].filter((row) => row !== undefined);
   return rows.length > 0 ? { title: 'Trend', rows } : undefined;
+}
+
+/** Lists the last daily means, oldest first, each with its change from the one before. */
+export function buildRecentWeightTable(
+  { series }: CoachRecords,
+  formatter: SummaryFormatter,
+): SummaryTable | undefined {
+  const rows = series.dailyMeans
+    .slice(-RECENT_DAY_COUNT - 1)
+    .map(({ day, weightKg }, index, dailyMeans) => {
+      const previous = dailyMeans[index - 1];
+      return {
+        label: formatter.formatSummaryDate(day),
+        detail: previous ? formatter.formatWeightChange(weightKg - previous.weightKg) : '',
+        value: formatter.formatWeight(weightKg),
+      };
+    })
+    .slice(-RECENT_DAY_COUNT);
+  return rows.length > 0 ? { title: 'Recent weights', rows } : undefined;
 }

@@ -11,6 +11,7 @@ import { ChartLegend, DOT_OPACITY } from './ChartLegend';
 import { DoseBands } from './DoseBands';
 
 const PLOT_HEIGHT = 190;
+const MAX_LARGE_DOT_COUNT = 35;
 const TIME_LABEL_WIDTH = 56;
 const { fontSize, lineHeight } = TYPOGRAPHY.caption;
 
@@ -22,6 +23,7 @@ interface CardChartProps {
 function Plot({ layout }: { layout: CoachChartLayout }): ReactNode {
   const { colors } = useTheme();
   const { plotWidth, valueTicks, dots, linePath, areaPath } = layout;
+  const dotRadius = dots.length <= MAX_LARGE_DOT_COUNT ? 4 : 2.5;
   return (
     <Svg width={plotWidth} height={PLOT_HEIGHT}>
       {valueTicks.map(({ y }) => (
@@ -29,7 +31,14 @@ function Plot({ layout }: { layout: CoachChartLayout }): ReactNode {
       ))}
       <Path d={areaPath} fill={colors.primary} fillOpacity={0.07} />
       {dots.map(({ x, y }) => (
-        <Circle key={x} cx={x} cy={y} r={2.5} fill={colors.primary} fillOpacity={DOT_OPACITY} />
+        <Circle
+          key={x}
+          cx={x}
+          cy={y}
+          r={dotRadius}
+          fill={colors.primary}
+          fillOpacity={DOT_OPACITY}
+        />
       ))}
       <Path
         d={linePath}

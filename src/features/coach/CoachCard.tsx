@@ -14,7 +14,11 @@ import {
   buildSideEffectTable,
 } from '../../domain/coach/medicationSummary';
 import { createSummaryFormatter } from '../../domain/coach/summaryTable';
-import { buildTrendTable, listKeyFigures } from '../../domain/coach/weightSummary';
+import {
+  buildRecentWeightTable,
+  buildTrendTable,
+  listKeyFigures,
+} from '../../domain/coach/weightSummary';
 import { useFormatter } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
@@ -35,6 +39,8 @@ export const CoachCard = memo(({ records, sections }: CoachCardProps): ReactNode
   const formatter = createSummaryFormatter(useFormatter(), records.range);
   const selectedRecords = selectSections(records, sections);
   const hasData = findSectionsWithData(selectedRecords);
+  // The medication tables take the room of the recent weights, which the chart also shows.
+  const hasMedication = hasData.doses || hasData.sideEffects || hasData.taperCheckIns;
 
   return (
     <>
@@ -46,6 +52,9 @@ export const CoachCard = memo(({ records, sections }: CoachCardProps): ReactNode
           <CardChart records={selectedRecords} width={CARD_WIDTH - 2 * CARD_PADDING} />
         )}
         <CardTable table={buildTrendTable(selectedRecords, formatter)} color="primary" />
+        {!hasMedication && (
+          <CardTable table={buildRecentWeightTable(selectedRecords, formatter)} color="primary" />
+        )}
         <CardTable table={buildDoseTable(selectedRecords, formatter)} color="dose" />
         <CardTable table={buildSideEffectTable(selectedRecords, formatter)} color="dose" />
         <CardTable table={buildCheckInTable(selectedRecords, formatter)} color="dose" />

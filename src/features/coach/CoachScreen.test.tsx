@@ -127,7 +127,7 @@ describe('date range', () => {
 
     await pressButtons(/^To /, /January 5/);
 
-    expect(screen.getByText('Nothing logged on these dates')).toBeOnTheScreen();
+    expect(screen.getByText('Nothing on these dates')).toBeOnTheScreen();
   });
 });
 

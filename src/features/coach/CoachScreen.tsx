@@ -31,8 +31,8 @@ function EmptyRange(): ReactNode {
   return (
     <EmptyState
       illustration={<IconBadge icon={CalendarX} size={64} />}
-      title="Nothing logged on these dates"
-      message="Choose a longer range, or add a weigh-in to start your summary."
+      title="Nothing on these dates"
+      message="Add a weigh-in, or choose a longer range to look further back."
     >
       <AddWeighInButton />
     </EmptyState>
@@ -44,7 +44,7 @@ function EmptySelection(): ReactNode {
     <EmptyState
       illustration={<IconBadge icon={ListChecks} size={64} />}
       title="Choose what to include"
-      message="Pick at least one section above. Whatever you leave out stays on your phone."
+      message="Pick at least one section above. What you leave out stays on your phone."
     />
   );
 }

@@ -24,7 +24,7 @@ export function SectionChips({
   return (
     <View>
       <Text role="heading" preset="label" color="textMuted">
-        Include in both files
+        What to include
       </Text>
       <ChipRow>
         {offeredSections.map((section) => (
