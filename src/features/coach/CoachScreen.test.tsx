@@ -16,14 +16,15 @@ async function openCoachScreen(options: RenderOptions = COACH_JOURNAL) {
   async function findInSharedFiles(pattern: RegExp) {
     await pressButtons(SHARE_BUTTON);
     return {
-      isInImage: queryCard().queryAllByText(pattern, { includeHiddenElements: true }).length > 0,
+      isInImage:
+        getCardQueries().queryAllByText(pattern, { includeHiddenElements: true }).length > 0,
       isInCsv: pattern.test(Buffer.from(exportedFiles.at(-1).bytes).toString()),
     };
   }
   return { services, exportedFiles, findInSharedFiles };
 }
 
-function queryCard() {
+function getCardQueries() {
   return within(screen.getByTestId('captured-card'));
 }
 
@@ -103,7 +104,7 @@ describe('date range', () => {
   it('starts at three months', async () => {
     await openCoachScreen({ weighIns });
 
-    expect(queryCard().getByText('Oct 8, 2026 to Jan 8, 2027 · 93 days')).toBeOnTheScreen();
+    expect(getCardQueries().getByText('Oct 8, 2026 to Jan 8, 2027 · 93 days')).toBeOnTheScreen();
   });
 
   it('starts All at the first record', async () => {
@@ -111,15 +112,15 @@ describe('date range', () => {
 
     await pressControl('radio', 'All');
 
-    expect(queryCard().getByText('Dec 4, 2025 to Jan 8, 2027 · 401 days')).toBeOnTheScreen();
+    expect(getCardQueries().getByText('Dec 4, 2025 to Jan 8, 2027 · 401 days')).toBeOnTheScreen();
   });
 
   it('takes its start from the calendar', async () => {
     await openCoachScreen({ weighIns });
 
-    await pressButtons(/^From /, /October 20/);
+    await pressButtons(/^From /, /October 20, 2026/);
 
-    expect(queryCard().getByText('Oct 20, 2026 to Jan 8, 2027 · 81 days')).toBeOnTheScreen();
+    expect(getCardQueries().getByText('Oct 20, 2026 to Jan 8, 2027 · 81 days')).toBeOnTheScreen();
   });
 
   it('has its own state without records', async () => {

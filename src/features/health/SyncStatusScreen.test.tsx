@@ -1,7 +1,21 @@
-import { screen } from '@testing-library/react-native';
-import { buildHealthSample, ENABLED_SYNC_STATE } from '../../../test/openSyncedDatabase';
+import { renderHook, screen, waitFor } from '@testing-library/react-native';
+import { createFakeAppLifecycle } from '../../../dev/fakes/systemFakes';
+import {
+  buildHealthSample,
+  ENABLED_SYNC_STATE,
+  openSyncedDatabase,
+} from '../../../test/openSyncedDatabase';
 import { renderApp } from '../../../test/renderApp';
-import { openTab, pressButtons, pressControl, runAndSettle } from '../../../test/screenActions';
+import {
+  openTab,
+  pressButtons,
+  pressControl,
+  runAndSettle,
+  waitForIdle,
+} from '../../../test/screenActions';
+import { DatabaseContext } from '../../database/useJournal';
+import { ServicesContext } from '../../services/useServices';
+import { useAutomaticHealthSync } from './useAutomaticHealthSync';
 
 const SETTINGS_ROW = /^Apple Health/;
 
@@ -29,6 +43,28 @@ describe('automatic sync', () => {
     await runAndSettle(services.appLifecycle.emitForeground);
 
     expect(await screen.findByLabelText(/^Latest: 80\.0 kg/)).toBeOnTheScreen();
+  });
+
+  it('runs when a restore clears the anchors', async () => {
+    const { clock, database, healthStore, getWeightsKg } = await openSyncedDatabase();
+    const services = { appLifecycle: createFakeAppLifecycle(), clock, healthStore };
+    await renderHook(useAutomaticHealthSync, {
+      wrapper: ({ children }) => (
+        <ServicesContext value={services}>
+          <DatabaseContext value={database}>{children}</DatabaseContext>
+        </ServicesContext>
+      ),
+    });
+    await waitForIdle();
+
+    healthStore.upsertSample('weight', buildHealthSample('missing', 80));
+    await runAndSettle(() =>
+      database.runTransaction((transaction) =>
+        transaction.upsertRecords('healthSyncStates', [ENABLED_SYNC_STATE]),
+      ),
+    );
+
+    await waitFor(() => expect(getWeightsKg()).toEqual([80]));
   });
 });
 
