@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildChartLine, clipSegment, getVisibleLine } from './chartLine';
+import { buildChartLine, clipSegment, getVisibleLine, joinSegments } from './chartLine';
 
 const TEN_YEARS = { startDay: 0, endDay: 3649 };
 
@@ -13,17 +13,17 @@ function listSegmentDays({ segments }) {
 
 describe('getVisibleLine', () => {
   it('returns every point of a short range in a long history', () => {
-    const line = buildChartLine(buildDailyPoints(3650), 1);
+    const line = buildChartLine(buildDailyPoints(3650), 1, 200);
 
     expect(getVisibleLine(line, { startDay: 1000, endDay: 1199 }).points).toHaveLength(200);
   });
 
-  it('returns at most 200 points for any range', () => {
+  it('returns at most maxPointCount points for any range', () => {
     const points = buildDailyPoints(36_500).map(({ day, value }) => ({
       day: Math.floor(day / 10),
       value,
     }));
-    const line = buildChartLine(points, 1);
+    const line = buildChartLine(points, 1, 200);
 
     fc.assert(
       fc.property(fc.nat(3649), fc.nat(3649), (startDay, spanDays) => {
@@ -109,4 +109,18 @@ describe('clipSegment', () => {
   it('returns no point outside the segment', () => {
     expect(clipSegment(segment, { startDay: 11, endDay: 20 })).toEqual([]);
   });
+});
+
+describe('joinSegments', () => {
+  it.each([
+    { maxGapDays: 6, expectedDays: [[0], [7]] },
+    { maxGapDays: 7, expectedDays: [[0, 7]] },
+  ])(
+    'compares a gap of 7 days with a maxGapDays of $maxGapDays',
+    ({ maxGapDays, expectedDays }) => {
+      const segments = joinSegments([[{ day: 0, value: 80 }], [{ day: 7, value: 80 }]], maxGapDays);
+
+      expect(listSegmentDays({ segments })).toEqual(expectedDays);
+    },
+  );
 });

@@ -1,8 +1,8 @@
 import { isDayInRange, type DayRange } from '../dates/epochDay';
 import { findLowerBound } from '../sortedArrays';
 
-/** Bounds the points that one line contributes to a frame, and so the cost of a gesture step. */
-const MAX_VISIBLE_POINT_COUNT = 200;
+/** Six months of daily points are drawn without downsampling. */
+const DEFAULT_MAX_POINT_COUNT = 190;
 
 export interface ChartPoint {
   day: number;
@@ -26,9 +26,11 @@ interface DetailLevel {
 export interface ChartLine {
   /** The line breaks between two source points that are further apart. */
   maxGapDays: number;
+  /** Bounds the points in one frame, and so the cost of a gesture step. */
+  maxPointCount: number;
   /** Finest first. Each has too many points to be drawn whole. */
   detailLevels: readonly DetailLevel[];
-  /** Has at most MAX_VISIBLE_POINT_COUNT points. */
+  /** Has at most `maxPointCount` points. */
   overviewLevel: DetailLevel;
 }
 
@@ -67,7 +69,11 @@ function downsamplePoints(points: readonly LinePoint[], bucketDays: number): Lin
 }
 
 /** Precomputes every level of detail. `sourcePoints` is oldest first. */
-export function buildChartLine(sourcePoints: readonly ChartPoint[], maxGapDays: number): ChartLine {
+export function buildChartLine(
+  sourcePoints: readonly ChartPoint[],
+  maxGapDays: number,
+  maxPointCount = DEFAULT_MAX_POINT_COUNT,
+): ChartLine {
   const detailLevels: DetailLevel[] = [];
   let level: DetailLevel = {
     bucketDays: 0,
@@ -77,12 +83,12 @@ export function buildChartLine(sourcePoints: readonly ChartPoint[], maxGapDays: 
       gapDays: day - (sourcePoints[index - 1]?.day ?? day),
     })),
   };
-  while (level.points.length > MAX_VISIBLE_POINT_COUNT) {
+  while (level.points.length > maxPointCount) {
     detailLevels.push(level);
     const bucketDays = Math.max(level.bucketDays * 2, 1);
     level = { bucketDays, points: downsamplePoints(level.points, bucketDays) };
   }
-  return { maxGapDays, detailLevels, overviewLevel: level };
+  return { maxGapDays, maxPointCount, detailLevels, overviewLevel: level };
 }
 
 /** Returns the index of the first point in `range`, and the index after the last. */
@@ -113,6 +119,22 @@ export function clipSegment(segment: LineSegment, range: DayRange): LineSegment 
   ].filter((point) => point !== undefined);
 }
 
+/** Joins each segment to the previous one when they are at most `maxGapDays` apart. */
+export function joinSegments(segments: readonly LineSegment[], maxGapDays: number): LineSegment[] {
+  const joinedSegments: ChartPoint[][] = [];
+  for (const segment of segments) {
+    const previousSegment = joinedSegments.at(-1) ?? [];
+    const previousPoint = previousSegment.at(-1);
+    const [nextPoint] = segment;
+    if (previousPoint && nextPoint && nextPoint.day - previousPoint.day <= maxGapDays) {
+      previousSegment.push(...segment);
+    } else {
+      joinedSegments.push([...segment]);
+    }
+  }
+  return joinedSegments;
+}
+
 function splitAtGaps(points: readonly LinePoint[], maxGapDays: number): LineSegment[] {
   const segments: ChartPoint[][] = [];
   for (const point of points) {
@@ -126,12 +148,12 @@ function splitAtGaps(points: readonly LinePoint[], maxGapDays: number): LineSegm
   return segments;
 }
 
-/** Returns `range` at the finest level of detail that has at most MAX_VISIBLE_POINT_COUNT in it. */
+/** Returns `range` at the finest level of detail that has at most `maxPointCount` points in it. */
 export function getVisibleLine(line: ChartLine, range: DayRange): VisibleLine {
   const { points, bucketDays } =
     line.detailLevels.find((level) => {
       const [startIndex, endIndex] = findIndexRange(level.points, range);
-      return endIndex - startIndex <= MAX_VISIBLE_POINT_COUNT;
+      return endIndex - startIndex <= line.maxPointCount;
     }) ?? line.overviewLevel;
   const [startIndex, endIndex] = findIndexRange(points, range);
   const pointsWithNeighbors = points.slice(Math.max(startIndex - 1, 0), endIndex + 1);

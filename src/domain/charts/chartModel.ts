@@ -17,8 +17,10 @@ import { getGoalOutlook, type GoalOutlook } from './goalOutlook';
 import { MIN_VIEWPORT_DAYS } from './viewport';
 
 /** Monthly weigh-ins are joined by a line. A longer gap is left empty. */
-const MAX_WEIGH_IN_GAP_DAYS = 45;
+export const MAX_WEIGH_IN_GAP_DAYS = 45;
 const MAX_HEART_RATE_GAP_DAYS = DAYS_PER_WEEK;
+/** A line without dots looks the same with fewer points than the weigh-ins need. */
+const MAX_PLAIN_LINE_POINT_COUNT = 120;
 const UNDATED_PROJECTION_DAYS = 12 * DAYS_PER_WEEK;
 
 export interface ChartInputs {
@@ -112,10 +114,12 @@ export function buildChartModel(inputs: ChartInputs, metric: ChartMetric): Chart
     averageLine: buildChartLine(
       averages.map(({ day, weightKg }) => ({ day, value: weightKg })),
       1,
+      MAX_PLAIN_LINE_POINT_COUNT,
     ),
     heartRateLine: buildChartLine(
       heartRateSamples.map(({ date, bpm }) => ({ day: toEpochDay(date), value: bpm })),
       MAX_HEART_RATE_GAP_DAYS,
+      MAX_PLAIN_LINE_POINT_COUNT,
     ),
     injectionLine: buildChartLine(
       doseHistory.injections.map((injection) => ({

@@ -70,7 +70,7 @@ export function describePoint(
       ? 'No 7-day average'
       : `Average ${formatValue(average, model, formatter)}`,
     dosePeriod && `on ${formatter.formatDose(dosePeriod.doseMg)}`,
-    heartRate && `${formatter.formatInteger(heartRate.value)} bpm`,
+    heartRate && `${formatter.formatInteger(heartRate.value)}\u00A0bpm`,
   ];
   return {
     title: `${formatValue(value, model, formatter)} · ${formatEpochDay(day, 'ddd')}, ${formatter.formatDate(day)}`,

@@ -16,8 +16,8 @@ import {
 } from './viewport';
 
 const DEFAULT_PRESET_CANDIDATES: readonly RangePreset[] = ['3M', '6M', '1Y'];
-/** A tap means a date first. Its height decides between points that are close in time. */
-const TAP_HEIGHT_WEIGHT = 0.1;
+/** Scales a tap's vertical distance, so that it decides only between points close in time. */
+const VERTICAL_DISTANCE_FACTOR = 0.1;
 
 /** What the user has chosen to look at. It stays valid when the journal changes. */
 export interface ChartView {
@@ -95,7 +95,7 @@ function findTappedPoint(
   for (const point of model.points.slice(...findIndexRange(model.points, viewport))) {
     const distance = Math.hypot(
       (point.day - tappedDay) / getSpanDays(viewport),
-      (getAxisFraction(valueAxis, point.value) - yFraction) * TAP_HEIGHT_WEIGHT,
+      (getAxisFraction(valueAxis, point.value) - yFraction) * VERTICAL_DISTANCE_FACTOR,
     );
     if (distance < nearestDistance) {
       nearestPoint = point;

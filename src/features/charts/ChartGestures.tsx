@@ -56,7 +56,6 @@ export const ChartGestures = memo(
     }, [isMomentumAllowed, momentumX]);
 
     const panGesture = usePanGesture({
-      testID: 'chart-pan',
       runOnJS: true,
       averageTouches: true,
       activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
@@ -75,7 +74,6 @@ export const ChartGestures = memo(
         dispatch({ type: 'zoom', scale: scaleChange, focalFraction: (focalX - left) / plotWidth }),
     });
     const tapGesture = useTapGesture({
-      testID: 'chart-tap',
       runOnJS: true,
       maxDistance: DRAG_THRESHOLD,
       onActivate: ({ x, y }) => {

@@ -1,3 +1,4 @@
+import { Skia } from '@shopify/react-native-skia';
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildInjection,
@@ -138,6 +139,23 @@ describe('a weigh-in that is saved on Home', () => {
     await openTab('Charts');
 
     expect(screen.getByLabelText('Latest: 79.0 kg')).toBeOnTheScreen();
+  });
+});
+
+describe('a drawing error', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it('can be retried without leaving the tab', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const pathBuilderSpy = jest.spyOn(Skia.PathBuilder, 'Make').mockImplementation(() => {
+      throw new Error('PathBuilder.Make failed');
+    });
+    await openCharts();
+    pathBuilderSpy.mockRestore();
+
+    await pressButtons('Try again');
+
+    expect(screen.getByRole('slider')).toBeOnTheScreen();
   });
 });
 

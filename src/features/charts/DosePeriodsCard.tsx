@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { toRateParts } from '../../domain/charts/chartMetrics';
@@ -14,7 +15,6 @@ import type { WeightSeries } from '../../domain/weight/weightSeries';
 import { useFormatter } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
-import { CardHeader } from './CardHeader';
 import { useProgressCheck } from './useProgressCheck';
 
 const INITIAL_ROW_COUNT = 5;

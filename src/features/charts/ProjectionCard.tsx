@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
@@ -15,7 +16,6 @@ import {
 } from '../../domain/weight/projection';
 import { getDailyMeans } from '../../domain/weight/weightSeries';
 import { useFormatter } from '../../services/useFormatter';
-import { CardHeader } from './CardHeader';
 import { useProgressCheck } from './useProgressCheck';
 
 const PROJECTED_WEEK_COUNTS = [4, 8, 12];
@@ -24,7 +24,7 @@ function describeGoal(goal: GoalOutlook, { formatDate, formatWeight }: Formatter
   const goalText = formatWeight(goal.goalKg);
   switch (goal.status) {
     case 'dated':
-      return `You would reach ${goalText} around ${formatDate(goal.goalDay)}.`;
+      return `On pace for ${goalText} around ${formatDate(goal.goalDay)}.`;
     case 'reached':
       return `You have reached your goal of ${goalText}.`;
     case 'maintaining':

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { Text } from '../../components/Text';
 import { getMetricFormat } from '../../domain/charts/chartMetrics';
 import type { ChartModel } from '../../domain/charts/chartModel';
@@ -11,7 +12,6 @@ import { computeRecentWeeklyTrend } from '../../domain/weight/weeklyTrend';
 import { useFormatter, useRegion } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
 import { TrendBarsCanvas } from './canvas/TrendBarsCanvas';
-import { CardHeader } from './CardHeader';
 import { useProgressCheck } from './useProgressCheck';
 
 interface WeeklyTrendCardProps extends TrendBarRange {

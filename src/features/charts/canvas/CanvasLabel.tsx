@@ -15,7 +15,8 @@ interface CanvasLabelProps {
 }
 
 export function measureLabelWidth(text: string, font: SkFont | null): number {
-  return font?.measureText(text).width ?? 0;
+  const glyphWidths = font?.getGlyphWidths(font.getGlyphIDs(text)) ?? [];
+  return glyphWidths.reduce((sum, width) => sum + width, 0);
 }
 
 export function CanvasLabel({

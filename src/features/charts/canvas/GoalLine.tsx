@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { clampValue } from '../../../domain/math';
 import { CanvasLabel, measureLabelWidth } from './CanvasLabel';
 import type { PlotContext } from './plotContext';
+import { MARKER_INSET } from './usePlotLayout';
 
 const LABEL_PADDING = 3;
 
@@ -68,13 +69,12 @@ export function GoalLabel({
   return (
     <>
       <RoundedRect
-        x={plot.left - LABEL_PADDING}
+        x={plot.left - MARKER_INSET}
         y={centerY - height / 2}
-        width={measureLabelWidth(text, font) + 3 * LABEL_PADDING}
+        width={measureLabelWidth(text, font) + 2 * MARKER_INSET}
         height={height}
-        r={height / 3}
-        color={colors.surface}
-        opacity={0.9}
+        r={height / 2}
+        color={colors.surfaceMuted}
       />
       <CanvasLabel
         text={text}

@@ -1,26 +1,29 @@
 import { Circle, DashPathEffect, LinearGradient, Points } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { Area, Line } from 'victory-native';
+import { joinSegments } from '../../../domain/charts/chartLine';
 import { toCanvasPoint, toPathPoints, type PlotContext } from './plotContext';
 
+/** The fill continues under a short break in the average, where it would leave a thin stripe. */
+const MAX_FILLED_GAP_DAYS = 14;
 const MAX_LARGE_DOT_COUNT = 40;
 const LARGE_DOT_DIAMETER = 7;
 const SMALL_DOT_DIAMETER = 3.5;
 const ROUND_STROKE = { strokeCap: 'round', strokeJoin: 'round' } as const;
 
-/** Draws the weigh-ins, the average and the projection. Without an average, the weigh-ins lead. */
+/** The main line is the average, or the weigh-ins where the viewport has no average. */
 export function ValueLines(context: PlotContext): ReactNode {
   const { model, frame, layout, colors } = context;
   const { top, bottom } = layout.plot;
   const hasAverage = frame.average.segments.length > 0;
-  const weighInPoints = toPathPoints(frame.weighIns.segments, context);
-  const mainPoints = hasAverage ? toPathPoints(frame.average.segments, context) : weighInPoints;
+  const mainSegments = hasAverage ? frame.average.segments : frame.weighIns.segments;
+  const areaPoints = toPathPoints(joinSegments(mainSegments, MAX_FILLED_GAP_DAYS), context);
   const dots = frame.weighIns.points.map((point) => toCanvasPoint(point, context));
   const todayAverage = frame.average.points.findLast(({ day }) => day === model.today);
 
   return (
     <>
-      <Area points={mainPoints} y0={bottom} opacity={0.18}>
+      <Area points={areaPoints} y0={bottom} opacity={0.18}>
         <LinearGradient
           start={{ x: 0, y: top }}
           end={{ x: 0, y: bottom }}
@@ -29,7 +32,7 @@ export function ValueLines(context: PlotContext): ReactNode {
       </Area>
       {hasAverage && (
         <Line
-          points={weighInPoints}
+          points={toPathPoints(frame.weighIns.segments, context)}
           color={colors.primary}
           opacity={0.3}
           strokeWidth={1}
@@ -48,7 +51,7 @@ export function ValueLines(context: PlotContext): ReactNode {
         />
       )}
       <Line
-        points={mainPoints}
+        points={toPathPoints(mainSegments, context)}
         color={colors.primary}
         strokeWidth={hasAverage ? 2.75 : 2}
         {...ROUND_STROKE}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
-import { SPACING, type ColorName } from '../../theme/tokens';
+import { SPACING, type ColorName } from '../theme/tokens';
+import { Text } from './Text';
 
 interface CardHeaderProps {
   title: string;
