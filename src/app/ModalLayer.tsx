@@ -1,13 +1,14 @@
 import { useMemo, useRef, type Dispatch, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import Animated, { SlideOutDown, SlideOutRight } from 'react-native-reanimated';
-import { useConfirmation, type ConfirmationRequest } from '../components/sheets/useConfirmation';
+import { useConfirmation } from '../components/sheets/useConfirmation';
 import { useEntranceStyle } from '../components/useEntranceStyle';
 import type { ModalEntry, NavigationAction } from '../navigation/reduceNavigation';
 import {
   CurrentModalContext,
   ScreenVisibilityContext,
   type CurrentModal,
+  type DiscardText,
 } from '../navigation/useNavigation';
 import { useBackButton } from '../services/useBackButton';
 import { TRANSITION_DURATION_MS } from '../theme/tokens';
@@ -19,14 +20,6 @@ const TRANSITIONS = {
   detail: { edge: 'right', exiting: SlideOutRight.duration(TRANSITION_DURATION_MS) },
 } as const;
 
-const DISCARD_REQUEST: ConfirmationRequest = {
-  title: 'Discard your changes?',
-  message: 'What you entered here hasn’t been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  variant: 'danger',
-};
-
 interface ModalLayerProps {
   entry: ModalEntry;
   isTop: boolean;
@@ -35,7 +28,7 @@ interface ModalLayerProps {
 
 export function ModalLayer({ entry, isTop, dispatchAction }: ModalLayerProps): ReactNode {
   const requestConfirmation = useConfirmation();
-  const hasUnsavedChangesRef = useRef(false);
+  const discardTextRef = useRef<DiscardText>(undefined);
   const screen = useMemo(() => renderModalScreen(entry.route), [entry]);
 
   const modal = useMemo<CurrentModal>(() => {
@@ -47,12 +40,13 @@ export function ModalLayer({ entry, isTop, dispatchAction }: ModalLayerProps): R
       presentation: getModalPresentation(entry.route),
       closeModal,
       requestClose: async () => {
-        if (!hasUnsavedChangesRef.current || (await requestConfirmation(DISCARD_REQUEST))) {
+        const discardText = discardTextRef.current;
+        if (!discardText || (await requestConfirmation({ ...discardText, variant: 'danger' }))) {
           closeModal();
         }
       },
-      setHasUnsavedChanges: (hasUnsavedChanges) => {
-        hasUnsavedChangesRef.current = hasUnsavedChanges;
+      setDiscardText: (discardText) => {
+        discardTextRef.current = discardText;
       },
     };
   }, [dispatchAction, entry, requestConfirmation]);

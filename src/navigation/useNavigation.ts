@@ -11,13 +11,28 @@ export interface Navigation {
 /** An editor rises and has a Close button. A detail screen slides in and has a Back button. */
 export type ModalPresentation = 'editor' | 'detail';
 
+export interface DiscardText {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+const DEFAULT_DISCARD_TEXT: DiscardText = {
+  title: 'Discard your changes?',
+  message: 'What you entered here hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
 export interface CurrentModal {
   presentation: ModalPresentation;
   /** Closes this modal without a question. Calling it twice closes no other modal. */
   closeModal: () => void;
   /** Closes this modal, after a confirmation if it has unsaved changes. */
   requestClose: () => void;
-  setHasUnsavedChanges: (hasUnsavedChanges: boolean) => void;
+  /** Undefined while there are no unsaved changes. */
+  setDiscardText: (discardText: DiscardText | undefined) => void;
 }
 
 export const NavigationContext = createContext<Navigation | undefined>(undefined);
@@ -38,12 +53,15 @@ export function useIsScreenVisible(): boolean {
 }
 
 /** Makes Close, Android Back and the edge swipe ask first while `hasUnsavedChanges`. */
-export function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
-  const { setHasUnsavedChanges } = useCurrentModal();
+export function useDiscardConfirmation(
+  hasUnsavedChanges: boolean,
+  discardText = DEFAULT_DISCARD_TEXT,
+): void {
+  const { setDiscardText } = useCurrentModal();
   useEffect(() => {
-    setHasUnsavedChanges(hasUnsavedChanges);
-    return () => setHasUnsavedChanges(false);
-  }, [hasUnsavedChanges, setHasUnsavedChanges]);
+    setDiscardText(hasUnsavedChanges ? discardText : undefined);
+    return () => setDiscardText(undefined);
+  }, [discardText, hasUnsavedChanges, setDiscardText]);
 }
 
 /** Closes the current modal when the record that it shows no longer exists. */

@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { FakePhotoLibrary } from '../../../dev/fakes/createFakePhotoLibrary';
-import {
-  buildScenarioJournal,
-  SCENARIOS,
-  type ScenarioName,
-} from '../../../dev/scenarios/scenarios';
+import { buildScenarioJournal, SCENARIOS, type Scenario } from '../../../dev/scenarios/scenarios';
 import { createBackup } from '../../../src/domain/backup/backupPayload';
+import { createHealthSyncState } from '../../../src/domain/records/healthSyncState';
 import { encryptBackup } from '../../../src/features/backup/backupCipher';
 import {
   chooseBackupFile,
@@ -39,9 +36,9 @@ function createSettingsStep(...buttonNames: (string | RegExp)[]): Step {
   return (page) => openTab(page, 'Settings', ...buttonNames);
 }
 
-function createFileStep(scenarioName: ScenarioName): Step {
+function createFileStep(scenario: Scenario): Step {
   return async (page) => {
-    const journal = buildScenarioJournal(SCENARIOS[scenarioName], PREVIEW_NOW);
+    const journal = buildScenarioJournal(scenario, PREVIEW_NOW);
     await chooseBackupFile(
       page,
       await encryptBackup(crypto, createBackup(journal, PREVIEW_NOW), PASSPHRASE),
@@ -51,9 +48,31 @@ function createFileStep(scenarioName: ScenarioName): Step {
 
 const openBackup = createSettingsStep(/^Backup/);
 const openRestore = createSettingsStep(/^Backup/, /^Restore a backup/);
-const FILE_STEPS = [openRestore, createFileStep('glp1')];
+const FILE_STEPS = [openRestore, createFileStep(SCENARIOS.glp1)];
 const PREVIEW_STEPS: Step[] = [...FILE_STEPS, unlockBackup];
 const MERGE_STEPS: Step[] = [...PREVIEW_STEPS, (page) => pressButtons(page, /^Merge into/)];
+
+/** A journal in stones that needs every permission on a new phone. */
+const buildConnectedScenario: Scenario = (context) => ({
+  ...SCENARIOS.glp1(context),
+  profile: { unit: 'st' },
+  healthSyncStates: [{ ...createHealthSyncState(context.now), isEnabled: true }],
+  reminders: [
+    {
+      id: 'daily',
+      kind: 'weighIn',
+      schedule: { type: 'daily' },
+      time: '07:30',
+      enabled: true,
+      updatedAt: context.now,
+    },
+  ],
+});
+const ONBOARDING_STEPS: Step[] = [
+  (page) => pressButtons(page, 'I understand', /Restore a backup/),
+  createFileStep(buildConnectedScenario),
+  unlockBackup,
+];
 
 function defineResultState(
   name: string,
@@ -103,7 +122,7 @@ export const SCREEN_STATES: ScreenState[] = [
   READY_STATE,
   { ...READY_STATE, name: 'ready-sparse', scenario: buildSingleWeighInScenario },
   defineState('restore-file', 'Pick up where', openRestore),
-  defineState('restore-wrong-file', 'This isn’t', openRestore, (page) =>
+  defineState('restore-wrong-file', 'isn’t a backup', openRestore, (page) =>
     chooseBackupFile(page, Buffer.from('Date,Weight')),
   ),
   defineState('restore-passphrase', 'Unlock your backup', ...FILE_STEPS),
@@ -115,7 +134,7 @@ export const SCREEN_STATES: ScreenState[] = [
     'restore-ten-years',
     'Inside this backup',
     openRestore,
-    createFileStep('ten-years'),
+    createFileStep(SCENARIOS['ten-years']),
     unlockBackup,
   ),
   defineState('restore-replace', 'Replace your journal?', ...PREVIEW_STEPS, async (page) => {
@@ -123,12 +142,12 @@ export const SCREEN_STATES: ScreenState[] = [
     await pressButtons(page, 'Replace my journal');
   }),
   {
-    ...defineState(
-      'restore-onboarding',
-      'Inside this backup',
-      (page) => pressButtons(page, 'I understand', /Restore a backup/),
-      createFileStep('weekly'),
-      unlockBackup,
+    ...defineState('restore-onboarding', 'Inside this backup', ...ONBOARDING_STEPS),
+    scenario: undefined,
+  },
+  {
+    ...defineState('restored-new-phone', 'Find your photos', ...ONBOARDING_STEPS, (page) =>
+      pressButtons(page, 'Restore my journal'),
     ),
     scenario: undefined,
   },
@@ -140,7 +159,6 @@ export const SCREEN_STATES: ScreenState[] = [
   ),
   defineResultState('matched', 'photos matched', {}),
   defineResultState('limited', 'photos matched', { permission: 'limited', photos: [] }),
-  defineResultState('undetermined', 'Find your photos', { permission: 'undetermined' }),
   defineResultState('denied', 'Photo access is off', { permission: 'denied' }),
   defineResultState('failed', 'Couldn’t look', { isListingFailing: true }),
   defineState('csv', 'Your data, to keep', createSettingsStep('Export CSV')),

@@ -8,11 +8,18 @@ import { ModalHeader } from '../../components/ModalHeader';
 import { Screen } from '../../components/Screen';
 import { saveLastBackupTime } from '../../database/operations/backupOperations';
 import type { Backup } from '../../domain/backup/backupPayload';
-import { useDiscardConfirmation } from '../../navigation/useNavigation';
+import { useDiscardConfirmation, type DiscardText } from '../../navigation/useNavigation';
 import type { CachedFile } from '../../services/FileStore';
 import { ExportButtons } from './ExportButtons';
 import { Headline } from './Headline';
 import { JournalSummaryCard } from './JournalSummaryCard';
+
+const DISCARD_TEXT: DiscardText = {
+  title: 'Leave without saving?',
+  message: 'This backup protects your journal only once you’ve saved or shared a copy of it.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+};
 
 interface BackupExportStepProps {
   backup: Backup;
@@ -21,7 +28,7 @@ interface BackupExportStepProps {
 
 export function BackupExportStep({ backup, file }: BackupExportStepProps): ReactNode {
   const writeAndClose = useEditorWrite();
-  useDiscardConfirmation(true);
+  useDiscardConfirmation(true, DISCARD_TEXT);
 
   function completeBackup(): Promise<void> {
     return writeAndClose(

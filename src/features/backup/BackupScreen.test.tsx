@@ -37,6 +37,15 @@ describe('Backup', () => {
     },
   );
 
+  it('asks before leaving a backup that was not saved', async () => {
+    await renderApp();
+    await createBackupFile();
+
+    await pressButtons('Back');
+
+    expect(screen.getByRole('heading', { name: 'Leave without saving?' })).toBeOnTheScreen();
+  });
+
   it('keeps the passphrase when the file cannot be written', async () => {
     const { services } = await renderApp();
     services.fileStore.writeCacheFile = () => Promise.reject(new Error('ENOSPC'));

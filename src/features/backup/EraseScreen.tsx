@@ -64,7 +64,7 @@ export function EraseScreen(): ReactNode {
     >
       <Headline
         title="This can’t be undone"
-        message={`Every entry, reminder and setting will be removed from this phone. Your photo library, ${healthStore.displayName} and saved backups aren’t touched.`}
+        message={`Every entry, reminder and setting will be removed. Your photo library, ${healthStore.displayName} and saved backups aren’t touched.`}
       />
       <JournalSummaryCard journal={journal} hasChart={false} />
       <ListGroup>

@@ -5,9 +5,11 @@ import { formatRecordRange } from '../../components/importPreview/describeRecord
 import { ImportChart } from '../../components/importPreview/ImportChart';
 import { Stat } from '../../components/Stat';
 import { Text } from '../../components/Text';
+import { createFormatter } from '../../domain/format/createFormatter';
 import { listWeighInPhotos } from '../../domain/photos/photoLists';
 import type { Journal } from '../../domain/records/journal';
-import { useFormatter } from '../../services/useFormatter';
+import { FormatterContext, useFormatter, useRegion } from '../../services/useFormatter';
+import { useToday } from '../../services/useToday';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
@@ -34,12 +36,19 @@ export const JournalSummaryCard = memo(function JournalSummary({
   hasChart = true,
 }: JournalSummaryCardProps): ReactNode {
   const { chapters, injections, profiles, sideEffectLogs, taperCheckIns, weighIns } = journal;
-  const rangeText = formatRecordRange({ weighIns, injections: [] }, useFormatter());
+  const region = useRegion();
+  // A backup is shown in its own unit, which a new phone does not know yet.
+  const formatter = createFormatter(region, profiles[0]?.unit ?? region.defaultUnit, useToday());
+  const rangeText = formatRecordRange({ weighIns, injections: [] }, formatter);
 
   return (
     <Card>
       {rangeText !== undefined && <Text preset="bodyStrong">{rangeText}</Text>}
-      {hasChart && <ImportChart weighIns={weighIns} />}
+      {hasChart && (
+        <FormatterContext value={formatter}>
+          <ImportChart weighIns={weighIns} />
+        </FormatterContext>
+      )}
       <View style={styles.grid}>
         <CountCell label="Weigh-ins" count={weighIns.length} />
         <CountCell label="Chapters" count={chapters.length} />

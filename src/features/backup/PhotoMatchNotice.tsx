@@ -22,7 +22,7 @@ function MatchProgress(): ReactNode {
       <ListRow
         icon={Images}
         title="Finding your photos…"
-        subtitle="You can open your journal meanwhile"
+        subtitle="You don’t need to wait"
         accessory={<ActivityIndicator aria-hidden color={colors.primary} />}
       />
     </ListGroup>
@@ -40,7 +40,7 @@ function MatchCounts({ matchedCount, totalCount }: PhotoMatchCounts): ReactNode 
       message={
         isComplete
           ? 'Everything is linked to your photo library.'
-          : 'Your library may still be syncing. You can also tap a missing photo on the Timeline to relink it.'
+          : 'Your library may still be syncing. To relink a photo, tap it on the Timeline.'
       }
     />
   );

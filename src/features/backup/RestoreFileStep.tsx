@@ -24,7 +24,7 @@ function RestoreIntroduction(): ReactNode {
       <EmptyState
         illustration={<SceneFan />}
         title="Pick up where you left off"
-        message="Moving phones? On the old one, open Settings, then Backup, and send the file here."
+        message="On your old phone, open Settings, then Backup, and send the file here."
       />
       <ListGroup>
         <ListRow icon={FileLock} title="Choose the file" subtitle="Its name ends in .wjbackup" />

@@ -1,12 +1,8 @@
-import FileLock from 'lucide-react-native/icons/file-lock';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { useForm } from '../../components/form/useForm';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { ModalHeader } from '../../components/ModalHeader';
 import { Screen } from '../../components/Screen';
-import { TextButton } from '../../components/TextButton';
 import type { Backup } from '../../domain/backup/backupPayload';
 import { useServices } from '../../services/useServices';
 import { decryptBackup } from './backupCipher';
@@ -55,18 +51,10 @@ export function RestorePassphraseStep({
       }
     >
       <Headline
+        overline={file.name}
         title="Unlock your backup"
         message="Your journal stays as it is until you’ve seen what’s inside."
       />
-      <ListGroup>
-        <ListRow
-          icon={FileLock}
-          title={file.name}
-          accessory={
-            <TextButton label="Change" accessibilityLabel="Change file" onPress={onChangeFile} />
-          }
-        />
-      </ListGroup>
       <PassphraseField
         autoFocus
         label="Passphrase"
@@ -75,6 +63,7 @@ export function RestorePassphraseStep({
         {...fieldProps}
         error={fieldProps.error ?? decryptionError}
       />
+      <Button label="Choose another file" variant="text" onPress={onChangeFile} />
     </Screen>
   );
 }

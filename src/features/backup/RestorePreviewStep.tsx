@@ -1,9 +1,11 @@
+import Check from 'lucide-react-native/icons/check';
 import Merge from 'lucide-react-native/icons/merge';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { ChoiceCard } from '../../components/ChoiceCard';
 import { ModalHeader } from '../../components/ModalHeader';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useConfirmation } from '../../components/sheets/useConfirmation';
@@ -104,7 +106,16 @@ export function RestorePreviewStep({ backup, onRestored }: RestorePreviewStepPro
         title="Inside this backup"
       />
       <JournalSummaryCard journal={backup.journal} />
-      {isOnboarded && <ModeChoice mode={mode} onChange={setMode} />}
+      {isOnboarded ? (
+        <ModeChoice mode={mode} onChange={setMode} />
+      ) : (
+        <Notice
+          icon={Check}
+          tone="primary"
+          title="Nothing else to set up"
+          message="Your goal, units, tags and reminders come back with your entries."
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
+import { useHealthPermission } from '../../components/health/useHealthPermission';
+import { ListGroup } from '../../components/ListGroup';
 import { ModalHeader } from '../../components/ModalHeader';
 import { Screen } from '../../components/Screen';
 import { useJournal } from '../../database/useJournal';
@@ -8,10 +10,23 @@ import { Headline } from './Headline';
 import { JournalSummaryCard } from './JournalSummaryCard';
 import { PhotoMatchNotice } from './PhotoMatchNotice';
 
-export function RestoreResultStep(): ReactNode {
+/** What other features contribute. Permissions do not move to a new phone with the journal. */
+export interface PermissionSlots {
+  notificationBanner: ReactNode;
+  healthPermissionRow: ReactNode;
+}
+
+export function RestoreResultStep({
+  notificationBanner,
+  healthPermissionRow,
+}: PermissionSlots): ReactNode {
   const journal = useJournal();
   const { selectTab } = useNavigation();
+  const { permission: healthPermission } = useHealthPermission();
   const hasPhotos = journal.weighIns.some(({ photos }) => photos.length > 0);
+  const hasReminders = journal.reminders.some(({ enabled }) => enabled);
+  const needsHealthPermission =
+    journal.healthSyncStates[0]?.isEnabled && healthPermission === 'undetermined';
 
   return (
     <Screen
@@ -21,6 +36,8 @@ export function RestoreResultStep(): ReactNode {
       <Headline title="Your journal is back" message="Here’s what it holds now." />
       <JournalSummaryCard journal={journal} />
       {hasPhotos && <PhotoMatchNotice />}
+      {hasReminders && notificationBanner}
+      {needsHealthPermission && <ListGroup>{healthPermissionRow}</ListGroup>}
     </Screen>
   );
 }

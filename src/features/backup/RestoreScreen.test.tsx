@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import type { JournalSeed } from '../../../dev/scenarios/completeJournal';
 import {
   chooseBackupFile,
   confirmReplacement,
@@ -7,6 +8,7 @@ import {
 } from '../../../test/backup/backupActions';
 import { buildBackupBytes, EARLIER } from '../../../test/backup/backupBuilders';
 import { buildInjection, buildPhoto, buildWeighIn, NOW } from '../../../test/builders';
+import { buildReminder } from '../../../test/reminderBuilders';
 import { renderApp, type RenderOptions } from '../../../test/renderApp';
 import { pressButtons, pressControl, runAndSettle } from '../../../test/screenActions';
 import { createHealthSyncState } from '../../domain/records/healthSyncState';
@@ -21,11 +23,12 @@ const INCOMING_WEIGH_IN = buildWeighIn({
   weightKg: 81.5,
   photos: [OLD_PHOTO, MISSING_PHOTO],
 });
+const ENABLED_SYNC_STATE = { ...createHealthSyncState(NOW), isEnabled: true };
 const BACKUP_SEED = { weighIns: [INCOMING_WEIGH_IN], injections: [buildInjection()] };
 
-async function openPreview(options: RenderOptions = {}) {
+async function openPreview(options: RenderOptions = {}, backupSeed: JournalSeed = BACKUP_SEED) {
   const app = await renderApp({ weighIns: [STORED_WEIGH_IN], ...options });
-  await openBackupFromSettings(app.services, await buildBackupBytes(BACKUP_SEED));
+  await openBackupFromSettings(app.services, await buildBackupBytes(backupSeed));
   await unlockBackup();
   return app;
 }
@@ -33,7 +36,7 @@ async function openPreview(options: RenderOptions = {}) {
 describe('Restore', () => {
   it.each([
     ['', 'This file is empty'],
-    ['Date,Weight', 'This isn’t a Weight Journal backup'],
+    ['Date,Weight', 'This file isn’t a backup'],
     ['WJBACKUP\0\0\0\x02'.padEnd(80), 'This backup is from a newer version'],
   ])('names the cause for the file %j', async (content, expectedTitle) => {
     const { services } = await renderApp();
@@ -91,12 +94,26 @@ describe('Restore', () => {
 
     await pressButtons('Restore my journal', 'Open my journal');
 
-    expect(screen.getByText('81.5 kg')).toBeOnTheScreen();
+    expect(screen.getByText('Latest · Jan 5')).toBeOnTheScreen();
   });
+
+  it.each(['Turn on notifications', 'Allow Apple Health'])(
+    'offers "%s" to a journal that used it',
+    async (name) => {
+      await openPreview(
+        {},
+        { reminders: [buildReminder()], healthSyncStates: [ENABLED_SYNC_STATE] },
+      );
+
+      await confirmReplacement();
+
+      expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    },
+  );
 
   it('lets the next sync return a weigh-in that was synced after the backup', async () => {
     const { readStoredJournal, relaunchApp } = await openPreview({
-      healthSyncStates: [{ ...createHealthSyncState(NOW), isEnabled: true }],
+      healthSyncStates: [ENABLED_SYNC_STATE],
       configureServices: ({ healthStore }) => {
         healthStore.state.permission = 'granted';
         healthStore.upsertSample('weight', { value: 79 });

@@ -4,7 +4,7 @@ import type { PickedBackupFile } from './backupFiles';
 import { RestoreFileStep } from './RestoreFileStep';
 import { RestorePassphraseStep } from './RestorePassphraseStep';
 import { RestorePreviewStep } from './RestorePreviewStep';
-import { RestoreResultStep } from './RestoreResultStep';
+import { RestoreResultStep, type PermissionSlots } from './RestoreResultStep';
 
 type RestoreStep =
   | { name: 'file' }
@@ -12,7 +12,7 @@ type RestoreStep =
   | { name: 'preview'; backup: Backup }
   | { name: 'result' };
 
-export function RestoreScreen(): ReactNode {
+export function RestoreScreen(slots: PermissionSlots): ReactNode {
   const [step, setStep] = useState<RestoreStep>({ name: 'file' });
 
   switch (step.name) {
@@ -31,6 +31,6 @@ export function RestoreScreen(): ReactNode {
         <RestorePreviewStep backup={step.backup} onRestored={() => setStep({ name: 'result' })} />
       );
     case 'result':
-      return <RestoreResultStep />;
+      return <RestoreResultStep {...slots} />;
   }
 }

@@ -21,8 +21,9 @@ const ERROR_TEXTS: Record<BackupErrorCode, ErrorText> = {
     message: `A backup can be up to ${MAX_BACKUP_SIZE_MB} MB. Look for a name that ends in .wjbackup.`,
   },
   unknownFileType: {
-    title: 'This isn’t a Weight Journal backup',
-    message: 'A backup’s name ends in .wjbackup. For a CSV or JSON file, use Import in Settings.',
+    title: 'This file isn’t a backup',
+    message:
+      'A Weight Journal backup has a name that ends in .wjbackup. For a CSV or JSON file, use Import in Settings.',
   },
   truncatedFile: {
     title: 'This backup is incomplete',
