@@ -6,7 +6,7 @@ import { mergeJournals } from '../../src/domain/backup/merge/mergeJournals';
 import { sortRecords } from '../../src/domain/backup/sortRecords';
 import { COLLECTION_NAMES, type Journal } from '../../src/domain/records/journal';
 import { decryptBackup, encryptBackup } from '../../src/features/backup/backupCipher';
-import { NOW, WRITE_CONTEXT } from '../builders';
+import { WRITE_CONTEXT } from '../builders';
 
 export const PASSPHRASE = 'river lantern maple';
 
