@@ -146,7 +146,7 @@ export const SCREEN_STATES: ScreenState[] = [
     scenario: undefined,
   },
   {
-    ...defineState('restored-new-phone', 'Find your photos', ...ONBOARDING_STEPS, (page) =>
+    ...defineState('restored-new-phone', 'Allow photo access', ...ONBOARDING_STEPS, (page) =>
       pressButtons(page, 'Restore my journal'),
     ),
     scenario: undefined,

@@ -5,8 +5,17 @@ import { useServices } from '../../services/useServices';
 import { Notice } from '../Notice';
 import type { PhotoAccess } from './PhotoStateProvider';
 
+interface PhotoAccessNoticeProps extends PhotoAccess {
+  /** Says why access is needed, before the system prompt has been shown. */
+  requestMessage?: string;
+}
+
 /** Explains any photo permission other than full access. */
-export function PhotoAccessNotice({ permission, requestPermission }: PhotoAccess): ReactNode {
+export function PhotoAccessNotice({
+  permission,
+  requestPermission,
+  requestMessage = 'Link a photo to your weigh-in. Photos stay in your library and are never copied.',
+}: PhotoAccessNoticeProps): ReactNode {
   const { linking } = useServices();
   const settingsAction = { label: 'Open Settings', onPress: linking.openSystemSettings };
 
@@ -16,7 +25,7 @@ export function PhotoAccessNotice({ permission, requestPermission }: PhotoAccess
         <Notice
           icon={Images}
           tone="primary"
-          message="Link a photo to your weigh-in. Photos stay in your library and are never copied."
+          message={requestMessage}
           action={{ label: 'Allow photo access', onPress: requestPermission }}
         />
       );

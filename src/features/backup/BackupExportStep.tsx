@@ -6,12 +6,12 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { ModalHeader } from '../../components/ModalHeader';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { saveLastBackupTime } from '../../database/operations/backupOperations';
 import type { Backup } from '../../domain/backup/backupPayload';
 import { useDiscardConfirmation, type DiscardText } from '../../navigation/useNavigation';
 import type { CachedFile } from '../../services/FileStore';
 import { ExportButtons } from './ExportButtons';
-import { Headline } from './Headline';
 import { JournalSummaryCard } from './JournalSummaryCard';
 
 const DISCARD_TEXT: DiscardText = {
@@ -42,7 +42,7 @@ export function BackupExportStep({ backup, file }: BackupExportStepProps): React
       header={<ModalHeader title="Backup" />}
       footer={<ExportButtons getFile={() => file} onCompleted={completeBackup} />}
     >
-      <Headline
+      <ScreenHeading
         overline={file.name}
         title="Now save a copy"
         message="Keep it somewhere other than this phone, such as your cloud drive or a computer."

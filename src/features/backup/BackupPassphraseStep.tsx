@@ -8,9 +8,9 @@ import { ListGroup } from '../../components/ListGroup';
 import { ModalHeader } from '../../components/ModalHeader';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { MIN_PASSPHRASE_LENGTH, validateNewPassphrase } from '../../domain/backup/passphrase';
 import { useDiscardConfirmation } from '../../navigation/useNavigation';
-import { Headline } from './Headline';
 import { PassphraseField } from './PassphraseField';
 import { RestoreRow } from './RestoreRow';
 import { useLastBackupText } from './useLastBackupText';
@@ -50,7 +50,7 @@ export function BackupPassphraseStep({ onSubmit }: BackupPassphraseStepProps): R
         </>
       }
     >
-      <Headline
+      <ScreenHeading
         overline={lastBackupText}
         title="Keep your story safe"
         message="There is no cloud copy. An encrypted backup is how your journal survives a lost phone or moves to a new one."

@@ -13,6 +13,7 @@ import { ListRow } from '../../components/ListRow';
 import { ModalHeader } from '../../components/ModalHeader';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { useToast } from '../../components/ToastHost';
 import { useRecords } from '../../database/useJournal';
 import { useMedicationRecords, useVisibleTags } from '../../database/useVisibleRecords';
@@ -28,7 +29,6 @@ import { useFormatter } from '../../services/useFormatter';
 import { useServices } from '../../services/useServices';
 import { useToday } from '../../services/useToday';
 import { ExportButtons } from './ExportButtons';
-import { Headline } from './Headline';
 
 const RECORD_ROWS = [
   { name: 'weighIns', title: 'Weigh-ins', icon: Scale, tone: 'primary' },
@@ -88,7 +88,7 @@ export function CsvExportScreen(): ReactNode {
       header={<ModalHeader title="Export CSV" />}
       footer={<ExportButtons getFile={writeCsvFile} onCompleted={completeExport} />}
     >
-      <Headline
+      <ScreenHeading
         overline={fileName}
         title="Your data, to keep"
         message="One row for each entry, with its date, time and note. It opens in any spreadsheet."

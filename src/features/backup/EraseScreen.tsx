@@ -7,6 +7,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { ModalHeader } from '../../components/ModalHeader';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { useWrite } from '../../components/useWrite';
 import type { Transaction } from '../../database/createTransaction';
 import { eraseJournal } from '../../database/operations/backupOperations';
@@ -14,7 +15,6 @@ import { useJournal } from '../../database/useJournal';
 import type { FormErrors } from '../../domain/forms/FormErrors';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useServices } from '../../services/useServices';
-import { Headline } from './Headline';
 import { JournalSummaryCard } from './JournalSummaryCard';
 import { useLastBackupText } from './useLastBackupText';
 
@@ -62,7 +62,7 @@ export function EraseScreen(): ReactNode {
         />
       }
     >
-      <Headline
+      <ScreenHeading
         title="This can’t be undone"
         message={`Every entry, reminder and setting will be removed. Your photo library, ${healthStore.displayName} and saved backups aren’t touched.`}
       />

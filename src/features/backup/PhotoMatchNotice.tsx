@@ -69,22 +69,13 @@ function MatchStatus(): ReactNode {
 /** Matches the journal's photos with the library as soon as it is readable, and shows the count. */
 export function PhotoMatchNotice(): ReactNode {
   const photoAccess = usePhotoPermission();
-
-  if (photoAccess.permission === 'undetermined') {
-    return (
-      <Notice
-        icon={Images}
-        tone="primary"
-        title="Find your photos"
-        message="A backup links to the photos in your library. Allow access to see them in your journal again."
-        action={{ label: 'Allow photo access', onPress: photoAccess.requestPermission }}
-      />
-    );
-  }
   return (
     <>
       {canReadPhotos(photoAccess.permission) && <MatchStatus />}
-      <PhotoAccessNotice {...photoAccess} />
+      <PhotoAccessNotice
+        {...photoAccess}
+        requestMessage="A backup links to the photos in your library. Allow access to find them again."
+      />
     </>
   );
 }

@@ -3,12 +3,12 @@ import { Button } from '../../components/Button';
 import { useForm } from '../../components/form/useForm';
 import { ModalHeader } from '../../components/ModalHeader';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import type { Backup } from '../../domain/backup/backupPayload';
 import { useServices } from '../../services/useServices';
 import { decryptBackup } from './backupCipher';
 import type { PickedBackupFile } from './backupFiles';
 import { describeRestoreError } from './describeRestoreError';
-import { Headline } from './Headline';
 import { PassphraseField } from './PassphraseField';
 
 interface RestorePassphraseStepProps {
@@ -50,7 +50,7 @@ export function RestorePassphraseStep({
         />
       }
     >
-      <Headline
+      <ScreenHeading
         overline={file.name}
         title="Unlock your backup"
         message="Your journal stays as it is until you’ve seen what’s inside."

@@ -7,6 +7,7 @@ import { ChoiceCard } from '../../components/ChoiceCard';
 import { ModalHeader } from '../../components/ModalHeader';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { Section } from '../../components/Section';
 import { useConfirmation } from '../../components/sheets/useConfirmation';
 import { useExclusiveTask } from '../../components/useExclusiveTask';
@@ -18,7 +19,6 @@ import type { RestoreMode } from '../../domain/backup/computeRestoredJournal';
 import { toEpochDay } from '../../domain/dates/epochDay';
 import { getLocalTime } from '../../domain/dates/timestamp';
 import { useFormatter } from '../../services/useFormatter';
-import { Headline } from './Headline';
 import { JournalSummaryCard } from './JournalSummaryCard';
 
 const SUBMIT_LABELS: Record<RestoreMode, string> = {
@@ -101,7 +101,7 @@ export function RestorePreviewStep({ backup, onRestored }: RestorePreviewStepPro
         />
       }
     >
-      <Headline
+      <ScreenHeading
         overline={`Made on ${dateText} at ${formatTime(getLocalTime(backup.createdAt))}`}
         title="Inside this backup"
       />

@@ -4,9 +4,9 @@ import { useHealthPermission } from '../../components/health/useHealthPermission
 import { ListGroup } from '../../components/ListGroup';
 import { ModalHeader } from '../../components/ModalHeader';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { useJournal } from '../../database/useJournal';
 import { useNavigation } from '../../navigation/useNavigation';
-import { Headline } from './Headline';
 import { JournalSummaryCard } from './JournalSummaryCard';
 import { PhotoMatchNotice } from './PhotoMatchNotice';
 
@@ -33,7 +33,7 @@ export function RestoreResultStep({
       header={<ModalHeader title="Restore" />}
       footer={<Button label="Open my journal" onPress={() => selectTab('home')} />}
     >
-      <Headline title="Your journal is back" message="Here’s what it holds now." />
+      <ScreenHeading title="Your journal is back" message="Here’s what it holds now." />
       <JournalSummaryCard journal={journal} />
       {hasPhotos && <PhotoMatchNotice />}
       {hasReminders && notificationBanner}

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
-import { SPACING } from '../../theme/tokens';
+import { SPACING } from '../theme/tokens';
+import { Text } from './Text';
 
-interface HeadlineProps {
+interface ScreenHeadingProps {
   overline?: string;
   title: string;
   message?: string;
 }
 
-export function Headline({ overline, title, message }: HeadlineProps): ReactNode {
+export function ScreenHeading({ overline, title, message }: ScreenHeadingProps): ReactNode {
   return (
     <View>
       {overline !== undefined && (
