@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { COLORS_BY_SCHEME, RADII } from '../../theme/tokens';
 import { useLayoutSize } from '../useLayoutSize';
-import { CARD_WIDTH, MIN_CARD_HEIGHT, type CardCapture } from './useCardCapture';
+import { CARD_WIDTH, type CardCapture } from './useCardCapture';
 
 interface CaptureFrameProps {
   capture: CardCapture;
@@ -15,7 +15,7 @@ interface CaptureFrameProps {
  * shows them scaled to the available width.
  */
 export function CaptureFrame({ capture, children }: CaptureFrameProps): ReactNode {
-  const { cardRef, cardHeight, onCardLayout } = capture;
+  const { cardRef, minHeight, cardHeight, onCardLayout } = capture;
   const { width, onLayout } = useLayoutSize();
 
   // The scale and the rounded corners belong to ancestors, which a capture ignores.
@@ -28,7 +28,7 @@ export function CaptureFrame({ capture, children }: CaptureFrameProps): ReactNod
             testID="captured-card"
             collapsable={false}
             onLayout={onCardLayout}
-            style={styles.card}
+            style={[styles.card, { minHeight }]}
           >
             <ThemeProvider colorScheme="light" fontScale={1}>
               {children}
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   },
   clip: { flex: 1, borderRadius: RADII.field, overflow: 'hidden' },
   scaledLayer: { position: 'absolute', width: CARD_WIDTH, transformOrigin: 'top left' },
-  card: { minHeight: MIN_CARD_HEIGHT, backgroundColor: COLORS_BY_SCHEME.light.surface },
+  card: { backgroundColor: COLORS_BY_SCHEME.light.surface },
 });

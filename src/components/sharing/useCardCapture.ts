@@ -14,18 +14,19 @@ const PIXELS_PER_POINT = 2;
 
 export interface CardCapture {
   cardRef: RefObject<HostInstance | null>;
+  minHeight: number;
   cardHeight: number;
   onCardLayout: (event: LayoutChangeEvent) => void;
-  /** Resolves to a PNG that is 1080 pixels wide, and 1350 high unless the content is taller. */
+  /** Resolves to a PNG that is 1080 pixels wide, and 1350 high for a card of 675 points. */
   captureImage: (fileName: string) => Promise<FileContent>;
 }
 
 /** Captures the card in the CaptureFrame that receives the result as its `capture` prop. */
-export function useCardCapture(): CardCapture {
+export function useCardCapture({ minHeight = MIN_CARD_HEIGHT } = {}): CardCapture {
   const { viewCapture } = useServices();
   const cardRef = useRef<HostInstance>(null);
   const { height, onLayout } = useLayoutSize();
-  const cardHeight = Math.max(MIN_CARD_HEIGHT, Math.floor(height));
+  const cardHeight = Math.max(minHeight, Math.floor(height));
 
   async function captureImage(fileName: string): Promise<FileContent> {
     if (!cardRef.current) {
@@ -37,5 +38,5 @@ export function useCardCapture(): CardCapture {
     });
     return { name: fileName, mimeType: 'image/png', bytes };
   }
-  return { cardRef, cardHeight, onCardLayout: onLayout, captureImage };
+  return { cardRef, minHeight, cardHeight, onCardLayout: onLayout, captureImage };
 }
