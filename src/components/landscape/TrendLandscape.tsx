@@ -11,6 +11,7 @@ import type { LandscapePalette } from './landscapePalettes';
 const FAR_RIDGE = 'M0,46 C10,43 20,35 33,36 S56,46 70,46 S90,41 100,42';
 const MIDDLE_RIDGE = 'M0,50 C12,46 24,48 38,53 S62,58 76,53 S94,49 100,50';
 const NEAR_RIDGE = 'M0,85 C14,81 28,83 44,87 S78,93 100,86';
+const REAR_HILL_BOTTOM = 95;
 const TREND_TOP = 56;
 const TREND_BOX = { width: 100, height: 21, inset: 0 };
 const RIDGE_WITHOUT_TREND = 'M0,14 C18,14 30,5 50,6 S82,16 100,12';
@@ -41,8 +42,14 @@ function buildTreePath(x: number, baseY: number, height: number): string {
     .join(' ');
 }
 
-function Hill({ ridge, color }: { ridge: string; color: string }): ReactNode {
-  return <Path d={`${ridge} V101 H0 Z`} fill={color} />;
+interface HillProps {
+  ridge: string;
+  color: string;
+  bottomY?: number;
+}
+
+function Hill({ ridge, color, bottomY = REAR_HILL_BOTTOM }: HillProps): ReactNode {
+  return <Path d={`${ridge} V${bottomY} H0 Z`} fill={color} />;
 }
 
 interface TrendLandscapeProps {
@@ -84,7 +91,11 @@ export function TrendLandscape({
             <Hill ridge={FAR_RIDGE} color={hills[0]} />
             <Hill ridge={MIDDLE_RIDGE} color={hills[1]} />
             <G transform={`translate(0 ${TREND_TOP})`}>
-              <Hill ridge={trendRidge ?? RIDGE_WITHOUT_TREND} color={hills[2]} />
+              <Hill
+                ridge={trendRidge ?? RIDGE_WITHOUT_TREND}
+                color={hills[2]}
+                bottomY={REAR_HILL_BOTTOM - TREND_TOP}
+              />
               {trendRidge !== undefined && (
                 <Path
                   d={trendRidge}
@@ -96,7 +107,7 @@ export function TrendLandscape({
               )}
             </G>
             <Path d={TREES_PATH} fill={hills[3]} />
-            <Hill ridge={NEAR_RIDGE} color={hills[3]} />
+            <Hill ridge={NEAR_RIDGE} color={hills[3]} bottomY={100} />
           </Svg>
         </View>
       </View>

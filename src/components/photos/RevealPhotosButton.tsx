@@ -1,7 +1,8 @@
+import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PhotoReference } from '../../domain/records/weighIn';
-import { Button } from '../Button';
+import { ChipButton } from '../Chip';
 import { usePhotoState } from './PhotoStateProvider';
 
 /** Centered over photos on which a tap has another meaning. Renders nothing unless one is blurred. */
@@ -10,10 +11,11 @@ export function RevealPhotosButton({ photos }: { photos: readonly PhotoReference
   return (
     photos.some(isPhotoBlurred) && (
       <View style={[StyleSheet.absoluteFill, styles.layer]}>
-        <Button
-          label={photos.length === 1 ? 'Show photo' : 'Show photos'}
+        <ChipButton
+          label="Show"
+          accessibilityLabel={photos.length === 1 ? 'Show photo' : 'Show photos'}
 
-          variant="neutral"
+          icon={Eye}
           onPress={() => photos.forEach(revealPhoto)}
         />
       </View>

@@ -49,7 +49,7 @@ export function useWeighInPicker(): PickWeighIn {
           onSelectDay={(day) => closeSheet(selectNearestWeighIn(weighIns, day))}
         />
         <Text preset="caption" color="textMuted" align="center">
-          Shaded days have a weigh-in. Others pick the nearest.
+          An unshaded day picks the nearest weigh-in.
         </Text>
       </Sheet>
     ));

@@ -43,7 +43,7 @@ function listBestWeighIns(
     if (index <= startIndex || (weighIn.weightKg - bestKg) * direction <= 0) {
       return;
     }
-    const candidate = { ...weighIn, day: getWeighInDay(weighIn) };
+    const candidate = { id: weighIn.id, weightKg: weighIn.weightKg, day: getWeighInDay(weighIn) };
     if (!findImplausibleNeighbor(weighIns.slice(index - 1, index), candidate)) {
       bestWeighIns.push(weighIn);
       bestKg = weighIn.weightKg;

@@ -1,8 +1,8 @@
+import { hasWeighInInRange } from '../chapters/automaticChapters';
 import { getMonthRange, getYearRange } from '../dates/calendar';
 import type { DayRange, EpochDay } from '../dates/epochDay';
 import { EPSILON } from '../math';
 import { deduplicatePhotos } from '../photos/photoLists';
-import { hasWeighInInRange } from '../chapters/automaticChapters';
 import { getChapterRange } from '../records/chapter';
 import { getInjectionDay } from '../records/injection';
 import type { Journal } from '../records/journal';

@@ -2,7 +2,7 @@ import { getYear, getYearRange } from '../dates/calendar';
 import { getWeighInDay, type WeighIn } from '../records/weighIn';
 import { findLowerBound } from '../sortedArrays';
 
-export interface RecapYear {
+interface RecapYear {
   year: number;
   weighInCount: number;
 }

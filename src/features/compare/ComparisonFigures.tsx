@@ -9,6 +9,8 @@ import type { Comparison, ValuePair } from '../../domain/compare/computeComparis
 import type { QuantityPart } from '../../domain/format/createWeightFormatter';
 import { useFormatter } from '../../services/useFormatter';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface CompositionRowProps {
   title: string;
   values: ValuePair;
@@ -25,7 +27,9 @@ function CompositionRow({
   return (
     <ListRow
       title={title}
-      subtitle={`${formatValue(before)} to ${formatValue(after)}`}
+      subtitle={[before, after]
+        .map((value) => formatValue(value).replaceAll(' ', NO_BREAK_SPACE))
+        .join(' to ')}
       accessory={<Quantity parts={getChangeParts(after - before)} />}
     />
   );

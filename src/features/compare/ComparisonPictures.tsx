@@ -1,6 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Chip } from '../../components/Chip';
 import { LANDSCAPE_PALETTES } from '../../components/landscape/landscapePalettes';
 import { TrendLandscape } from '../../components/landscape/TrendLandscape';
@@ -27,6 +28,9 @@ const MODE_OPTIONS: readonly Option<CompareMode>[] = [
   { value: 'overlay', label: 'Overlay' },
 ];
 
+/** The height of the header, the controls, the change and the footer. */
+const RESERVED_HEIGHT = 455;
+const MIN_FRAME_HEIGHT = 240;
 const SIDE_PALETTES = { before: LANDSCAPE_PALETTES.dusk, after: LANDSCAPE_PALETTES.sunrise };
 
 interface PicturesProps {
@@ -70,6 +74,7 @@ function TrendPane({ comparison }: PicturesProps): ReactNode {
 /** The two photos in the chosen mode, or the trend between the dates when neither has a photo. */
 export function ComparisonPictures({ comparison }: PicturesProps): ReactNode {
   const { isPhotoMissing } = usePhotoState();
+  const height = Math.max(useSafeAreaFrame().height - RESERVED_HEIGHT, MIN_FRAME_HEIGHT);
   const [mode, setMode] = useState<CompareMode>('sideBySide');
   const linkedPhotos = COMPARISON_SIDES.flatMap((side) => comparison[side].photo ?? []);
   const photos = linkedPhotos.filter((photo) => !isPhotoMissing(photo));
@@ -98,13 +103,13 @@ export function ComparisonPictures({ comparison }: PicturesProps): ReactNode {
       {beforePhoto && afterPhoto && (
         <SegmentedControl label="View" options={MODE_OPTIONS} value={mode} onChange={setMode} />
       )}
-      <View style={styles.frame}>{renderPanes()}</View>
+      <View style={[styles.frame, { height }]}>{renderPanes()}</View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: 0.9, flexDirection: 'row', gap: SPACING.sm },
+  frame: { flexDirection: 'row', gap: SPACING.sm },
   pane: { flex: 1, borderRadius: RADII.card, overflow: 'hidden' },
   status: { alignItems: 'flex-start', padding: SPACING.md },
 });

@@ -21,7 +21,7 @@ export function ChapterPage({ chapter, summary }: ChapterPageProps): ReactNode {
   const { changeKg, dailyMeans, weighIns } = summary;
   const closingWeight = dailyMeans.at(-1);
   const weighInSummary = closingWeight
-    ? `A chapter told in ${formatCount(weighIns.length, 'weigh-in')}.`
+    ? `Told in ${formatCount(weighIns.length, 'weigh-in')}.`
     : 'A chapter without the scale.';
 
   return (

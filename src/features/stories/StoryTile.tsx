@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     backgroundColor: BADGE_COLOR,
   },
-  text: { paddingHorizontal: 14, paddingBottom: 14 },
+  text: { paddingLeft: 14, paddingRight: SPACING.xs, paddingBottom: 14 },
 });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Gradient } from '../../../components/Gradient';
-import { Headline } from '../../../components/Headline';
+import { LargeQuantity } from '../../../components/LargeQuantity';
 import { CARD_WIDTH, MIN_CARD_HEIGHT } from '../../../components/sharing/useCardCapture';
 import type { CardContent } from '../../../domain/shareCard/cardTypes';
 import { RADII } from '../../../theme/tokens';
@@ -88,7 +88,11 @@ export function Glp1Card({ content }: { content: CardContent }): ReactNode {
       {hasPhotos ? <PhotoBanner photos={content.photos} /> : <RingBackground />}
       <Header {...content} />
       <View style={[styles.heading, !hasPhotos && !hasChart && styles.headingWithoutArtwork]}>
-        <Headline parts={content.headline} fontSize={hasPhotos ? 92 : 108} color={COLORS.text} />
+        <LargeQuantity
+          parts={content.headline}
+          fontSize={hasPhotos ? 92 : 108}
+          color={COLORS.text}
+        />
         <CardText variant="caption" color={COLORS.text} text={content.caption} />
         <CardText variant="detail" color={COLORS.textMuted} text={content.exactWeightLabel} />
       </View>

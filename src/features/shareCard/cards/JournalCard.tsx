@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { buildDotsPath } from '../../../components/buildDotsPath';
-import { Headline } from '../../../components/Headline';
+import { LargeQuantity } from '../../../components/LargeQuantity';
 import { CARD_WIDTH, MIN_CARD_HEIGHT } from '../../../components/sharing/useCardCapture';
 import type { CardContent } from '../../../domain/shareCard/cardTypes';
 import { CardFooter } from './CardFooter';
@@ -54,7 +54,7 @@ export function JournalCard({ content }: { content: CardContent }): ReactNode {
         {photos.length > 0 ? <TapedPhotos photos={photos} /> : <TapedChart weights={weights} />}
       </View>
       <View>
-        <Headline parts={content.headline} fontSize={92} color={COLORS.ink} />
+        <LargeQuantity parts={content.headline} fontSize={92} color={COLORS.ink} />
         <CardText variant="caption" color={COLORS.ink} text={content.caption} />
         <CardText
           variant="detail"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Headline } from '../../../components/Headline';
+import { LargeQuantity } from '../../../components/LargeQuantity';
 import { LANDSCAPE_PALETTES } from '../../../components/landscape/landscapePalettes';
 import { TrendLandscape } from '../../../components/landscape/TrendLandscape';
 import { CARD_WIDTH } from '../../../components/sharing/useCardCapture';
@@ -54,7 +54,7 @@ export function WellnessCard({ content }: { content: CardContent }): ReactNode {
       />
       <View style={styles.heading}>
         <CardText variant="overline" color={COLORS.text} text={content.overline} />
-        <Headline parts={content.headline} fontSize={108} color={COLORS.text} />
+        <LargeQuantity parts={content.headline} fontSize={108} color={COLORS.text} />
         <CardText variant="caption" color={COLORS.text} align="center" text={content.caption} />
         <CardText variant="detail" color={COLORS.text} text={content.exactWeightLabel} />
       </View>

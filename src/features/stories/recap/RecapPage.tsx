@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Headline } from '../../../components/Headline';
+import { LargeQuantity } from '../../../components/LargeQuantity';
 import { Text } from '../../../components/Text';
 import type { QuantityPart } from '../../../domain/format/createWeightFormatter';
 import { SPACING } from '../../../theme/tokens';
@@ -39,7 +39,7 @@ export function RecapPage({ title, headline, message, children }: RecapPageProps
           {title}
         </Text>
         {headline && (
-          <Headline
+          <LargeQuantity
             parts={headline}
             fontSize={computeHeadlineSize(headline, textWidth)}
             color={RECAP_COLORS.highlight}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { Headline } from '../../../components/Headline';
+import { LargeQuantity } from '../../../components/LargeQuantity';
 import { getLandscapePalette } from '../../../components/landscape/landscapePalettes';
 import { TrendLandscape } from '../../../components/landscape/TrendLandscape';
 import { Photo } from '../../../components/photos/Photo';
@@ -70,7 +70,7 @@ export function RecapSummary({ recap }: { recap: Recap }): ReactNode {
           {year} in {chapterCount > 0 ? formatChapterCount(chapterCount) : 'review'}
         </Text>
         {change && (
-          <Headline
+          <LargeQuantity
             parts={getWeightChangeParts(change.changeKg)}
             fontSize={68}
             color={RECAP_COLORS.highlight}

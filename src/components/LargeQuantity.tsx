@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { QuantityPart } from '../domain/format/createWeightFormatter';
 import { Text } from './Text';
 
-interface HeadlineProps {
+interface LargeQuantityProps {
   parts: readonly QuantityPart[];
   /** Not affected by the system text size. */
   fontSize: number;
@@ -11,7 +11,7 @@ interface HeadlineProps {
 }
 
 /** A poster-sized figure or word on one line, with smaller units. */
-export function Headline({ parts, fontSize, color }: HeadlineProps): ReactNode {
+export function LargeQuantity({ parts, fontSize, color }: LargeQuantityProps): ReactNode {
   const lineHeight = Math.round(fontSize * 1.16);
   const valueStyle = {
     color,
