@@ -14,7 +14,7 @@ export function SyncRules(): ReactNode {
       <ListGroup>
         <ListRow
           icon={RefreshCw}
-          title="Each time you open the app"
+          title="Updates as the app opens"
           subtitle={`Weights added or deleted in ${displayName} are added or deleted here.`}
         />
         <ListRow
