@@ -67,7 +67,7 @@ function defineState(
 
 export const SCREEN_STATES: ScreenState[] = [
   ...Object.entries(TAPER_SCENARIOS).flatMap(([name, scenario]) => [
-    { name: `home-${name}`, scenario, height: 1100 },
+    { name: `home-${name}`, scenario, height: 1500 },
     { ...defineState(`screen-${name}`, scenario), height: 1500 },
   ]),
   defineState('empty', 'glp1'),

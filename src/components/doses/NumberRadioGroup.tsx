@@ -16,10 +16,14 @@ interface NumberRadioGroupProps {
   label: string;
   /** Each option shows its `value`. Its `label` is its accessible name. */
   options: readonly Option<number>[];
-  shape: 'tile' | 'largeCircle' | 'smallCircle';
+  shape: 'tile' | 'circle' | 'pill';
   value: number | undefined;
   /** Also called for the option that is already selected. */
   onSelect: (value: number) => void;
+}
+
+export function getMinimumGroupWidth(optionCount: number): number {
+  return optionCount * MIN_TOUCH_SIZE - 2 * OPTION_INSET;
 }
 
 export function NumberRadioGroup({
@@ -47,7 +51,7 @@ export function NumberRadioGroup({
           aria-label={option.label}
           aria-checked={option.value === value}
           onPress={() => selectValue(option.value)}
-          style={[styles.target, styles[`${shape}Target`]]}
+          style={[styles.target, shape === 'circle' && styles.circleTarget]}
         >
           <View style={[styles.option, styles[shape], option.value === value && styles.selected]}>
             <Text
@@ -66,13 +70,11 @@ export function NumberRadioGroup({
 
 const useStyles = createThemedStyles((colors) => ({
   group: { flexDirection: 'row', justifyContent: 'space-between', margin: -OPTION_INSET },
-  target: { padding: OPTION_INSET },
-  tileTarget: { flex: 1 },
-  largeCircleTarget: { flex: 1, maxWidth: 58 },
-  smallCircleTarget: { width: MIN_TOUCH_SIZE },
+  target: { flex: 1, padding: OPTION_INSET },
+  circleTarget: { maxWidth: 58 },
   option: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceMuted },
   tile: { height: 48, borderRadius: RADII.field },
-  largeCircle: { width: '100%', aspectRatio: 1, borderRadius: RADII.pill },
-  smallCircle: { height: MIN_TOUCH_SIZE - 2 * OPTION_INSET, borderRadius: RADII.pill },
+  circle: { width: '100%', aspectRatio: 1, borderRadius: RADII.pill },
+  pill: { height: MIN_TOUCH_SIZE - 2 * OPTION_INSET, borderRadius: RADII.pill },
   selected: { backgroundColor: colors.dose },
 }));

@@ -2,6 +2,7 @@ import { toEpochDay, type EpochDay } from '../dates/epochDay';
 import { createOffGlp1Counter } from '../doses/doseSchedule';
 import { formatDayCounter, formatInterval } from '../doses/doseText';
 import type { Formatter } from '../format/createFormatter';
+import { preventLineBreaks } from '../format/preventLineBreaks';
 import type { TaperPlan, TaperStep } from '../records/taperPlan';
 import type { CurrentTaper } from './taperStatus';
 
@@ -22,13 +23,14 @@ function describeStep(
   const endDay = toEpochDay(plan.steps[stepIndex + 1]?.startDate ?? plan.stopDate);
   const statusLabel = `Step ${stepIndex + 1} of ${plan.steps.length}`;
   const doseText = formatDose(step.doseMg);
+  const intervalText = preventLineBreaks(formatInterval(step.intervalDays).toLowerCase());
   if (endDay === today) {
     return { statusLabel, headline: 'Your taper ends today', detail: `Last step: ${doseText}` };
   }
   return {
     statusLabel,
-    headline: `${doseText} until ${formatDate(endDay)}`,
-    detail: `Taper ${statusLabel.toLowerCase()} · ${formatInterval(step.intervalDays).toLowerCase()}`,
+    headline: `${doseText} until ${preventLineBreaks(formatDate(endDay))}`,
+    detail: `Taper ${statusLabel.toLowerCase()} · ${intervalText}`,
   };
 }
 
@@ -42,12 +44,13 @@ export function describeTaper(
     return describeStep(plan, currentStep, today, formatter);
   }
   const { formatCount, formatDate } = formatter;
+  const startDay = toEpochDay(plan.steps[0].startDate);
   const stopDay = toEpochDay(plan.stopDate);
   switch (status) {
     case 'planned':
       return {
         statusLabel: 'Planned',
-        headline: `Taper starts ${formatDate(toEpochDay(plan.steps[0].startDate))}`,
+        headline: `Taper starts ${preventLineBreaks(formatDate(startDay))}`,
         detail: `${formatCount(plan.steps.length, 'step')} until ${formatDate(stopDay)}`,
       };
     case 'cancelled':

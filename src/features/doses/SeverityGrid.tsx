@@ -46,6 +46,7 @@ function GridRow({ label, cells }: { label: ReactNode; cells: ReactNode[] }): Re
 
 function HeaderRow({ dayCount }: { dayCount: number }): ReactNode {
   const styles = useStyles();
+  const dayNumbers = Array.from({ length: dayCount }, (_, dayIndex) => dayIndex + 1);
   return (
     <View aria-hidden>
       <GridRow
@@ -54,8 +55,8 @@ function HeaderRow({ dayCount }: { dayCount: number }): ReactNode {
             1 is shot day
           </Text>
         }
-        cells={Array.from({ length: dayCount }, (_, dayIndex) => (
-          <View key={dayIndex} style={styles.dayColumn}>
+        cells={dayNumbers.map((dayNumber) => (
+          <View key={dayNumber} style={styles.dayColumn}>
             <Text
               preset="caption"
               color="textMuted"
@@ -63,7 +64,7 @@ function HeaderRow({ dayCount }: { dayCount: number }): ReactNode {
               maxScale={1.2}
               style={styles.dayNumber}
             >
-              {dayIndex + 1}
+              {dayNumber}
             </Text>
           </View>
         ))}

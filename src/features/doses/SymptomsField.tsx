@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { NumberRadioGroup } from '../../components/doses/NumberRadioGroup';
+import { getMinimumGroupWidth, NumberRadioGroup } from '../../components/doses/NumberRadioGroup';
 import { FieldError } from '../../components/form/FieldError';
 import type { FieldProps } from '../../components/form/useForm';
 import { ListGroup } from '../../components/ListGroup';
@@ -43,16 +43,18 @@ function SymptomRow({ label, value, onChange }: SymptomRowProps): ReactNode {
           {formatSeverity(value)}
         </Text>
       </View>
-      <NumberRadioGroup
-        label={label}
-        shape="smallCircle"
-        options={SEVERITY_OPTIONS.map((option) => ({
-          ...option,
-          label: `${label}, ${option.label}`,
-        }))}
-        value={value}
-        onSelect={(severity) => onChange(severity === value ? undefined : severity)}
-      />
+      <View style={styles.options}>
+        <NumberRadioGroup
+          label={label}
+          shape="pill"
+          options={SEVERITY_OPTIONS.map((option) => ({
+            ...option,
+            label: `${label}, ${option.label}`,
+          }))}
+          value={value}
+          onSelect={(severity) => onChange(severity === value ? undefined : severity)}
+        />
+      </View>
     </View>
   );
 }
@@ -101,5 +103,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  label: { flexGrow: 1 },
+  // The label takes the free width of a shared line. The options fill a line of their own.
+  label: { flexGrow: 100 },
+  options: { flexGrow: 1, flexBasis: getMinimumGroupWidth(SEVERITY_OPTIONS.length) },
 }));

@@ -2,6 +2,7 @@ import { useProfile } from '../../database/useJournal';
 import { useDoseHistory } from '../../database/useVisibleRecords';
 import { getDayCounter, getDoseSchedule } from '../../domain/doses/doseSchedule';
 import { formatDayCounter, formatNextInjection } from '../../domain/doses/doseText';
+import { preventLineBreaks } from '../../domain/format/preventLineBreaks';
 import type { Injection } from '../../domain/records/injection';
 import { useFormatter } from '../../services/useFormatter';
 import { useToday } from '../../services/useToday';
@@ -23,12 +24,13 @@ export function useDoseStatus(): DoseStatus | undefined {
   const formatter = useFormatter();
   const schedule = getDoseSchedule(history, useProfile().doseIntervalDays, today);
   const counter = getDayCounter(history, today);
+  const nextInjectionText = formatNextInjection(schedule.nextInjectionDay, today, formatter);
   return (
     counter && {
       isOffGlp1: counter.kind === 'offGlp1',
       lastInjection: history.injections.at(-1),
       counterText: formatDayCounter(counter, formatter),
-      nextInjectionText: formatNextInjection(schedule.nextInjectionDay, today, formatter),
+      nextInjectionText: nextInjectionText && preventLineBreaks(nextInjectionText),
       intervalFraction: counter.dayNumber / schedule.intervalDays,
     }
   );

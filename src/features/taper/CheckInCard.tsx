@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -37,13 +36,13 @@ export function CheckInCard({ form }: { form: CheckInForm }): ReactNode {
         <Text role="heading" preset="heading" style={styles.title}>
           How was {dayText}?
         </Text>
-        {form.isSaved && <Chip icon={Check} tone="dose" label="Saved" />}
+        {form.isSaved && <Chip tone="dose" label="Saved" />}
       </View>
       <Field label="Hunger" error={errors.hunger}>
         <View style={styles.control}>
           <NumberRadioGroup
             label="Hunger"
-            shape="largeCircle"
+            shape="circle"
             options={HUNGER_OPTIONS}
             value={values.hunger}
             onSelect={(hunger) => updateValues({ hunger })}

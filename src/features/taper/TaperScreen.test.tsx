@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { getDefaultNormalizer, screen } from '@testing-library/react-native';
 import { buildWeighInSequence, NOW } from '../../../test/builders';
 import { buildCheckIn, buildDoseHistory, GLP1_PROFILE } from '../../../test/doseBuilders';
 import { renderApp } from '../../../test/renderApp';
@@ -47,9 +47,9 @@ describe('Home', () => {
   ])('shows the medication controls of the state %s', async (stateName, expectedTexts) => {
     await renderApp({ profile: GLP1_PROFILE, ...HISTORIES[stateName] });
 
-    const elements = screen.getAllByText(/shot|taper|GLP-1/i);
+    const texts = screen.getAllByText(/shot|taper|GLP-1/i).map(({ children }) => children.join(''));
 
-    expect(elements.map(({ children }) => children.join(''))).toEqual(expectedTexts);
+    expect(texts.map(getDefaultNormalizer())).toEqual(expectedTexts);
   });
 });
 
