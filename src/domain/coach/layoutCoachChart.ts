@@ -5,6 +5,7 @@ import {
   type LineSegment,
 } from '../charts/chartLine';
 import { getMetricFormat } from '../charts/chartMetrics';
+import { MAX_WEIGH_IN_GAP_DAYS } from '../charts/chartModel';
 import { listTimeTicks } from '../charts/listTimeTicks';
 import { fitValueAxis, getAxisFraction } from '../charts/valueAxis';
 import { getSpanDays } from '../charts/viewport';
@@ -14,8 +15,6 @@ import type { Formatter } from '../format/createFormatter';
 import type { DailyWeight } from '../weight/weightSeries';
 import type { CoachRecords } from './coachRecords';
 
-/** Monthly weigh-ins are joined by a line. A longer gap is left empty. */
-const MAX_WEIGH_IN_GAP_DAYS = 45;
 /** Keeps the dots of the first and last day inside the plot, as a fraction of the range. */
 const EDGE_MARGIN_RATIO = 0.015;
 /** Spaces the dates further apart than the least at which they fit. */

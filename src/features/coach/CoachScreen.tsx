@@ -21,6 +21,8 @@ import { RangeControls } from './RangeControls';
 import { SectionChips } from './SectionChips';
 import { useCoachSummary } from './useCoachSummary';
 
+const MIN_SUMMARY_HEIGHT = 280;
+
 /** Includes the time, so that a later summary never replaces a file that another app still reads. */
 function createBaseFileName(clock: Clock): string {
   const localTimeText = getCurrentTimestamp(clock).slice(0, 'YYYY-MM-DDTHH:mm:ss'.length);
@@ -53,7 +55,7 @@ export function CoachScreen(): ReactNode {
   const summary = useCoachSummary();
   const { records, sections, offeredSections, hasContent } = summary;
   const { clock } = useServices();
-  const capture = useCardCapture();
+  const capture = useCardCapture({ minHeight: MIN_SUMMARY_HEIGHT });
   const { isSharing, shareFiles } = useFileSharing();
   const hasRecords = offeredSections.length > 0;
 
