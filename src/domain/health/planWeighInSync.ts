@@ -10,7 +10,7 @@ const SYNCED_FIELDS = ['measuredAt', 'weightKg', 'bodyFatPct', 'leanKg'] as cons
 type SyncedJournal = Pick<Journal, 'weighIns' | 'healthSyncStates'>;
 type WeighInChanges = Pick<HealthChanges, 'weighIns' | 'deletedIds'>;
 
-export interface WeighInSyncPlan {
+interface WeighInSyncPlan {
   newWeighIns: HealthWeighIn[];
   updatedWeighIns: WeighIn[];
   removedWeighIns: WeighIn[];

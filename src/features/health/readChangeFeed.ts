@@ -4,7 +4,7 @@ import type { HealthStore } from '../../services/HealthStore';
 /** Receives the number of samples in each page as it arrives. */
 export type PageListener = (sampleCount: number) => void;
 
-export interface ChangeFeed {
+interface ChangeFeed {
   samples: HealthSample[];
   deletedIds: Set<string>;
   anchor: string | undefined;
