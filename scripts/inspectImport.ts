@@ -46,15 +46,18 @@ async function inspectFile(): Promise<ImportPreview> {
     throw new Error(`${result.refusal.title}. ${result.refusal.message}`);
   }
   const { table, mapping: inferred } = result;
+  const profileNames = listProfileNames(table, inferred.columns);
   const mapping = {
     columns: inferred.columns,
     unit: inferred.unit ?? unit,
     dateOrder: inferred.dateOrder ?? dateOrder,
-    profileName: parseChoice('profile', flags.profile, listProfileNames(table, inferred.columns)),
+    profileName: parseChoice('profile', flags.profile, profileNames),
   };
   const questions = Object.values(validateMapping(table, mapping));
   if (questions.length > 0) {
-    throw new Error(questions.join('\n'));
+    const profileLines =
+      profileNames.length > 1 ? [`Profiles: ${JSON.stringify(profileNames)}`] : [];
+    throw new Error([...questions, ...profileLines].join('\n'));
   }
 
   const now = createTimestampAtInstant(Date.now(), HOST_TIME_ZONE);

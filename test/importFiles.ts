@@ -12,7 +12,7 @@ import { NOW } from './builders';
 /** Text, its lines, or the bytes of a file. */
 export type FileContent = string | string[] | Uint8Array;
 
-export interface PipelineOptions extends Partial<Mapping> {
+interface PipelineOptions extends Partial<Mapping> {
   timeZoneName?: string;
   storedRecords?: ImportedRecords;
 }

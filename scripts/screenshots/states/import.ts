@@ -73,9 +73,12 @@ export const SCREEN_STATES: ScreenState[] = [
     reachState: async (page) => {
       // The pipeline resumes from a timer, so without timers it stays at its first report.
       await setPickedFile(page, `Date,Kg\n${'2026-03-14,80\n'.repeat(7000)}`);
-      await page.evaluate('void (window.setTimeout = () => 0)');
+      await page.evaluate(
+        'void Object.assign(window, { savedSetTimeout: setTimeout, setTimeout() {} })',
+      );
       await pressButtons(page, /^Import a file/);
       await page.getByText('Reading your file').waitFor();
+      await page.evaluate('void (window.setTimeout = savedSetTimeout)');
     },
   },
 ];

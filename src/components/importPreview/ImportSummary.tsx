@@ -2,10 +2,10 @@ import { useMemo, type ReactNode } from 'react';
 import type { UniqueRecords } from '../../domain/duplicates/removeDuplicates';
 import { useFormatter } from '../../services/useFormatter';
 import { Card } from '../Card';
+import { ScreenHeading } from '../ScreenHeading';
 import { Stat, StatRow } from '../Stat';
 import { formatRecordCounts, formatRecordRange } from './describeRecords';
 import { ImportChart } from './ImportChart';
-import { ImportHeading } from './ImportHeading';
 
 interface ImportSummaryProps {
   /** The name of the file or of the health store. */
@@ -16,6 +16,10 @@ interface ImportSummaryProps {
   errorCount?: number;
 }
 
+function preventBreaksInDates(rangeText: string): string {
+  return rangeText.replace(/ (?!to )/g, '\u00a0');
+}
+
 /** The top of an import preview: headline, date range, chart and counts. A child of Screen. */
 export function ImportSummary({ sourceName, records, errorCount }: ImportSummaryProps): ReactNode {
   const formatter = useFormatter();
@@ -24,8 +28,8 @@ export function ImportSummary({ sourceName, records, errorCount }: ImportSummary
 
   return (
     <>
-      <ImportHeading
-        overline={rangeText ? `${sourceName} · ${rangeText}` : sourceName}
+      <ScreenHeading
+        overline={rangeText ? `${sourceName} · ${preventBreaksInDates(rangeText)}` : sourceName}
         title={newCount > 0 ? `${formatRecordCounts(records, formatter)} ready` : 'Nothing new'}
       />
       <Card>

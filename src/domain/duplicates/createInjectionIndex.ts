@@ -3,9 +3,9 @@ import type { Injection } from '../records/injection';
 import { appendToBucket } from './appendToBucket';
 import { isSameTime, listIndexDays, toRecordTime, type RecordTime } from './recordTime';
 
-export type ComparableInjection = Pick<Injection, 'injectedAt' | 'isDateOnly' | 'drug' | 'doseMg'>;
+type ComparableInjection = Pick<Injection, 'injectedAt' | 'isDateOnly' | 'drug' | 'doseMg'>;
 
-export interface InjectionIndex<Item> {
+interface InjectionIndex<Item> {
   /** Returns the indexed injection with the time, drug (in any case) and dose of `candidate`. */
   findDuplicate: (candidate: ComparableInjection) => Item | undefined;
 }

@@ -8,12 +8,9 @@ const TOLERANCE_HUNDREDTHS = 5;
 /** A bucket holds one whole kilogram of one day. */
 const BUCKETS_PER_DAY = 512;
 
-export type ComparableWeighIn = Pick<
-  WeighIn,
-  'measuredAt' | 'isDateOnly' | 'weightKg' | 'externalId'
->;
+type ComparableWeighIn = Pick<WeighIn, 'measuredAt' | 'isDateOnly' | 'weightKg' | 'externalId'>;
 
-export interface WeighInIndex<Item> {
+interface WeighInIndex<Item> {
   /** Returns the indexed weigh-in that `candidate` duplicates. An `externalId` match comes first. */
   findDuplicate: (candidate: ComparableWeighIn) => Item | undefined;
   /** Indexes `weighIn` unless it duplicates an indexed one. Returns whether it was added. */

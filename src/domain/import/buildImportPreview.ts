@@ -31,7 +31,7 @@ export interface ImportPreview extends UniqueRecords {
   injectionExample?: Example<ImportedInjection>;
 }
 
-export interface ImportContext extends TimeContext {
+interface ImportContext extends TimeContext {
   storedRecords: ImportedRecords;
 }
 

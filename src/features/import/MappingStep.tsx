@@ -2,9 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/form/FieldError';
 import { useForm } from '../../components/form/useForm';
-import { ImportHeading } from '../../components/importPreview/ImportHeading';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { useProfile } from '../../database/useJournal';
 import type { Mapping } from '../../domain/import/mapping/mapping';
 import { validateMapping } from '../../domain/import/mapping/validateMapping';
@@ -51,15 +50,11 @@ export function MappingStep({ file, onSubmit, onBack }: MappingStepProps): React
         </>
       }
     >
-      <ImportHeading
+      <ScreenHeading
         overline={fileName}
         title={Object.keys(initialErrors).length > 0 ? 'A quick check' : 'How to read it'}
+        message={initialErrors.columns}
       />
-      {initialErrors.columns !== undefined && (
-        <Text color="textMuted">
-          It isn’t clear which column holds your weight. Choose it below.
-        </Text>
-      )}
       <ProfileQuestion table={table} form={form} />
       <UnitQuestion table={table} form={form} />
       <DateOrderQuestion table={table} form={form} />

@@ -8,8 +8,8 @@ import { ListGroup } from '../../components/ListGroup';
 import { ModalHeader } from '../../components/ModalHeader';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
 import { useProfile } from '../../database/useJournal';
 import type { Refusal } from '../../domain/import/refusals';
 import { useServices } from '../../services/useServices';
@@ -33,12 +33,10 @@ export function SourceStep({ refusal, onChooseFile }: SourceStepProps): ReactNod
 
   return (
     <Screen header={<ModalHeader title="Import" />}>
-      <Text role="heading" preset="title">
-        Bring your history
-      </Text>
-      <Text color="textMuted">
-        You’ll see a preview before anything is added. Nothing leaves this phone.
-      </Text>
+      <ScreenHeading
+        title="Bring your history"
+        message="You’ll see a preview before anything is added. Nothing leaves this phone."
+      />
       {refusal && <Notice icon={FileX} tone="danger" {...refusal} />}
       <ListGroup>
         <FileSourceRow onPress={onChooseFile} />

@@ -7,7 +7,7 @@ import { parseTime, type TimeOfDay } from './parseTime';
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-export interface ParsedDate {
+interface ParsedDate {
   day: EpochDay;
   time: TimeOfDay | undefined;
 }

@@ -12,7 +12,7 @@ import { readInjections } from './readInjections';
 import { readWeight } from './readWeight';
 
 /** A row can hold a weigh-in and injections, and one of them can fail without the others. */
-export interface ParsedRow {
+interface ParsedRow {
   weighIn?: ImportedWeighIn;
   injections?: ImportedInjection[];
   error?: CellError;

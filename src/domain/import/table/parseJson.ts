@@ -4,7 +4,7 @@ import { MAX_JSON_DEPTH, MAX_ROW_COUNT, RefusalError } from '../refusals';
 const JSON_START_PATTERN = /^\s*(?:(?:\/\/|```).*[\r\n]\s*)?(?:\{|\[\s*(?:[[\]{"\d]|$))/;
 const JSON_LINES_START_PATTERN = /^\s*\{.*\}[ \t]*[\r\n]+\{/;
 
-export type JsonContainer = unknown[] | Record<string, unknown>;
+type JsonContainer = unknown[] | Record<string, unknown>;
 
 export function isJsonContainer(value: unknown): value is JsonContainer {
   return typeof value === 'object' && value !== null;
