@@ -33,27 +33,41 @@ describe('the range', () => {
   ])('starts with two weigh-ins %d days apart at %s', (intervalDays, expectedPreset) => {
     const model = buildModel({ weighIns: buildWeighInSequence([81, 80], intervalDays) });
 
-    expect(getActivePreset(INITIAL_CHART_VIEW, model)).toBe(expectedPreset);
+    expect(getActivePreset(INITIAL_CHART_VIEW.range, model)).toBe(expectedPreset);
   });
 
   it('has no preset after a zoom', () => {
-    expect(getActivePreset(applyActions([ZOOM_TO_LAST_8_DAYS]), MODEL)).toBeUndefined();
+    expect(getActivePreset(applyActions([ZOOM_TO_LAST_8_DAYS]).range, MODEL)).toBeUndefined();
   });
 
   it('keeps its preset after a drag against a bound', () => {
-    expect(getActivePreset(applyActions([{ type: 'pan', widthFraction: 0.5 }]), MODEL)).toBe('3M');
+    expect(getActivePreset(applyActions([{ type: 'pan', widthFraction: 0.5 }]).range, MODEL)).toBe(
+      '3M',
+    );
   });
 
   it('moves to earlier days with a drag to the right', () => {
     const view = applyActions([ZOOM_TO_LAST_8_DAYS, { type: 'pan', widthFraction: 0.5 }]);
 
-    expect(getViewport(view, MODEL)).toEqual(buildViewport(-12, -4));
+    expect(getViewport(view.range, MODEL)).toEqual(buildViewport(-12, -4));
   });
 
   it('returns into the bounds after the visible weigh-ins are deleted', () => {
-    const view = { ...INITIAL_CHART_VIEW, range: buildViewport(-300, -290) };
+    expect(getViewport(buildViewport(-300, -290), MODEL)).toEqual(buildViewport(-40, -30));
+  });
+});
 
-    expect(getViewport(view, MODEL)).toEqual(buildViewport(-40, -30));
+describe('the committed range', () => {
+  const selectAll = { type: 'selectPreset', preset: 'All' };
+
+  it('is unchanged during a gesture', () => {
+    expect(applyActions([selectAll, ZOOM_TO_LAST_8_DAYS]).committedRange).toBe('All');
+  });
+
+  it('takes the viewport when the gesture ends', () => {
+    const view = applyActions([selectAll, ZOOM_TO_LAST_8_DAYS, { type: 'endGesture' }]);
+
+    expect(view.committedRange).toEqual(buildViewport(-8, 0));
   });
 });
 
@@ -93,7 +107,7 @@ describe('stepping through the points', () => {
   it('pans to a point outside the viewport', () => {
     const view = applyActions([ZOOM_TO_LAST_8_DAYS, STEP_BACK, STEP_BACK]);
 
-    expect(getViewport(view, MODEL)).toEqual(buildViewport(-10, -2));
+    expect(getViewport(view.range, MODEL)).toEqual(buildViewport(-10, -2));
   });
 });
 

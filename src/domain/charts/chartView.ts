@@ -19,10 +19,14 @@ const DEFAULT_PRESET_CANDIDATES: readonly RangePreset[] = ['3M', '6M', '1Y'];
 /** Scales a tap's vertical distance, so that it decides only between points close in time. */
 const VERTICAL_DISTANCE_FACTOR = 0.1;
 
+/** A preset, or the viewport that a gesture produced. Undefined until the user chooses. */
+type ChartRange = RangePreset | Viewport | undefined;
+
 /** What the user has chosen to look at. It stays valid when the journal changes. */
 export interface ChartView {
-  /** A preset, or the viewport that a gesture left. Undefined until the user chooses. */
-  range: RangePreset | Viewport | undefined;
+  range: ChartRange;
+  /** Equals `range`, except during a gesture, when it keeps the range from before the gesture. */
+  committedRange: ChartRange;
   enabledLayers: LayerFlags;
   selectedWeighInId: string | undefined;
 }
@@ -33,6 +37,7 @@ export type ChartAction =
   | { type: 'toggleLayer'; layer: ChartLayer }
   | { type: 'pan'; widthFraction: number }
   | { type: 'zoom'; scale: number; focalFraction: number }
+  | { type: 'endGesture' }
   | { type: 'tap'; xFraction: number; yFraction: number }
   | { type: 'stepSelection'; offset: -1 | 1 };
 
@@ -43,6 +48,7 @@ interface ChartContext {
 
 export const INITIAL_CHART_VIEW: ChartView = {
   range: undefined,
+  committedRange: undefined,
   enabledLayers: DEFAULT_LAYERS,
   selectedWeighInId: undefined,
 };
@@ -58,11 +64,11 @@ function getDefaultPreset({ points, bounds, today }: ChartModel): RangePreset {
 }
 
 /** Returns undefined after a gesture has changed the viewport. */
-export function getActivePreset({ range }: ChartView, model: ChartModel): RangePreset | undefined {
+export function getActivePreset(range: ChartRange, model: ChartModel): RangePreset | undefined {
   return typeof range === 'object' ? undefined : (range ?? getDefaultPreset(model));
 }
 
-export function getViewport({ range }: ChartView, model: ChartModel): Viewport {
+export function getViewport(range: ChartRange, model: ChartModel): Viewport {
   // The bounds can have changed since the gesture.
   return typeof range === 'object'
     ? shiftViewport(range, 0, model.bounds)
@@ -82,12 +88,16 @@ function moveViewport(view: ChartView, current: Viewport, next: Viewport): Chart
   return isUnchanged ? view : { ...view, range: next };
 }
 
+function commitRange(view: ChartView): ChartView {
+  return view.committedRange === view.range ? view : { ...view, committedRange: view.range };
+}
+
 function findTappedPoint(
   view: ChartView,
   { xFraction, yFraction }: { xFraction: number; yFraction: number },
   { model, axisUnit }: ChartContext,
 ): WeighInPoint | undefined {
-  const viewport = getViewport(view, model);
+  const viewport = getViewport(view.range, model);
   const { valueAxis } = buildChartFrame(model, { viewport, layers: view.enabledLayers, axisUnit });
   const tappedDay = getDayAtFraction(viewport, xFraction);
   let nearestPoint: WeighInPoint | undefined;
@@ -107,7 +117,7 @@ function findTappedPoint(
 
 /** The first step selects the latest point up to the end of the viewport. */
 function stepSelection(view: ChartView, offset: number, model: ChartModel): ChartView {
-  const viewport = getViewport(view, model);
+  const viewport = getViewport(view.range, model);
   const selectedIndex = findPointIndex(model, view.selectedWeighInId);
   const [, endIndex] = findIndexRange(model.points, viewport);
   const nextIndex = selectedIndex < 0 ? endIndex - 1 : selectedIndex + offset;
@@ -126,10 +136,10 @@ export function reduceChartView(
   context: ChartContext,
 ): ChartView {
   const { model } = context;
-  const viewport = getViewport(view, model);
+  const viewport = getViewport(view.range, model);
   switch (action.type) {
     case 'selectPreset':
-      return { ...view, range: action.preset, selectedWeighInId: undefined };
+      return commitRange({ ...view, range: action.preset, selectedWeighInId: undefined });
     case 'toggleLayer':
       return { ...view, enabledLayers: toggleLayer(view.enabledLayers, action.layer) };
     case 'pan': {
@@ -138,6 +148,8 @@ export function reduceChartView(
     }
     case 'zoom':
       return moveViewport(view, viewport, zoomViewport(viewport, action, model.bounds));
+    case 'endGesture':
+      return commitRange(view);
     case 'tap': {
       const weighInId = findTappedPoint(view, action, context)?.weighIn.id;
       return {
@@ -146,6 +158,6 @@ export function reduceChartView(
       };
     }
     case 'stepSelection':
-      return stepSelection(view, action.offset, model);
+      return commitRange(stepSelection(view, action.offset, model));
   }
 }

@@ -8,7 +8,7 @@ import type { Viewport } from './viewport';
 /** A year still gets one bar a week. */
 const MAX_BAR_COUNT = 53;
 
-/** The weeks that the bars cover. It changes only when a gesture crosses the edge of a bar. */
+/** The weeks that the bars cover. */
 export interface TrendBarRange {
   startDay: EpochDay;
   weeksPerBar: number;

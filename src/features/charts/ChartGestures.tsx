@@ -55,6 +55,16 @@ export const ChartGestures = memo(
       }
     }, [isMomentumAllowed, momentumX]);
 
+    function startMomentum(velocity: number): void {
+      momentumX.set(
+        // Reanimated also calls back when the animation is cancelled or skipped for Reduce Motion.
+        withDecay({ velocity, deceleration: MOMENTUM_DECELERATION }, () => {
+          'worklet';
+          scheduleOnRN(dispatch, { type: 'endGesture' });
+        }),
+      );
+    }
+
     const panGesture = usePanGesture({
       runOnJS: true,
       averageTouches: true,
@@ -62,16 +72,13 @@ export const ChartGestures = memo(
       failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
       onBegin: () => cancelAnimation(momentumX),
       onUpdate: ({ changeX }) => dispatch({ type: 'pan', widthFraction: changeX / plotWidth }),
-      onDeactivate: ({ canceled, velocityX }) => {
-        if (!canceled) {
-          momentumX.set(withDecay({ velocity: velocityX, deceleration: MOMENTUM_DECELERATION }));
-        }
-      },
+      onDeactivate: ({ canceled, velocityX }) => startMomentum(canceled ? 0 : velocityX),
     });
     const pinchGesture = usePinchGesture({
       runOnJS: true,
       onUpdate: ({ scaleChange, focalX }) =>
         dispatch({ type: 'zoom', scale: scaleChange, focalFraction: (focalX - left) / plotWidth }),
+      onDeactivate: () => dispatch({ type: 'endGesture' }),
     });
     const tapGesture = useTapGesture({
       runOnJS: true,

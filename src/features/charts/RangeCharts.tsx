@@ -41,13 +41,18 @@ export const RangeCharts = memo(({ model }: { model: ChartModel }): ReactNode =>
       reduceChartView(currentView, action, { model, axisUnit }),
     INITIAL_CHART_VIEW,
   );
-  const viewport = getViewport(view, model);
+  const viewport = getViewport(view.range, model);
+  const barRange = getTrendBarRange(
+    getViewport(view.committedRange, model),
+    model.today,
+    firstWeekday,
+  );
 
   return (
     <>
-      <PresetControl activePreset={getActivePreset(view, model)} dispatch={dispatch} />
+      <PresetControl activePreset={getActivePreset(view.range, model)} dispatch={dispatch} />
       <LineChartCard model={model} view={view} viewport={viewport} dispatch={dispatch} />
-      <WeeklyTrendCard model={model} {...getTrendBarRange(viewport, model.today, firstWeekday)} />
+      <WeeklyTrendCard model={model} {...barRange} />
     </>
   );
 });

@@ -18,7 +18,7 @@ interface WeeklyTrendCardProps extends TrendBarRange {
   model: ChartModel;
 }
 
-/** Its props are whole bars, so most gesture steps do not render it. */
+/** Its range changes only when a gesture ends, so a gesture step does not render it. */
 export const WeeklyTrendCard = memo(({ model, ...range }: WeeklyTrendCardProps): ReactNode => {
   const formatter = useFormatter();
   const isProgress = useProgressCheck(model.metric);
