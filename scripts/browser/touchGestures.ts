@@ -3,7 +3,7 @@ import type { Locator } from '@playwright/test';
 const DEFAULT_STEP_COUNT = 12;
 
 /** A position in an element, as fractions of its width and height from the top left corner. */
-export interface RelativePoint {
+interface RelativePoint {
   x: number;
   y: number;
 }

@@ -18,7 +18,7 @@ export const METRIC_LABELS: Record<ChartMetric, string> = {
   leanKg: 'Lean mass',
 };
 
-export interface MetricFormat {
+interface MetricFormat {
   getValueParts: (value: number) => QuantityPart[];
   getChangeParts: (change: number) => QuantityPart[];
   axisUnit: AxisUnit;
