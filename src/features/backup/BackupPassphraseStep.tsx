@@ -53,11 +53,11 @@ export function BackupPassphraseStep({ onSubmit }: BackupPassphraseStepProps): R
       <ScreenHeading
         overline={lastBackupText}
         title="Keep your story safe"
-        message="There is no cloud copy. An encrypted backup is how your journal survives a lost phone or moves to a new one."
+        message="There is no cloud copy. An encrypted backup brings your journal to a new phone."
       />
       <PassphraseField
         label="Passphrase"
-        hint={`At least ${MIN_PASSPHRASE_LENGTH} characters. A few words work well.`}
+        hint={`At least ${MIN_PASSPHRASE_LENGTH} characters. It cannot be recovered.`}
         autoComplete="new-password"
         returnKeyType="next"
         submitBehavior="submit"
@@ -71,8 +71,8 @@ export function BackupPassphraseStep({ onSubmit }: BackupPassphraseStepProps): R
       />
       <Notice
         icon={TriangleAlert}
-        title="A passphrase cannot be recovered"
-        message="Nobody can open the backup without it. Write it down somewhere safe."
+        title="Write it down somewhere safe"
+        message="Without the passphrase nobody can open the backup, not even you."
       />
       <ListGroup>
         <RestoreRow />

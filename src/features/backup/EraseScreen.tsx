@@ -66,7 +66,13 @@ export function EraseScreen(): ReactNode {
         title="This can’t be undone"
         message={`Every entry, reminder and setting will be removed. Your photo library, ${healthStore.displayName} and saved backups aren’t touched.`}
       />
-      <JournalSummaryCard journal={journal} hasChart={false} />
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        {...form.getFieldProps('confirmation')}
+      />
       <ListGroup>
         <ListRow
           icon={ShieldCheck}
@@ -75,13 +81,7 @@ export function EraseScreen(): ReactNode {
           onPress={() => openModal({ name: 'backup' })}
         />
       </ListGroup>
-      <TextField
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        {...form.getFieldProps('confirmation')}
-      />
+      <JournalSummaryCard journal={journal} />
     </Screen>
   );
 }

@@ -13,28 +13,24 @@ import { useToday } from '../../services/useToday';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
-const MIN_CELL_WIDTH = 76;
+const MAX_THREE_COLUMN_FONT_SCALE = 1.1;
 
 function CountCell({ label, count }: { label: string; count: number }): ReactNode {
   const { formatInteger } = useFormatter();
-  const minWidth = MIN_CELL_WIDTH * useTheme().fontScale;
+  const hasThreeColumns = useTheme().fontScale <= MAX_THREE_COLUMN_FONT_SCALE;
   return (
-    <View style={[styles.cell, { minWidth }]}>
+    <View style={hasThreeColumns ? styles.narrowCell : styles.wideCell}>
       <Stat label={label} value={formatInteger(count)} />
     </View>
   );
 }
 
-interface JournalSummaryCardProps {
-  journal: Journal;
-  hasChart?: boolean;
-}
-
 /** What `journal` holds. Memoized, because screens with a text input show it. */
 export const JournalSummaryCard = memo(function JournalSummary({
   journal,
-  hasChart = true,
-}: JournalSummaryCardProps): ReactNode {
+}: {
+  journal: Journal;
+}): ReactNode {
   const { chapters, injections, profiles, sideEffectLogs, taperCheckIns, weighIns } = journal;
   const region = useRegion();
   // A backup is shown in its own unit, which a new phone does not know yet.
@@ -44,11 +40,9 @@ export const JournalSummaryCard = memo(function JournalSummary({
   return (
     <Card>
       {rangeText !== undefined && <Text preset="bodyStrong">{rangeText}</Text>}
-      {hasChart && (
-        <FormatterContext value={formatter}>
-          <ImportChart weighIns={weighIns} />
-        </FormatterContext>
-      )}
+      <FormatterContext value={formatter}>
+        <ImportChart weighIns={weighIns} />
+      </FormatterContext>
       <View style={styles.grid}>
         <CountCell label="Weigh-ins" count={weighIns.length} />
         <CountCell label="Chapters" count={chapters.length} />
@@ -67,5 +61,6 @@ export const JournalSummaryCard = memo(function JournalSummary({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  cell: { width: '33.3%' },
+  narrowCell: { width: '33.3%' },
+  wideCell: { width: '50%' },
 });
