@@ -26,7 +26,7 @@ const PLAIN_ISO_PATTERN =
 /** Ten digits of seconds, alone or continued as milliseconds, microseconds or nanoseconds. */
 const EPOCH_PATTERN = /^([12]\d{9})(?:\d{3}){0,3}(?:\.\d+)?$/;
 const SERIAL_NUMBER_PATTERN = /^(?:3[7-9]|[45]\d)\d{3}(?:[.,]\d+)?$/;
-const COMPACT_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[t _]?(\d\d)(\d\d)(\d\d)?)?(?!\d)/;
+const COMPACT_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[t _]?(\d\d)(\d\d)(\d\d)?)?(?!\d)(?:\.0$)?/;
 const TIME_PREFIX_PATTERN = /^[ ,._@-]*(?:t|at |um |om |a las? |a )?/;
 const LEADING_TIME_PATTERN = /^(\d\d?:[\d:]+(?: ?[ap]m)?),? +(.+)$/;
 const LEADING_WORD_PATTERN = /^([a-z]+)[., ]+/;
