@@ -7,6 +7,7 @@ import { seedDatabase } from '../scenarios/seedDatabase';
 import { addSampleHealthHistory } from './addSampleHealthHistory';
 import { ControlPanel } from './ControlPanel';
 import { createPreviewClock, createPreviewServices } from './createPreviewServices';
+import { makeHiddenScreensInert } from './makeHiddenScreensInert';
 import { listLibraryPhotos } from './samplePhotos';
 
 const query = new URLSearchParams(window.location.search);
@@ -58,6 +59,7 @@ export async function startPreview(): Promise<void> {
     services.sqlFaults.failStatementOnce(() => true);
   }
 
+  makeHiddenScreensInert();
   performance.mark('launch');
   phoneRoot.render(<App services={services} />);
   createRootById('controls').render(<ControlPanel services={services} query={query} />);

@@ -59,13 +59,15 @@ export function ModalLayer({ entry, isTop, dispatchAction }: ModalLayerProps): R
       exiting={exiting}
       aria-hidden={!isTop}
       onAccessibilityEscape={modal.requestClose}
-      style={[StyleSheet.absoluteFill, entranceStyle]}
+      style={StyleSheet.absoluteFill}
     >
-      <EdgeSwipeView onSwipe={modal.requestClose}>
-        <CurrentModalContext value={modal}>
-          <ScreenVisibilityContext value={isTop}>{screen}</ScreenVisibilityContext>
-        </CurrentModalContext>
-      </EdgeSwipeView>
+      <Animated.View style={[StyleSheet.absoluteFill, entranceStyle]}>
+        <EdgeSwipeView onSwipe={modal.requestClose}>
+          <CurrentModalContext value={modal}>
+            <ScreenVisibilityContext value={isTop}>{screen}</ScreenVisibilityContext>
+          </CurrentModalContext>
+        </EdgeSwipeView>
+      </Animated.View>
     </Animated.View>
   );
 }

@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice';
 import { useAlertDismissal } from '../../components/useAlertDismissal';
 import { useProfile, useRecords } from '../../database/useJournal';
 import type { WeighIn } from '../../domain/records/weighIn';
+import { isOffGlp1 } from '../../domain/taper/taperStatus';
 import { computeGoalPercent, findStartWeighIn } from '../../domain/weight/goal';
 import { useNavigation } from '../../navigation/useNavigation';
 
@@ -46,7 +47,8 @@ export function MaintenanceOffer({ latestWeighIn }: { latestWeighIn: WeighIn }):
     return <OfferNotice subject={`goal-${goalKg}`} title="You reached your goal" />;
   }
   return (
-    taper?.status === 'completed' && (
+    taper &&
+    isOffGlp1(taper) && (
       <OfferNotice subject={`taper-${taper.plan.id}`} title="Your taper is complete" />
     )
   );
