@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -36,7 +36,7 @@ export function StoryPager({
   const { screenReader } = useServices();
   const isVisible = useIsScreenVisible();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [isSwiping, setIsSwiping] = useState(false);
+  const isFinishingSwipeRef = useRef(false);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
@@ -50,17 +50,29 @@ export function StoryPager({
     }
   }
 
+  function finishSwipe(translationX: number): void {
+    // Releasing a mouse drag also presses the tap area beneath it, in the same frame.
+    isFinishingSwipeRef.current = true;
+    requestAnimationFrame(() => {
+      isFinishingSwipeRef.current = false;
+    });
+    if (Math.abs(translationX) > SWIPE_COMPLETION_DISTANCE) {
+      movePage(-Math.sign(translationX));
+    }
+  }
+
+  function handleTap(offset: number): void {
+    if (!isFinishingSwipeRef.current) {
+      movePage(offset);
+    }
+  }
+
   const swipeGesture = usePanGesture({
     activeOffsetX: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
-    onActivate: () => {
-      'worklet';
-      scheduleOnRN(setIsSwiping, true);
-    },
     onDeactivate: ({ canceled, translationX }) => {
       'worklet';
-      scheduleOnRN(setIsSwiping, false);
-      if (!canceled && Math.abs(translationX) > SWIPE_COMPLETION_DISTANCE) {
-        scheduleOnRN(movePage, -Math.sign(translationX));
+      if (!canceled) {
+        scheduleOnRN(finishSwipe, translationX);
       }
     },
   });
@@ -75,17 +87,17 @@ export function StoryPager({
           <GestureDetector gesture={swipeGesture} touchAction="pan-y">
             <View collapsable={false} style={styles.page}>
               {children}
-              <View style={[StyleSheet.absoluteFill, styles.tapAreas, isSwiping && styles.inert]}>
+              <View style={[StyleSheet.absoluteFill, styles.tapAreas]}>
                 <Touchable
                   aria-label="Previous page"
                   disabled={pageIndex === 0}
-                  onPress={() => movePage(-1)}
+                  onPress={() => handleTap(-1)}
                   style={styles.previousArea}
                 />
                 <Touchable
                   aria-label="Next page"
                   disabled={pageIndex === pageCount - 1}
-                  onPress={() => movePage(1)}
+                  onPress={() => handleTap(1)}
                   style={styles.nextArea}
                 />
               </View>
@@ -103,8 +115,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: BACKGROUND_COLOR },
   page: { flexGrow: 1 },
   tapAreas: { flexDirection: 'row' },
-  // A swipe that ends inside a tap area must not also press it.
-  inert: { pointerEvents: 'none' },
   previousArea: { flex: 1 },
   nextArea: { flex: 2 },
 });
