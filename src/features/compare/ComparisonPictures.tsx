@@ -15,6 +15,7 @@ import {
   type Comparison,
   type ComparisonSide,
 } from '../../domain/compare/computeComparison';
+import { clampValue } from '../../domain/math';
 import { getDailyMeans } from '../../domain/weight/weightSeries';
 import { RADII, SPACING } from '../../theme/tokens';
 import { PhotoBlend, type BlendMode } from './PhotoBlend';
@@ -31,10 +32,17 @@ const MODE_OPTIONS: readonly Option<CompareMode>[] = [
 /** The height of the header, the controls, the change and the footer. */
 const RESERVED_HEIGHT = 455;
 const MIN_FRAME_HEIGHT = 240;
+const MIN_FRAME_ASPECT_RATIO = 0.85;
 const SIDE_PALETTES = { before: LANDSCAPE_PALETTES.dusk, after: LANDSCAPE_PALETTES.sunrise };
 
 interface PicturesProps {
   comparison: Comparison;
+}
+
+function useFrameHeight(): number {
+  const { width, height } = useSafeAreaFrame();
+  const maxHeight = (width - 2 * SPACING.xl) / MIN_FRAME_ASPECT_RATIO;
+  return clampValue(height - RESERVED_HEIGHT, MIN_FRAME_HEIGHT, maxHeight);
 }
 
 function SidePane({ comparison, side }: PicturesProps & { side: ComparisonSide }): ReactNode {
@@ -74,7 +82,7 @@ function TrendPane({ comparison }: PicturesProps): ReactNode {
 /** The two photos in the chosen mode, or the trend between the dates when neither has a photo. */
 export function ComparisonPictures({ comparison }: PicturesProps): ReactNode {
   const { isPhotoMissing } = usePhotoState();
-  const height = Math.max(useSafeAreaFrame().height - RESERVED_HEIGHT, MIN_FRAME_HEIGHT);
+  const height = useFrameHeight();
   const [mode, setMode] = useState<CompareMode>('sideBySide');
   const linkedPhotos = COMPARISON_SIDES.flatMap((side) => comparison[side].photo ?? []);
   const photos = linkedPhotos.filter((photo) => !isPhotoMissing(photo));

@@ -47,9 +47,9 @@ export function PhotoBlend({ mode, beforePhoto, afterPhoto }: PhotoBlendProps): 
         onLayout={onLayout}
         style={styles.fill}
       >
-        <Photo photo={afterPhoto} style={StyleSheet.absoluteFill} />
+        <Photo photo={afterPhoto} fit="banner" style={StyleSheet.absoluteFill} />
         <Animated.View needsOffscreenAlphaCompositing style={[styles.beforeLayer, beforeStyle]}>
-          {width > 0 && <Photo photo={beforePhoto} style={[styles.fill, { width }]} />}
+          {width > 0 && <Photo photo={beforePhoto} fit="banner" style={[styles.fill, { width }]} />}
         </Animated.View>
         {!isSlider && <View style={styles.track} />}
         <Animated.View
