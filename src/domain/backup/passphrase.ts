@@ -2,7 +2,7 @@ import type { FormErrors } from '../forms/FormErrors';
 
 export const MIN_PASSPHRASE_LENGTH = 8;
 
-export interface NewPassphraseValues {
+interface NewPassphraseValues {
   passphrase: string;
   confirmation: string;
 }
