@@ -1,4 +1,4 @@
-import type { RxStorageWriteError } from 'rxdb/plugins/core';
+import type { BulkWriteRow, RxDocumentData, RxStorageWriteError } from 'rxdb/plugins/core';
 import {
   RECORD_SCHEMAS,
   type CollectionName,
@@ -32,6 +32,11 @@ function assertNoWriteErrors(
   }
 }
 
+function toDeletionRow(previous: RxDocumentData<StoredRecord>): BulkWriteRow<StoredRecord> {
+  const { id, _attachments, _meta, _rev } = previous;
+  return { previous, document: { id, _attachments, _meta, _rev, _deleted: true } };
+}
+
 export function createTransaction(
   collections: Collections,
   cache: JournalCache,
@@ -51,11 +56,15 @@ export function createTransaction(
       if (ids.length === 0) {
         return;
       }
-      const collection = collections[collectionName];
-      const { error } = await collection.bulkRemove([...ids]);
+      // RxCollection.bulkRemove would create and deep-clone an RxDocument for every record.
+      const { storageInstance } = collections[collectionName];
+      const documents = await storageInstance.findDocumentsById([...ids], false);
+      const { error } = await storageInstance.bulkWrite(
+        documents.map(toDeletionRow),
+        'deleteRecords',
+      );
       assertNoWriteErrors(collectionName, error);
-      // An rxdb tombstone keeps every field of its document.
-      await collection.storageInstance.cleanup(0);
+      await storageInstance.cleanup(0);
     },
   };
 }

@@ -1,16 +1,10 @@
-import type { DayRange } from '../domain/dates/epochDay';
+import type { DayRange, EpochDay } from '../domain/dates/epochDay';
 import type { TagCategory } from '../domain/records/tag';
-import type { BackupRoute } from './backupRoutes';
-import type { DoseRoute } from './doseRoutes';
-import type { HealthRoute } from './healthRoutes';
-import type { ImportRoute } from './importRoutes';
-import type { ReminderRoute } from './reminderRoutes';
-import type { StoryRoute } from './storyRoutes';
-import type { WidgetRoute } from './widgetRoutes';
+import type { CardSubject } from '../domain/shareCard/cardTypes';
 
 export type TabKey = 'home' | 'timeline' | 'charts' | 'doses' | 'settings';
 
-/** A route carries ids, never records, so its screen always shows the stored data. */
+/** A route carries ids, never records. An omitted `day` is today. */
 export type ModalRoute =
   | { name: 'weighInEditor'; weighInId?: string }
   | { name: 'chapter'; chapterId: string }
@@ -21,13 +15,29 @@ export type ModalRoute =
   | { name: 'tagManager' }
   | { name: 'tagEditor'; category: TagCategory; tagId?: string }
   | { name: 'disclaimer' }
-  | BackupRoute
-  | DoseRoute
-  | HealthRoute
-  | ImportRoute
-  | ReminderRoute
-  | StoryRoute
-  | WidgetRoute;
+  | { name: 'injectionEditor'; injectionId?: string; day?: EpochDay }
+  | { name: 'injectionList' }
+  | { name: 'sideEffectEditor'; day?: EpochDay }
+  | { name: 'doseIntervalEditor' }
+  | { name: 'taper' }
+  | { name: 'taperPlanEditor'; planId?: string }
+  | { name: 'taperCheckInEditor'; day?: EpochDay }
+  | { name: 'taperCheckInList' }
+  | { name: 'reminders' }
+  | { name: 'reminderEditor'; reminderId?: string }
+  | { name: 'story'; chapterId?: string }
+  | { name: 'recap'; year: number }
+  | { name: 'compare' }
+  /** `subject` defaults to the latest weigh-in. */
+  | { name: 'shareCard'; subject?: CardSubject }
+  | { name: 'import'; opensFilePicker?: boolean }
+  | { name: 'healthImport' }
+  | { name: 'backup' }
+  | { name: 'restore' }
+  | { name: 'csvExport' }
+  | { name: 'erase' }
+  | { name: 'coach' }
+  | { name: 'widgetsHelp' };
 
 export type ModalName = ModalRoute['name'];
 

@@ -1,6 +1,0 @@
-export type BackupRoute =
-  | { name: 'backup' }
-  | { name: 'restore' }
-  | { name: 'csvExport' }
-  | { name: 'erase' }
-  | { name: 'coach' };

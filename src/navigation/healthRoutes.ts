@@ -1,1 +1,0 @@
-export type HealthRoute = { name: 'healthImport' };

@@ -1,1 +1,0 @@
-export type ImportRoute = { name: 'import'; opensFilePicker?: boolean };

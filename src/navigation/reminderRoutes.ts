@@ -1,1 +1,0 @@
-export type ReminderRoute = { name: 'reminders' } | { name: 'reminderEditor'; reminderId?: string };

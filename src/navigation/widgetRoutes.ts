@@ -1,1 +1,0 @@
-export type WidgetRoute = { name: 'widgetsHelp' };
