@@ -10,14 +10,14 @@ import type { EpochDay } from '../../domain/dates/epochDay';
 import { findDailyLog, getInjectionsOnDay } from '../../domain/doses/dayRecords';
 import { formatTimeAndSite } from '../../domain/doses/doseText';
 import { describeSymptoms } from '../../domain/doses/symptoms';
-import type { DoseRoute } from '../../navigation/doseRoutes';
+import type { ModalRoute } from '../../navigation/routes';
 import { useFormatter } from '../../services/useFormatter';
 import { LogButtons } from './LogButtons';
 
 interface DaySheetProps {
   day: EpochDay;
   /** Receives the editor that the user chose, if any. */
-  onClose: (route?: DoseRoute) => void;
+  onClose: (route?: ModalRoute) => void;
 }
 
 function formatSubtitle(lines: string[], note: string): string | undefined {

@@ -7,7 +7,7 @@ import { useSheet } from '../../components/sheets/SheetHost';
 import { useMedicationRecords } from '../../database/useVisibleRecords';
 import type { EpochDay } from '../../domain/dates/epochDay';
 import { findDailyLog, getInjectionsOnDay } from '../../domain/doses/dayRecords';
-import type { DoseRoute } from '../../navigation/doseRoutes';
+import type { ModalRoute } from '../../navigation/routes';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useFormatter } from '../../services/useFormatter';
 import { useToday } from '../../services/useToday';
@@ -42,7 +42,7 @@ export function DoseCalendar(): ReactNode {
   }
 
   async function showDay(day: EpochDay): Promise<void> {
-    const route = await showSheet<DoseRoute>((closeSheet) => (
+    const route = await showSheet<ModalRoute>((closeSheet) => (
       <DaySheet day={day} onClose={closeSheet} />
     ));
     if (route) {

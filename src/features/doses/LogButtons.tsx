@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import type { EpochDay } from '../../domain/dates/epochDay';
-import type { DoseRoute } from '../../navigation/doseRoutes';
+import type { ModalRoute } from '../../navigation/routes';
 
 interface LogButtonsProps {
   /** Defaults to today. */
   day?: EpochDay;
-  onOpenEditor: (route: DoseRoute) => void;
+  onOpenEditor: (route: ModalRoute) => void;
 }
 
 export function LogButtons({ day, onOpenEditor }: LogButtonsProps): ReactNode {
