@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import {
   TextInput as NativeTextInput,
+  Platform,
   StyleSheet,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -13,12 +14,40 @@ export interface TextInputProps extends NativeTextInputProps {
 }
 
 /** An unframed input in the theme's type and colors. */
-export function TextInput({ preset = 'body', style, ...inputProps }: TextInputProps): ReactNode {
+export function TextInput({
+  preset = 'body',
+  selectTextOnFocus,
+  autoFocus,
+  onFocus,
+  style,
+  ...inputProps
+}: TextInputProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const { lineHeight, ...fontStyle } = useFontStyle(preset);
-  const { multiline } = inputProps;
+  const { multiline, value = '' } = inputProps;
+  const inputRef = useRef<ComponentRef<typeof NativeTextInput>>(null);
+  // iOS applies selectTextOnFocus in the focus command, but not with autoFocus.
+  const needsFocusCommand = Platform.OS === 'ios' && selectTextOnFocus && autoFocus;
+  // Android applies selectTextOnFocus again at the next layout, which can follow a keystroke.
+  const needsSelectionCommand = Platform.OS === 'android' && selectTextOnFocus;
+
+  useEffect(() => {
+    if (needsFocusCommand) {
+      inputRef.current?.focus();
+    }
+  }, [needsFocusCommand]);
+
   return (
     <NativeTextInput
+      ref={inputRef}
+      autoFocus={autoFocus && !needsFocusCommand}
+      selectTextOnFocus={selectTextOnFocus && !needsSelectionCommand}
+      onFocus={(event) => {
+        if (needsSelectionCommand) {
+          inputRef.current?.setSelection(0, value.length);
+        }
+        onFocus?.(event);
+      }}
       allowFontScaling={false}
       cursorColor={colors.primary}
       keyboardAppearance={colorScheme}
@@ -34,5 +63,11 @@ export function TextInput({ preset = 'body', style, ...inputProps }: TextInputPr
 }
 
 const styles = StyleSheet.create({
-  input: { minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    minWidth: 0,
+    padding: 0,
+    includeFontPadding: false,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });
