@@ -15,7 +15,7 @@ import {
 } from '../navigation/useNavigation';
 import { useBackButton } from '../services/useBackButton';
 import { TabBar } from './TabBar';
-import { getTabs, type Tab } from './tabs';
+import { ALL_TABS, getVisibleTabs, type Tab } from './tabs';
 
 function TabScene({ tab, isSelected }: { tab: Tab; isSelected: boolean }): ReactNode {
   const insets = useSafeAreaInsets();
@@ -34,12 +34,9 @@ function TabScene({ tab, isSelected }: { tab: Tab; isSelected: boolean }): React
 export function TabNavigator({ tabKey }: { tabKey: TabKey }): ReactNode {
   const { selectTab } = useNavigation();
   const { width } = useSafeAreaFrame();
-  const tabs = getTabs(useProfile().glp1Mode);
-  const index = Math.max(
-    tabs.findIndex(({ key }) => key === tabKey),
-    0,
-  );
-  const selectedTab = tabs[index];
+  const visibleTabs = getVisibleTabs(useProfile().glp1Mode);
+  const selectedTab = visibleTabs.find(({ key }) => key === tabKey) ?? visibleTabs[0];
+  const index = ALL_TABS.findIndex((tab) => tab === selectedTab);
   useBackButton(() => selectTab('home'), index > 0);
 
   return (
@@ -49,13 +46,16 @@ export function TabNavigator({ tabKey }: { tabKey: TabKey }): ReactNode {
         animationEnabled={false}
         swipeEnabled={false}
         initialLayout={{ width }}
-        navigationState={{ index, routes: tabs }}
-        // Swiping is off, so the pager reports only indexes that are stale after `tabs` changes.
+        // A hidden tab keeps an empty page: inserting one would race with the native page command.
+        navigationState={{ index, routes: ALL_TABS }}
+        // Swiping is off, so the pager only reports the index that it was given.
         onIndexChange={() => undefined}
-        renderScene={({ route }) => <TabScene tab={route} isSelected={route === selectedTab} />}
+        renderScene={({ route }) =>
+          visibleTabs.includes(route) && <TabScene tab={route} isSelected={route === selectedTab} />
+        }
         renderTabBar={() => null}
       />
-      <TabBar tabs={tabs} selectedTab={selectedTab} onSelectTab={selectTab} />
+      <TabBar tabs={visibleTabs} selectedTab={selectedTab} onSelectTab={selectTab} />
     </View>
   );
 }

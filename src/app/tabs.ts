@@ -20,7 +20,7 @@ export interface Tab {
   Screen: ComponentType;
 }
 
-const ALL_TABS: Tab[] = [
+export const ALL_TABS: Tab[] = [
   { key: 'home', title: 'Home', glyph: House, Screen: memo(HomeTab) },
   { key: 'timeline', title: 'Timeline', glyph: BookOpen, Screen: memo(TimelineScreen) },
   { key: 'charts', title: 'Charts', glyph: ChartSpline, Screen: memo(ChartsScreen) },
@@ -29,6 +29,6 @@ const ALL_TABS: Tab[] = [
 ];
 const TABS_WITHOUT_DOSES = ALL_TABS.filter(({ key }) => key !== 'doses');
 
-export function getTabs(glp1Mode: boolean): Tab[] {
+export function getVisibleTabs(glp1Mode: boolean): Tab[] {
   return glp1Mode ? ALL_TABS : TABS_WITHOUT_DOSES;
 }
