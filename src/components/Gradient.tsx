@@ -12,7 +12,8 @@ export function Gradient({ stops }: GradientProps): ReactNode {
   const gradientId = useId();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
-      <Svg width="100%" height="100%">
+      {/* iOS caches a shape's path, so a Rect sized in percent would not follow a resize. */}
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             {stops.map(({ color, opacity = 1, offset }, index) => (
@@ -25,7 +26,7 @@ export function Gradient({ stops }: GradientProps): ReactNode {
             ))}
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );
