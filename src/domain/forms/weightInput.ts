@@ -1,12 +1,11 @@
 import type { Formatter } from '../format/createFormatter';
 import { parseDecimal } from '../format/numbers';
-import { roundToDecimals } from '../math';
 import { MAX_WEIGHT_KG, MIN_WEIGHT_KG, weightKgSchema } from '../records/weighIn';
 import {
-  convertFromKg,
   convertToKg,
   getDecimalUnit,
   POUNDS_PER_STONE,
+  roundToDisplayedValue,
   type WeightUnit,
 } from '../weight/units';
 import {
@@ -85,7 +84,7 @@ export function stepWeightInput(
     return undefined;
   }
   const unit = getDecimalUnit(formatter.unit);
-  const amount = roundToDecimals(convertFromKg(weightKg, unit), 1) + direction * STEP_SIZE;
+  const amount = roundToDisplayedValue(weightKg, unit) + direction * STEP_SIZE;
   const { data: steppedKg } = weightKgSchema.safeParse(convertToKg(amount, unit));
   return steppedKg === undefined ? undefined : createWeightInput(steppedKg, formatter);
 }

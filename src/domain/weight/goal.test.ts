@@ -39,10 +39,14 @@ it.each([
 });
 
 it.each([
-  [75.1, 'below'],
-  [75.11, 'within'],
-  [79.11, 'within'],
-  [79.12, 'above'],
-])('reports %d kg as %s the range of 77.11 ± 2 kg', (currentKg, expectedPosition) => {
-  expect(getMaintenancePosition(currentKg, 77.11, 2)).toBe(expectedPosition);
+  [75.04, 'below'],
+  [75.05, 'within'],
+  [79.14, 'within'],
+  [79.15, 'above'],
+])('reports %d kg as %s the displayed range of 75.1 to 79.1 kg', (currentKg, expectedPosition) => {
+  expect(getMaintenancePosition(currentKg, 77.11, 2, 'kg')).toBe(expectedPosition);
+});
+
+it('reports 164.0 lb as within the range of 160.0 ± 4.0 lb', () => {
+  expect(getMaintenancePosition(74.39, 72.57, 1.81, 'lb')).toBe('within');
 });

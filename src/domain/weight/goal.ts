@@ -3,6 +3,7 @@ import { clampValue, EPSILON } from '../math';
 import type { Profile } from '../records/profile';
 import { getWeighInDay, type WeighIn } from '../records/weighIn';
 import { findLowerBound } from '../sortedArrays';
+import { roundToDisplayedValue, type WeightUnit } from './units';
 
 const MIN_HEALTHY_BMI = 18.5;
 
@@ -50,13 +51,16 @@ export function computeGoalPercent(startKg: number, currentKg: number, goalKg: n
   return clampValue(Math.round(((currentKg - startKg) / (goalKg - startKg)) * 100), 0, 99);
 }
 
+/** Compares the weights as displayed in `unit`, so a weight that reads as a limit is within it. */
 export function getMaintenancePosition(
   currentKg: number,
   goalKg: number,
   rangeKg: number,
+  unit: WeightUnit,
 ): MaintenancePosition {
-  if (Math.abs(currentKg - goalKg) <= rangeKg + EPSILON) {
-    return 'within';
+  const roundWeight = (weightKg: number): number => roundToDisplayedValue(weightKg, unit);
+  if (roundWeight(currentKg) < roundWeight(goalKg - rangeKg)) {
+    return 'below';
   }
-  return currentKg < goalKg ? 'below' : 'above';
+  return roundWeight(currentKg) > roundWeight(goalKg + rangeKg) ? 'above' : 'within';
 }

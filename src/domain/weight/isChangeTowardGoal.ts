@@ -1,8 +1,7 @@
-import { roundToDecimals } from '../math';
 import type { Profile } from '../records/profile';
 import type { WeighIn } from '../records/weighIn';
 import { findStartWeighIn, getGoalDirection } from './goal';
-import { convertFromKg, getDecimalUnit } from './units';
+import { roundToDisplayedValue } from './units';
 
 /** A change that is displayed as 0.0 in the profile's unit has no direction. */
 export function isChangeTowardGoal(
@@ -11,6 +10,5 @@ export function isChangeTowardGoal(
   weighIns: readonly WeighIn[],
 ): boolean {
   const direction = getGoalDirection(findStartWeighIn(weighIns, profile)?.weightKg, profile.goalKg);
-  const displayedChange = roundToDecimals(convertFromKg(changeKg, getDecimalUnit(profile.unit)), 1);
-  return displayedChange * direction > 0;
+  return roundToDisplayedValue(changeKg, profile.unit) * direction > 0;
 }

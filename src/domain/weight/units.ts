@@ -25,9 +25,14 @@ export function getDecimalUnit(unit: WeightUnit): 'kg' | 'lb' {
   return unit === 'kg' ? 'kg' : 'lb';
 }
 
+/** Returns a weight or change in the decimal unit of `unit`, rounded to 0.1. */
+export function roundToDisplayedValue(weightKg: number, unit: WeightUnit): number {
+  return roundToDecimals(convertFromKg(weightKg, getDecimalUnit(unit)), 1);
+}
+
 /** Rounds to 0.1 lb before splitting, so `pounds` is always below 14. */
 export function splitIntoStones(weightKg: number): { stones: number; pounds: number } {
-  const totalPounds = roundToDecimals(convertFromKg(weightKg, 'lb'), 1);
+  const totalPounds = roundToDisplayedValue(weightKg, 'lb');
   return {
     stones: Math.floor(totalPounds / POUNDS_PER_STONE),
     pounds: roundToDecimals(totalPounds % POUNDS_PER_STONE, 1),

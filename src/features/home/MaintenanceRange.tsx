@@ -4,7 +4,7 @@ import { Text } from '../../components/Text';
 import { clampValue } from '../../domain/math';
 import { getMaintenancePosition } from '../../domain/weight/goal';
 import { useFormatter } from '../../services/useFormatter';
-import { RADII } from '../../theme/tokens';
+import { RADII, SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 
 const MARKER_SIZE = 18;
@@ -21,8 +21,8 @@ interface MaintenanceRangeProps {
 
 export function MaintenanceRange({ currentKg, goalKg, rangeKg }: MaintenanceRangeProps): ReactNode {
   const styles = useStyles();
-  const { formatWeight } = useFormatter();
-  const position = getMaintenancePosition(currentKg, goalKg, rangeKg);
+  const { formatWeight, unit } = useFormatter();
+  const position = getMaintenancePosition(currentKg, goalKg, rangeKg, unit);
   const markerPercent = clampValue(
     50 + ((currentKg - goalKg) / rangeKg) * HALF_RANGE_PERCENT,
     2,
@@ -44,7 +44,7 @@ export function MaintenanceRange({ currentKg, goalKg, rangeKg }: MaintenanceRang
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { gap: 12, paddingTop: 4 },
+  container: { gap: SPACING.md, paddingTop: SPACING.xs },
   track: {
     justifyContent: 'center',
     borderRadius: RADII.pill,
