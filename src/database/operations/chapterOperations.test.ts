@@ -46,6 +46,14 @@ describe('automatic chapters', () => {
     expect(chapters).toEqual([['December 2026', '2026-12-01', '2026-12-31']]);
   });
 
+  it('stays automatic when it is saved without a change', async () => {
+    const { database } = await openTestDatabase({ chapters: [DECEMBER], weighIns: [weighIn] });
+
+    await database.runTransaction((transaction) => saveChapter(transaction, DECEMBER));
+
+    expect(database.getJournal().chapters[0].isAutomatic).toBe(true);
+  });
+
   it('covers only the free days around the weigh-in', async () => {
     const chapters = await listChaptersAfter({ chapters: [TRIP] }, (transaction) =>
       saveWeighIn(transaction, weighIn),

@@ -24,6 +24,11 @@ export function findConflictingChapter(
   });
 }
 
+function isDraftUnchanged(chapters: readonly Chapter[], draft: ChapterDraft): boolean {
+  const fieldNames = ['id', 'title', 'startDate', 'endDate', 'reflection'] as const;
+  return chapters.some((chapter) => fieldNames.every((name) => chapter[name] === draft[name]));
+}
+
 function subtractRange(range: DayRange, removedRange: DayRange): DayRange[] {
   return [
     { startDay: range.startDay, endDay: removedRange.startDay - 1 },
@@ -40,6 +45,10 @@ export function planChapterSave(
   draft: ChapterDraft,
   context: WriteContext,
 ): RecordChanges<Chapter> {
+  if (isDraftUnchanged(chapters, draft)) {
+    // An automatic chapter stays automatic until it is edited.
+    return { upsertedRecords: [], deletedIds: [] };
+  }
   const conflictingChapter = findConflictingChapter(chapters, draft);
   if (conflictingChapter) {
     throw new RangeError(`Chapter ${draft.id} overlaps chapter ${conflictingChapter.id}`);
