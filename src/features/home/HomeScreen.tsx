@@ -64,9 +64,9 @@ export function HomeScreen(slots: HomeScreenProps): ReactNode {
             <AddWeighInButton isInRow />
             {slots.medicationButtons}
           </ButtonRow>
+          {slots.medicationCards}
           <WeightAlert />
           <ProgressCard latestWeighIn={latestWeighIn} />
-          {slots.medicationCards}
           <MaintenanceOffer latestWeighIn={latestWeighIn} />
           {slots.closingSections}
         </>
