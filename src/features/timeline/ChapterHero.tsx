@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../../components/Gradient';
 import { Photo } from '../../components/photos/Photo';
+import { RevealPhotosButton } from '../../components/photos/RevealPhotosButton';
 import { Scrim } from '../../components/photos/Scrim';
 import { Text } from '../../components/Text';
 import { TrendLine } from '../../components/TrendLine';
@@ -48,6 +49,7 @@ export function ChapterHero({ title, summary }: ChapterHeroProps): ReactNode {
         <Gradient stops={[0.45, 0].map((opacity) => ({ color: colors.scrim, opacity }))} />
       </View>
       <Scrim style={styles.caption}>{titles}</Scrim>
+      <RevealPhotosButton photos={[coverPhoto]} />
     </View>
   );
 }

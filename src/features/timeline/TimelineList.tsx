@@ -70,7 +70,7 @@ export function TimelineList({ query }: { query: string }): ReactNode {
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
-      keyboardDismissMode="interactive"
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // A new first row must come into view instead of being added above it.
       maintainVisibleContentPosition={{ disabled: true }}
