@@ -65,7 +65,7 @@ function buildChapters(context: ScenarioContext): Chapter[] {
 
 function getWeightKg(daysAgo: number): number {
   const remainingFraction = daysAgo / DAY_COUNT;
-  return 85 + 15 * remainingFraction + 2.5 * remainingFraction ** 3 + 0.3 * Math.sin(daysAgo / 7);
+  return 85 + 15 * remainingFraction + 2.5 * remainingFraction ** 3 + 0.3 * Math.sin(daysAgo / 16);
 }
 
 function getDoseMg(daysAgo: number): number {
