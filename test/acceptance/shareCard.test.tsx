@@ -78,7 +78,9 @@ const YEAR_TEXTS = [
 ];
 
 function joinText(node): string {
-  return typeof node === 'string' ? node : node.children.map(joinText).join('');
+  return typeof node === 'string'
+    ? node.replaceAll('\u00a0', ' ')
+    : node.children.map(joinText).join('');
 }
 
 /** Returns every text and accessibility label in `node`, including hidden ones. */
