@@ -1,6 +1,7 @@
 import { getWeekday } from '../dates/calendar';
 import { listDays, toEpochDay, type EpochDay } from '../dates/epochDay';
 import { getLocalTime, type Timestamp } from '../dates/timestamp';
+import { getDailyLogDay } from '../doses/dayRecords';
 import { getDoseSchedule, getEffectiveStopDay } from '../doses/doseSchedule';
 import { getInjectionDay } from '../records/injection';
 import type { Journal } from '../records/journal';
@@ -66,7 +67,7 @@ function isEntryPending(kind: ReminderKind, history: ReminderHistory, day: Epoch
     case 'taper':
       return (
         isCheckInOffered(getCurrentTaper(history, day)) &&
-        !hasRecordOnDay(history.taperCheckIns, day, ({ date }) => toEpochDay(date))
+        !hasRecordOnDay(history.taperCheckIns, day, getDailyLogDay)
       );
   }
 }

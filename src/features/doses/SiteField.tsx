@@ -88,7 +88,6 @@ const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexBasis: '40%',
     flexGrow: 1,
-
     flexDirection: 'row',
     alignItems: 'center',
     padding: SPACING.md,

@@ -39,6 +39,18 @@ describe('getUsualDose', () => {
       doseMg,
     });
   });
+
+  it.each([
+    [7, 1.7],
+    [8, 1],
+    [30, 1],
+  ])('returns for a date %i days ago the dose of that time, %d mg', (daysAgo, expectedDoseMg) => {
+    const injections = [buildInjectionDaysAgo(14, { doseMg: 1 }), LAST_INJECTION];
+
+    const { doseMg } = getUsualDose({ injections, taperPlans: [] }, TODAY - daysAgo);
+
+    expect(doseMg).toBe(expectedDoseMg);
+  });
 });
 
 describe('the interval field', () => {

@@ -41,7 +41,7 @@ export interface InjectionFormContext {
   timeZone: TimeZone;
 }
 
-/** Returns the drug and dose of the taper step on `day`, else those of the last injection. */
+/** Returns the drug and dose of the taper step on `day`, else those of the last injection by then. */
 export function getUsualDose(
   history: DoseHistory,
   day: EpochDay,
@@ -50,8 +50,10 @@ export function getUsualDose(
   if (taper?.currentStep) {
     return { drug: taper.plan.drug, doseMg: taper.currentStep.doseMg };
   }
-  const lastInjection = history.injections.at(-1);
-  return { drug: lastInjection?.drug ?? '', doseMg: lastInjection?.doseMg };
+  const { injections } = history;
+  const usualInjection =
+    injections.findLast((injection) => getInjectionDay(injection) <= day) ?? injections[0];
+  return { drug: usualInjection?.drug ?? '', doseMg: usualInjection?.doseMg };
 }
 
 export function createInjectionValues({
