@@ -25,7 +25,10 @@ export function createBufferedEmitter<Value>(): Emitter<Value> {
       currentListener = listener;
       pendingValues.splice(0).forEach((value) => listener(value));
       return () => {
-        currentListener = undefined;
+        // Android can mount the next activity before it unmounts the previous one.
+        if (currentListener === listener) {
+          currentListener = undefined;
+        }
       };
     },
     emitEvent: (value) => (currentListener ? currentListener(value) : pendingValues.push(value)),
