@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
+import {
+  confirmReplacement,
+  openBackupFromSettings,
+  unlockBackup,
+} from '../../../test/backup/backupActions';
+import { buildBackupBytes } from '../../../test/backup/backupBuilders';
 import { buildInjection, buildWeighInSequence, getTimestampDaysAgo } from '../../../test/builders';
+import { buildFile } from '../../../test/importFiles';
 import { renderApp, type RenderOptions } from '../../../test/renderApp';
 import {
   enterText,
@@ -48,6 +55,26 @@ describe('snapshot', () => {
     await pressControl('radio', /^Pounds/);
 
     expect(getStoredHeadline(services)).toEqual([{ value: '191.8', unit: 'lb' }]);
+  });
+
+  it('is written after an import', async () => {
+    const { services } = await renderApp();
+    services.fileStore.state.pickedFile = buildFile(['Date,Weight (kg)', '2027-01-07,84.2']);
+
+    await openTab('Settings', 'Import', /^Import a file/, 'Import 1 weigh-in');
+
+    expect(getStoredHeadline(services)).toEqual([{ value: '84.2', unit: 'kg' }]);
+  });
+
+  it('is written after a restore', async () => {
+    const { services } = await renderApp({ weighIns });
+    const backupBytes = await buildBackupBytes({ weighIns: buildWeighInSequence([79.5]) });
+
+    await openBackupFromSettings(services, backupBytes);
+    await unlockBackup();
+    await confirmReplacement();
+
+    expect(getStoredHeadline(services)).toEqual([{ value: '79.5', unit: 'kg' }]);
   });
 
   it('is emptied by erasing all data', async () => {
