@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/app/App';
+import { rescheduleReminders } from './src/app/rescheduleReminders';
 import { createNativeNotifications } from './src/native/createNativeNotifications';
 import { createNativeServices } from './src/native/createNativeServices';
 
@@ -15,3 +16,9 @@ function PhoneApp() {
 }
 
 AppRegistry.registerComponent(appName, () => PhoneApp);
+
+// Android runs this task after a change of time zone. On iOS, triggers follow the wall clock.
+AppRegistry.registerHeadlessTask(
+  'RescheduleReminders',
+  () => () => rescheduleReminders(createNativeServices(notifications)),
+);

@@ -53,8 +53,11 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
       if (state.permission !== 'granted' || state.isSchedulingFailing) {
         throw new Error(`scheduleNotification failed with permission ${state.permission}`);
       }
+      const storedNotification = notificationsById.get(notification.id);
       if (isPending(notification)) {
         notificationsById.set(notification.id, notification);
+      } else if (storedNotification && isPending(storedNotification)) {
+        notificationsById.delete(notification.id);
       }
     },
     listNotificationIds: async () => [...notificationsById.keys()],

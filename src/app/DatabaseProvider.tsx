@@ -1,14 +1,10 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { NewerFormatError } from '../database/formatVersion';
-import { openJournalDatabase, type JournalDatabase } from '../database/openJournalDatabase';
+import type { JournalDatabase } from '../database/openJournalDatabase';
 import { DatabaseContext } from '../database/useJournal';
-import { createTaskQueue } from '../domain/createTaskQueue';
 import { useServices } from '../services/useServices';
 import { FailureScreen, type FailureCause } from './FailureScreen';
-
-// Android can recreate the activity, and so remount the app, in a running process. The previous
-// database must be closed before the next one opens.
-const enqueueLifecycleTask = createTaskQueue();
+import { acquireDatabase, releaseDatabase } from './sharedDatabase';
 
 /** Opens and loads the database. Renders nothing meanwhile, which continues the launch screen. */
 export function DatabaseProvider({ children }: PropsWithChildren): ReactNode {
@@ -17,17 +13,13 @@ export function DatabaseProvider({ children }: PropsWithChildren): ReactNode {
   const [result, setResult] = useState<{ database?: JournalDatabase; cause?: FailureCause }>({});
 
   useEffect(() => {
-    let database: JournalDatabase | undefined;
-    void enqueueLifecycleTask(async () => {
-      try {
-        database = await openJournalDatabase(services);
-        setResult({ database });
-      } catch (error) {
-        setResult({ cause: error instanceof NewerFormatError ? 'newerFormat' : 'database' });
-      }
-    });
+    acquireDatabase(services).then(
+      (database) => setResult({ database }),
+      (error) =>
+        setResult({ cause: error instanceof NewerFormatError ? 'newerFormat' : 'database' }),
+    );
     return () => {
-      void enqueueLifecycleTask(async () => database?.closeDatabase());
+      void releaseDatabase();
     };
   }, [attemptCount, services]);
 

@@ -69,6 +69,12 @@ describe('scheduleNotification', () => {
     });
   }
 
+  function mockStoredTrigger(timestamp) {
+    notifee.getTriggerNotifications.mockResolvedValueOnce([
+      { notification: CONTENT, trigger: { type: TriggerType.TIMESTAMP, timestamp } },
+    ]);
+  }
+
   it('creates a one-time trigger with an inexact alarm', async () => {
     await scheduleAfter(60_000);
 
@@ -90,6 +96,22 @@ describe('scheduleNotification', () => {
     await scheduleAfter(0);
 
     expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
+  });
+
+  it('cancels the trigger of a previous time zone when the time has passed', async () => {
+    mockStoredTrigger(NOW_EPOCH_MS + 1);
+
+    await scheduleAfter(-60_000);
+
+    expect(notifee.cancelTriggerNotification).toHaveBeenCalledWith(CONTENT.id);
+  });
+
+  it('keeps the trigger of a delayed alarm', async () => {
+    mockStoredTrigger(NOW_EPOCH_MS - 60_000);
+
+    await scheduleAfter(-60_000);
+
+    expect(notifee.cancelTriggerNotification).not.toHaveBeenCalled();
   });
 });
 

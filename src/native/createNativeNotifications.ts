@@ -33,10 +33,21 @@ async function getPermission(): Promise<NotificationPermission> {
   return isDenied ? 'denied' : 'granted';
 }
 
+/** Keeps a trigger whose time has passed, because Android can deliver an inexact alarm late. */
+async function cancelFutureTrigger(id: string): Promise<void> {
+  const triggerNotifications = await notifee.getTriggerNotifications();
+  const trigger = triggerNotifications.find(({ notification }) => notification.id === id)?.trigger;
+  if (trigger?.type === TriggerType.TIMESTAMP && trigger.timestamp > Date.now()) {
+    await notifee.cancelTriggerNotification(id);
+  }
+}
+
 async function scheduleNotification({ epochMs, ...content }: LocalNotification): Promise<void> {
   await notifee.createChannel(ANDROID_CHANNEL);
-  // createTriggerNotification throws for a time that has passed.
+  // createTriggerNotification throws for a time that has passed. After eastward travel, the trigger
+  // from the previous time zone is still pending.
   if (epochMs <= Date.now()) {
+    await cancelFutureTrigger(content.id);
     return;
   }
   await notifee.createTriggerNotification(

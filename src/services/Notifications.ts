@@ -17,7 +17,7 @@ export interface Notifications {
   requestPermission: () => Promise<void>;
   /** Calls `listener` once the user has answered the prompt. */
   subscribeToPromptAnswers: (listener: () => void) => Unsubscribe;
-  /** Replaces a pending notification with the same id. Does nothing if `epochMs` has passed. */
+  /** Replaces a pending notification with the same id, or cancels it if `epochMs` has passed. */
   scheduleNotification: (notification: LocalNotification) => Promise<void>;
   /** Returns the ids of the pending and the delivered notifications. */
   listNotificationIds: () => Promise<string[]>;

@@ -131,6 +131,12 @@ it('imports the module spec from the package that codegen generates', () => {
   ]);
 });
 
+it('starts the Headless JS task that index.js registers', () => {
+  const [taskKey] = findMatches(['index.js'], /registerHeadlessTask\(\s*'(\w+)'/g);
+
+  expect(findMatches(kotlinPaths, /TASK_KEY = "(\w+)"/g)).toEqual([taskKey]);
+});
+
 it('has the version of package.json', () => {
   expect(readText('android/app/build.gradle')).toContain(`versionName "${version}"`);
 });

@@ -41,7 +41,7 @@ export interface InjectionFormContext {
   timeZone: TimeZone;
 }
 
-/** Returns the drug and dose of the taper step on `day`, else those of the last injection by then. */
+/** Returns the drug and dose of the taper step on `day`, else of the last injection up to `day`. */
 export function getUsualDose(
   history: DoseHistory,
   day: EpochDay,

@@ -1,7 +1,5 @@
 import { useCallback, useEffect } from 'react';
 import { useJournal } from '../../database/useJournal';
-import { listReminderOccurrences } from '../../domain/reminders/reminderOccurrences';
-import { listVisibleReminders } from '../../domain/reminders/visibleReminders';
 import { useDeviceQuery } from '../../services/useDeviceQuery';
 import { useServices } from '../../services/useServices';
 import { useToday } from '../../services/useToday';
@@ -18,32 +16,12 @@ interface ReminderScheduling {
  */
 export function useReminderScheduling(): ReminderScheduling {
   const { clock, notifications } = useServices();
-  const { profiles, reminders, weighIns, injections, taperPlans, taperCheckIns } = useJournal();
+  const journal = useJournal();
   const today = useToday();
-
-  const scheduleReminders = useCallback(() => {
-    const [profile] = profiles;
-    if (!profile) {
-      return syncNotifications(notifications, []);
-    }
-    const { doseIntervalDays, glp1Mode } = profile;
-    const history = { doseIntervalDays, weighIns, injections, taperPlans, taperCheckIns };
-    const visibleReminders = listVisibleReminders(reminders, glp1Mode);
-    return syncNotifications(
-      notifications,
-      listReminderOccurrences(visibleReminders, history, today, clock.timeZone),
-    );
-  }, [
-    clock,
-    injections,
-    notifications,
-    profiles,
-    reminders,
-    taperCheckIns,
-    taperPlans,
-    today,
-    weighIns,
-  ]);
+  const scheduleReminders = useCallback(
+    () => syncNotifications({ clock, notifications }, journal, today),
+    [clock, journal, notifications, today],
+  );
 
   const { hasFailed, reloadValue: retryScheduling } = useDeviceQuery(scheduleReminders);
   useEffect(

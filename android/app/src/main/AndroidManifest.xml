@@ -78,6 +78,18 @@
         </activity-alias>
 
         <receiver
+            android:name=".reminders.TimeZoneReceiver"
+            android:exported="false">
+            <intent-filter>
+                <action android:name="android.intent.action.TIMEZONE_CHANGED" />
+            </intent-filter>
+        </receiver>
+        <service
+            android:name=".reminders.ReminderJobService"
+            android:exported="false"
+            android:permission="android.permission.BIND_JOB_SERVICE" />
+
+        <receiver
             android:name=".widgets.LatestWeightWidgetProvider"
             android:exported="false"
             android:label="@string/widget_latest_weight_name">
