@@ -103,6 +103,8 @@ module.exports = [
         { checksVoidReturn: { attributes: false, properties: false } },
       ],
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // A health library can throw when it is evaluated on the other platform.
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['^\\./health/'] }],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },

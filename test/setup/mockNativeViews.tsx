@@ -13,3 +13,10 @@ jest.mock('react-native-pager-view', () => ({
     }
   },
 }));
+
+// victory-native sets state from this hook's first run, on a timer that can fire outside act().
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useAnimatedReaction: () => undefined,
+}));
