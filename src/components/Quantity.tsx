@@ -25,7 +25,7 @@ export function Quantity({ parts, preset = 'heading', color }: QuantityProps): R
         value,
         unit !== undefined && (
           <Text key={unit} preset={preset} color={color} style={unitStyle}>
-            {index < parts.length - 1 ? ` ${unit} ` : ` ${unit}`}
+            {index < parts.length - 1 ? `\u00a0${unit} ` : `\u00a0${unit}`}
           </Text>
         ),
       ])}
