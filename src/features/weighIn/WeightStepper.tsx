@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { FieldError } from '../../components/form/FieldError';
@@ -48,13 +48,15 @@ export function WeightStepper({
   const { width } = useSafeAreaFrame();
   const units = getWeightInputUnits(weightUnit);
   const preset = units.length > 1 && width < MIN_WIDTH_FOR_TWO_PARTS ? 'title' : 'display';
+  // With stones filled in, usually only the pounds change.
+  const [focusedUnit] = useState(field.value.st ? 'lb' : weightUnit);
 
   return (
     <>
       <View style={styles.row}>
         <StepButton direction={-1} {...field} />
         <View style={styles.parts}>
-          {units.map((unit, index) => {
+          {units.map((unit) => {
             const text = field.value[unit] ?? '';
             const placeholder = formatDecimal(0, unit === 'st' ? 0 : 1);
             return (
@@ -66,7 +68,7 @@ export function WeightStepper({
                   <TextInput
                     selectTextOnFocus
                     aria-label={getPartLabel('Weight', unit)}
-                    autoFocus={autoFocus && index === 0}
+                    autoFocus={autoFocus && unit === focusedUnit}
                     inputMode="decimal"
                     maxLength={MAX_INPUT_LENGTH}
                     placeholder={placeholder}
