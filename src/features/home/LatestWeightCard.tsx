@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import { TrendLine } from '../../components/TrendLine';
+import { useIsCompactLayout } from '../../components/useIsCompactLayout';
 import { useRecords, useWeightSeries } from '../../database/useJournal';
 import { findChapter } from '../../domain/chapters/findChapter';
 import { getLocalTime } from '../../domain/dates/timestamp';
@@ -96,6 +97,7 @@ function PhotoCard({ cover: { key, weighIn, photo } }: { cover: WeighInPhoto }):
 function TrendCard({ weighIn }: { weighIn: WeighIn }): ReactNode {
   const styles = useStyles();
   const { openModal } = useNavigation();
+  const isCompact = useIsCompactLayout();
   const endDay = getWeighInDay(weighIn);
   const weights = getDailyMeans(useWeightSeries(), { startDay: endDay - TREND_DAY_COUNT, endDay });
   return (
@@ -111,7 +113,7 @@ function TrendCard({ weighIn }: { weighIn: WeighIn }): ReactNode {
       <View style={styles.photoAction}>
         <TextButton
           icon={ImagePlus}
-          label="Add a photo to this weigh-in"
+          label={isCompact ? 'Add a photo' : 'Add a photo to this weigh-in'}
           onPress={() => openModal({ name: 'weighInEditor', weighInId: weighIn.id })}
         />
       </View>
@@ -123,6 +125,8 @@ const useStyles = createThemedStyles((colors) => ({
   latestWeight: { pointerEvents: 'none' },
   photoCard: {
     minHeight: 272,
+    // Keeps the top of the photo clear of the scrim when the caption wraps.
+    paddingTop: 72,
     justifyContent: 'flex-end',
     borderRadius: RADII.card,
     overflow: 'hidden',

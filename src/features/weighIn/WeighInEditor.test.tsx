@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildWeighIn, GERMAN_SETTINGS, getTimestampDaysAgo } from '../../../test/builders';
+import { buildWeighIn, getTimestampDaysAgo } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
 import {
   enterText,
@@ -39,13 +39,6 @@ describe('a new weigh-in', () => {
       measuredAt: '2027-01-08T09:00:00+00:00',
       weightKg: 81.5,
     });
-  });
-
-  it('fills in the last weight with the decimal mark of the region', async () => {
-    const weighIns = [buildWeighIn({ weightKg: 81.5 })];
-    await openNewWeighIn({ weighIns, regionSettings: GERMAN_SETTINGS });
-
-    expect(screen.getByLabelText(WEIGHT_LABEL)).toHaveDisplayValue('81,5');
   });
 
   it('steps the weight by 0.1', async () => {

@@ -1,4 +1,4 @@
-import { buildFormatter, buildWeighIn } from '../../../test/builders';
+import { buildFormatter, buildWeighIn, GERMAN_SETTINGS } from '../../../test/builders';
 import { createWeighInValues, validateWeighInValues } from './weighInForm';
 
 function validateChanges(changes) {
@@ -6,6 +6,14 @@ function validateChanges(changes) {
   const values = createWeighInValues(buildWeighIn({ weightKg: 90.72 }), formatter);
   return validateWeighInValues({ ...values, ...changes }, formatter);
 }
+
+it('fills in the weight with the decimal mark of the region', () => {
+  const formatter = buildFormatter('kg', GERMAN_SETTINGS);
+
+  const { weight } = createWeighInValues(buildWeighIn({ weightKg: 81.5 }), formatter);
+
+  expect(weight).toEqual({ kg: '81,5' });
+});
 
 it.each(['1.9', '70.1', 'abc'])('rejects a body fat of %j', (bodyFat) => {
   expect(validateChanges({ bodyFat }).bodyFat).toBe('Enter a body fat between 2 and 70%.');
