@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: BUTTON_HEIGHT / 2,
   },
-  rowButton: { flexGrow: 1, maxWidth: '100%' },
+  rowButton: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 10 },
   label: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { SceneFan } from '../../components/photos/SceneFan';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TabHeader } from '../../components/TabHeader';
+import { useIsCompactLayout } from '../../components/useIsCompactLayout';
 import { useRecords } from '../../database/useJournal';
 import { useFormatter } from '../../services/useFormatter';
 import { useToday } from '../../services/useToday';
@@ -30,11 +31,13 @@ function EmptyHome({
   medicationCards,
   historyRows,
 }: HomeScreenProps): ReactNode {
+  // A title that does not fit on one line would wrap at its hyphen.
+  const title = useIsCompactLayout() ? 'Log your first\nweigh-in.' : 'Log your first weigh-in.';
   return (
     <>
       <EmptyState
         illustration={<SceneFan />}
-        title="Log your first weigh-in."
+        title={title}
         message={'It opens your first chapter.\nA photo is optional.'}
       >
         <ButtonRow>

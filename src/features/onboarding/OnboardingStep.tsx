@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { ScreenHeading } from '../../components/ScreenHeading';
 import { TextButton } from '../../components/TextButton';
 import type { Profile } from '../../domain/records/profile';
 import { SPACING } from '../../theme/tokens';
@@ -55,10 +55,7 @@ export function OnboardingStep({
   return (
     <Screen header={<StepHeader {...navigation} />} footer={footer}>
       <View style={styles.introduction}>
-        <Text role="heading" preset="title">
-          {title}
-        </Text>
-        <Text color="textMuted">{message}</Text>
+        <ScreenHeading title={title} message={message} />
       </View>
       {children}
     </Screen>
@@ -74,5 +71,5 @@ const styles = StyleSheet.create({
   },
   headerStart: { flex: 1, alignItems: 'flex-start' },
   headerColumn: { flex: 1 },
-  introduction: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  introduction: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
 });

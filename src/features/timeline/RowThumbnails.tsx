@@ -1,20 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Text } from '../../components/Text';
+import { useIsCompactLayout } from '../../components/useIsCompactLayout';
 import { listWeighInPhotos } from '../../domain/photos/photoLists';
 import type { WeighIn } from '../../domain/records/weighIn';
 import { RADII, SPACING } from '../../theme/tokens';
-import { createThemedStyles, useTheme } from '../../theme/useTheme';
+import { createThemedStyles } from '../../theme/useTheme';
 import { PhotoTile } from './PhotoTile';
-
-/** In points at the default text size. */
-const MIN_WIDTH_FOR_TWO_THUMBNAILS = 350;
 
 export function RowThumbnails({ weighIn }: { weighIn: WeighIn }): ReactNode {
   const styles = useStyles();
-  const effectiveWidth = useSafeAreaFrame().width / useTheme().fontScale;
-  const visibleCount = effectiveWidth < MIN_WIDTH_FOR_TWO_THUMBNAILS ? 1 : 2;
+  const visibleCount = useIsCompactLayout() ? 1 : 2;
   const hiddenCount = weighIn.photos.length - visibleCount;
 
   return (
