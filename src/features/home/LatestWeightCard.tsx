@@ -17,14 +17,12 @@ import { findChapter } from '../../domain/chapters/findChapter';
 import { getLocalTime } from '../../domain/dates/timestamp';
 import { listWeighInPhotos, type WeighInPhoto } from '../../domain/photos/photoLists';
 import { getWeighInDay, type WeighIn } from '../../domain/records/weighIn';
-import { getDailyMeans } from '../../domain/weight/weightSeries';
+import { selectTrendWeights } from '../../domain/weight/selectTrendWeights';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useFormatter } from '../../services/useFormatter';
 import { useToday } from '../../services/useToday';
 import { RADII, SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
-
-const TREND_DAY_COUNT = 90;
 
 export function LatestWeightCard({ weighIn }: { weighIn: WeighIn }): ReactNode {
   const { isPhotoMissing } = usePhotoState();
@@ -98,8 +96,7 @@ function TrendCard({ weighIn }: { weighIn: WeighIn }): ReactNode {
   const styles = useStyles();
   const { openModal } = useNavigation();
   const isCompact = useIsCompactLayout();
-  const endDay = getWeighInDay(weighIn);
-  const weights = getDailyMeans(useWeightSeries(), { startDay: endDay - TREND_DAY_COUNT, endDay });
+  const weights = selectTrendWeights(useWeightSeries());
   return (
     <View style={styles.trendCard}>
       <LatestWeight weighIn={weighIn} />

@@ -13,14 +13,8 @@ import { useToday } from '../../services/useToday';
 import { GoalProgress } from './GoalProgress';
 import { MaintenanceRange } from './MaintenanceRange';
 
-function getMissingFigureHint(hasAverage: boolean, hasTrend: boolean): string | undefined {
-  if (hasTrend) {
-    return hasAverage ? undefined : 'Weigh in on three days in a week to see a 7‑day average.';
-  }
-  return hasAverage
-    ? 'Weekly change appears once two weeks in a row have a weigh-in.'
-    : 'Three days of weigh-ins in a week give you an average, and two weeks in a row a weekly change.';
-}
+const TREND_HINT = 'Weigh in two weeks in a row to see your weekly change.';
+const AVERAGE_HINT = 'Three days in one week give you an average.';
 
 export function ProgressCard({ latestWeighIn }: { latestWeighIn: WeighIn }): ReactNode {
   const today = useToday();
@@ -33,7 +27,6 @@ export function ProgressCard({ latestWeighIn }: { latestWeighIn: WeighIn }): Rea
   const averageKg = getSevenDayAverage(series, today);
   const currentKg = latestWeighIn.weightKg;
   const startKg = findStartWeighIn(useRecords('weighIns'), profile)?.weightKg ?? currentKg;
-  const hint = getMissingFigureHint(averageKg !== undefined, trend !== undefined);
 
   return (
     <Card>
@@ -53,9 +46,9 @@ export function ProgressCard({ latestWeighIn }: { latestWeighIn: WeighIn }): Rea
           color={getChangeColor(currentKg - startKg)}
         />
       </StatRow>
-      {hint !== undefined && (
+      {trend === undefined && (
         <Text preset="caption" color="textMuted">
-          {hint}
+          {averageKg === undefined ? `${TREND_HINT} ${AVERAGE_HINT}` : TREND_HINT}
         </Text>
       )}
       {profile.goalMode === 'maintain' && profile.goalKg !== undefined ? (
