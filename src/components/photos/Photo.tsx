@@ -49,6 +49,8 @@ export function Photo({ photo, fit = 'cover', isRevealed, onLoad, style }: Photo
         source={{ uri: photoLibrary.getImageUri(photo.assetId) }}
         resizeMode={fit === 'contain' ? 'contain' : 'cover'}
         blurRadius={isBlurred ? BLUR_RADIUS : 0}
+        // Android fades in after onLoad, so a card captured meanwhile has a translucent photo.
+        fadeDuration={0}
         accessibilityIgnoresInvertColors
         onLoad={onLoad}
         onError={() => markPhotoMissing(photo)}
