@@ -1,5 +1,6 @@
 import type { Timestamp } from '../../src/domain/dates/timestamp';
 import type { Journal } from '../../src/domain/records/journal';
+import { convertToKg, getDecimalUnit, roundToDisplayedValue } from '../../src/domain/weight/units';
 import { buildGlp1Scenario } from './buildGlp1Scenario';
 import { completeJournal, type JournalSeed } from './completeJournal';
 import {
@@ -135,7 +136,14 @@ export function isScenarioName(name: string): name is ScenarioName {
   return Object.hasOwn(SCENARIOS, name);
 }
 
+/** Rounds each weight to a value that can be typed in the profile's unit. */
 export function buildScenarioJournal(scenario: Scenario, now: Timestamp): Journal {
   const context = createScenarioContext(now);
-  return completeJournal(scenario(context), context);
+  const seed = scenario(context);
+  const unit = getDecimalUnit(seed.profile?.unit ?? 'kg');
+  const weighIns = (seed.weighIns ?? []).map((weighIn) => ({
+    ...weighIn,
+    weightKg: convertToKg(roundToDisplayedValue(weighIn.weightKg, unit), unit),
+  }));
+  return completeJournal({ ...seed, weighIns }, context);
 }

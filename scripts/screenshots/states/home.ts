@@ -8,6 +8,8 @@ export const SCREEN_STATES: ScreenState[] = [
   { name: 'photo', scenario: 'glp1' },
   { name: 'single', scenario: buildSingleWeighInScenario },
   { name: 'weekly', scenario: 'weekly' },
+  { name: 'taper', scenario: 'taper' },
+  { name: 'off-glp1', scenario: 'off-glp1' },
   { name: 'plateau', scenario: 'plateau' },
   { name: 'rapid-loss', scenario: 'rapid-loss' },
   { name: 'crowded', scenario: buildCrowdedScenario, height: 1400 },
