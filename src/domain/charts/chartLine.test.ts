@@ -35,6 +35,15 @@ describe('getVisibleLine', () => {
     );
   });
 
+  it("keeps each day's extremes in a month of ten points a day", () => {
+    const points = buildDailyPoints(300, (index) => 80 + index / 100).map(({ day, value }) => ({
+      day: Math.floor(day / 10),
+      value,
+    }));
+
+    expect(getVisibleLine(buildChartLine(points, 1), TEN_YEARS).points).toHaveLength(60);
+  });
+
   it.each([120, 50])('keeps a single reading of %d in ten years', (extremeValue) => {
     const points = buildDailyPoints(3650, (day) =>
       day === 1234 ? extremeValue : 80 + Math.sin(day),

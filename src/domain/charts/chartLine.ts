@@ -1,8 +1,10 @@
 import { isDayInRange, type DayRange } from '../dates/epochDay';
 import { findLowerBound } from '../sortedArrays';
 
-/** Six months of daily points are drawn without downsampling. */
-const DEFAULT_MAX_POINT_COUNT = 190;
+/** Three months of daily points are drawn without downsampling. */
+const DEFAULT_MAX_POINT_COUNT = 100;
+/** A bucket keeps two points, so a shorter one removes nothing from one point a day. */
+const MIN_DAILY_BUCKET_DAYS = 4;
 
 export interface ChartPoint {
   day: number;
@@ -83,9 +85,11 @@ export function buildChartLine(
       gapDays: day - (sourcePoints[index - 1]?.day ?? day),
     })),
   };
+  const hasSameDayPoints = level.points.some(({ gapDays }, index) => index > 0 && gapDays === 0);
+  const minBucketDays = hasSameDayPoints ? 1 : MIN_DAILY_BUCKET_DAYS;
   while (level.points.length > maxPointCount) {
     detailLevels.push(level);
-    const bucketDays = Math.max(level.bucketDays * 2, 1);
+    const bucketDays = Math.max(level.bucketDays * 2, minBucketDays);
     level = { bucketDays, points: downsamplePoints(level.points, bucketDays) };
   }
   return { maxGapDays, maxPointCount, detailLevels, overviewLevel: level };

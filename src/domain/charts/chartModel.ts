@@ -19,8 +19,8 @@ import { MIN_VIEWPORT_DAYS } from './viewport';
 /** Monthly weigh-ins are joined by a line. A longer gap is left empty. */
 export const MAX_WEIGH_IN_GAP_DAYS = 45;
 const MAX_HEART_RATE_GAP_DAYS = DAYS_PER_WEEK;
-/** A line without dots looks the same with fewer points than the weigh-ins need. */
-const MAX_PLAIN_LINE_POINT_COUNT = 120;
+/** A year of weekly injections keeps every marker. More would merge into a line. */
+const MAX_INJECTION_MARKER_COUNT = 60;
 const UNDATED_PROJECTION_DAYS = 12 * DAYS_PER_WEEK;
 
 export interface ChartInputs {
@@ -114,12 +114,10 @@ export function buildChartModel(inputs: ChartInputs, metric: ChartMetric): Chart
     averageLine: buildChartLine(
       averages.map(({ day, weightKg }) => ({ day, value: weightKg })),
       1,
-      MAX_PLAIN_LINE_POINT_COUNT,
     ),
     heartRateLine: buildChartLine(
       heartRateSamples.map(({ date, bpm }) => ({ day: toEpochDay(date), value: bpm })),
       MAX_HEART_RATE_GAP_DAYS,
-      MAX_PLAIN_LINE_POINT_COUNT,
     ),
     injectionLine: buildChartLine(
       doseHistory.injections.map((injection) => ({
@@ -127,6 +125,7 @@ export function buildChartModel(inputs: ChartInputs, metric: ChartMetric): Chart
         value: injection.doseMg,
       })),
       Infinity,
+      MAX_INJECTION_MARKER_COUNT,
     ),
     dosePeriods: computeDosePeriods(doseHistory, profile.doseIntervalDays, today),
     projection,

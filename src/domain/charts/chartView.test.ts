@@ -5,6 +5,7 @@ import {
   getActivePreset,
   getViewport,
   INITIAL_CHART_VIEW,
+  isGestureActive,
   reduceChartView,
 } from './chartView';
 import { WHOLE_NUMBER_UNIT } from './valueAxis';
@@ -68,6 +69,19 @@ describe('the committed range', () => {
     const view = applyActions([selectAll, ZOOM_TO_LAST_8_DAYS, { type: 'endGesture' }]);
 
     expect(view.committedRange).toEqual(buildViewport(-8, 0));
+  });
+});
+
+describe('isGestureActive', () => {
+  it.each([
+    [true, { type: 'pan', widthFraction: 0.5 }],
+    [false, { type: 'endGesture' }],
+    [false, { type: 'selectPreset', preset: '1M' }],
+    [false, { type: 'toggleLayer', layer: 'average' }],
+    [false, { type: 'tap', xFraction: 1, yFraction: 0 }],
+    [false, STEP_BACK],
+  ])('returns %s when a zoom is followed by %j', (expectedResult, action) => {
+    expect(isGestureActive(applyActions([ZOOM_TO_LAST_8_DAYS, action]))).toBe(expectedResult);
   });
 });
 

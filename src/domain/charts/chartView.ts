@@ -88,8 +88,12 @@ function moveViewport(view: ChartView, current: Viewport, next: Viewport): Chart
   return isUnchanged ? view : { ...view, range: next };
 }
 
+export function isGestureActive({ range, committedRange }: ChartView): boolean {
+  return range !== committedRange;
+}
+
 function commitRange(view: ChartView): ChartView {
-  return view.committedRange === view.range ? view : { ...view, committedRange: view.range };
+  return isGestureActive(view) ? { ...view, committedRange: view.range } : view;
 }
 
 function findTappedPoint(
@@ -141,7 +145,7 @@ export function reduceChartView(
     case 'selectPreset':
       return commitRange({ ...view, range: action.preset, selectedWeighInId: undefined });
     case 'toggleLayer':
-      return { ...view, enabledLayers: toggleLayer(view.enabledLayers, action.layer) };
+      return commitRange({ ...view, enabledLayers: toggleLayer(view.enabledLayers, action.layer) });
     case 'pan': {
       const dayCount = -action.widthFraction * getSpanDays(viewport);
       return moveViewport(view, viewport, shiftViewport(viewport, dayCount, model.bounds));
@@ -152,10 +156,10 @@ export function reduceChartView(
       return commitRange(view);
     case 'tap': {
       const weighInId = findTappedPoint(view, action, context)?.weighIn.id;
-      return {
+      return commitRange({
         ...view,
         selectedWeighInId: weighInId === view.selectedWeighInId ? undefined : weighInId,
-      };
+      });
     }
     case 'stepSelection':
       return commitRange(stepSelection(view, action.offset, model));

@@ -15,6 +15,8 @@ import type { Formatter } from '../format/createFormatter';
 import type { DailyWeight } from '../weight/weightSeries';
 import type { CoachRecords } from './coachRecords';
 
+/** Six months of daily points are drawn without downsampling. */
+const MAX_POINT_COUNT = 190;
 /** Keeps the dots of the first and last day inside the plot, as a fraction of the range. */
 const EDGE_MARGIN_RATIO = 0.015;
 /** Spaces the dates further apart than the least at which they fit. */
@@ -53,10 +55,13 @@ export function layoutCoachChart(
 
   const toPoint = ({ day, weightKg }: DailyWeight): ChartPoint => ({ day, value: weightKg });
   const weights = getVisibleLine(
-    buildChartLine(series.dailyMeans.map(toPoint), MAX_WEIGH_IN_GAP_DAYS),
+    buildChartLine(series.dailyMeans.map(toPoint), MAX_WEIGH_IN_GAP_DAYS, MAX_POINT_COUNT),
     range,
   );
-  const average = getVisibleLine(buildChartLine(averages.map(toPoint), DAYS_PER_WEEK), range);
+  const average = getVisibleLine(
+    buildChartLine(averages.map(toPoint), DAYS_PER_WEEK, MAX_POINT_COUNT),
+    range,
+  );
   const axis = fitValueAxis(
     [...weights.points, ...average.points].map(({ value }) => value),
     axisUnit,

@@ -30,7 +30,7 @@ interface ChartGesturesProps {
   dispatch: Dispatch<ChartAction>;
 }
 
-/** Covers the canvas. It is memoized, so a gesture step does not reconfigure the recognizers. */
+/** Covers the canvas. It is memoized, so the start of a gesture does not reconfigure the recognizers. */
 export const ChartGestures = memo(
   ({ layout, isMomentumAllowed, dispatch }: ChartGesturesProps): ReactNode => {
     const { haptics } = useServices();

@@ -10,6 +10,7 @@ import { buildChartModel, type ChartInputs } from '../../domain/charts/chartMode
 import { useIsScreenVisible } from '../../navigation/useNavigation';
 import { useFormatter } from '../../services/useFormatter';
 import { ChartFailure, EmptyChart } from './ChartPlaceholders';
+import { DeferredMount } from './DeferredMount';
 import { DosePeriodsCard } from './DosePeriodsCard';
 import { ProjectionCard } from './ProjectionCard';
 import { RangeCharts } from './RangeCharts';
@@ -61,10 +62,10 @@ function ChartsContent({ inputs }: ChartsContentProps): ReactNode {
           {model ? <RangeCharts model={model} /> : <EmptyChart metric={metric} />}
         </ErrorBoundary>
         {model && isWeight && (
-          <>
+          <DeferredMount>
             <DosePeriodsCard model={model} />
             <ProjectionCard model={model} />
-          </>
+          </DeferredMount>
         )}
       </Screen>
     </ChartInputsContext>

@@ -1,4 +1,4 @@
-import { memo, type Dispatch, type ReactNode } from 'react';
+import type { Dispatch, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -66,27 +66,25 @@ function LayerToggle({ entry, isEnabled, onPress }: LayerToggleProps): ReactNode
 }
 
 /** The legend. Each entry shows or hides its layer. */
-export const LayerToggles = memo(
-  ({ model, enabledLayers, dispatch }: LayerTogglesProps): ReactNode => {
-    const toggleableLayers = getToggleableLayers(model);
-    const entries = LEGEND_ENTRIES.filter(({ layer }) => toggleableLayers[layer]);
-    if (entries.length === 0) {
-      return null;
-    }
-    return (
-      <View style={styles.row}>
-        {entries.map((entry) => (
-          <LayerToggle
-            key={entry.layer}
-            entry={entry}
-            isEnabled={enabledLayers[entry.layer]}
-            onPress={() => dispatch({ type: 'toggleLayer', layer: entry.layer })}
-          />
-        ))}
-      </View>
-    );
-  },
-);
+export function LayerToggles({ model, enabledLayers, dispatch }: LayerTogglesProps): ReactNode {
+  const toggleableLayers = getToggleableLayers(model);
+  const entries = LEGEND_ENTRIES.filter(({ layer }) => toggleableLayers[layer]);
+  if (entries.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      {entries.map((entry) => (
+        <LayerToggle
+          key={entry.layer}
+          entry={entry}
+          isEnabled={enabledLayers[entry.layer]}
+          onPress={() => dispatch({ type: 'toggleLayer', layer: entry.layer })}
+        />
+      ))}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,12 +1,11 @@
-import { useMemo, type Dispatch, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
-import { buildChartFrame } from '../../domain/charts/chartFrame';
 import { getVisibleLayers } from '../../domain/charts/chartLayers';
 import { getMetricFormat } from '../../domain/charts/chartMetrics';
 import type { ChartModel } from '../../domain/charts/chartModel';
 import { describePoint, describeViewport, summarizeChart } from '../../domain/charts/chartText';
-import { findPointIndex, type ChartAction, type ChartView } from '../../domain/charts/chartView';
+import { findPointIndex, isGestureActive } from '../../domain/charts/chartView';
 import type { Viewport } from '../../domain/charts/viewport';
 import { isDayInRange } from '../../domain/dates/epochDay';
 import { useFormatter } from '../../services/useFormatter';
@@ -16,17 +15,23 @@ import { ChartGestures } from './ChartGestures';
 import { PointCallout, RangeCaption } from './ChartCaptions';
 import { LayerToggles } from './LayerToggles';
 import { RangeStats } from './RangeStats';
+import type { ChartViewState } from './useChartView';
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-interface LineChartCardProps {
+interface LineChartCardProps extends ChartViewState {
   model: ChartModel;
-  view: ChartView;
+  /** The viewport of `view.committedRange`, which the figures and captions describe. */
   viewport: Viewport;
-  dispatch: Dispatch<ChartAction>;
 }
 
-export function LineChartCard({ model, view, viewport, dispatch }: LineChartCardProps): ReactNode {
+export function LineChartCard({
+  model,
+  viewport,
+  view,
+  liveView$,
+  dispatch,
+}: LineChartCardProps): ReactNode {
   const formatter = useFormatter();
   const { axisUnit } = getMetricFormat(model.metric, formatter);
   const layers = getVisibleLayers(model, view.enabledLayers);
@@ -37,19 +42,17 @@ export function LineChartCard({ model, view, viewport, dispatch }: LineChartCard
   );
 
   const selectedPoint = model.points[selectedIndex];
-  const visiblePoint =
-    selectedPoint && isDayInRange(selectedPoint.day, viewport) ? selectedPoint : undefined;
   const pointCaption = selectedPoint && describePoint(selectedPoint, { model, layers }, formatter);
 
   return (
     <Card>
       <RangeStats model={model} viewport={viewport} />
       <View>
-        {visiblePoint && pointCaption ? (
+        {pointCaption && isDayInRange(selectedPoint.day, viewport) && !isGestureActive(view) ? (
           <PointCallout
             {...pointCaption}
-            weighInId={visiblePoint.weighIn.id}
-            anchorX={getDayX(layout, viewport, visiblePoint.day)}
+            weighInId={selectedPoint.weighIn.id}
+            anchorX={getDayX(layout, viewport, selectedPoint.day)}
             containerWidth={layout.width}
           />
         ) : (
@@ -73,12 +76,7 @@ export function LineChartCard({ model, view, viewport, dispatch }: LineChartCard
             })
           }
         >
-          <LineChartCanvas
-            model={model}
-            frame={buildChartFrame(model, { viewport, layers, axisUnit })}
-            layout={layout}
-            selectedPoint={visiblePoint}
-          />
+          <LineChartCanvas model={model} layout={layout} liveView$={liveView$} />
           <ChartGestures
             layout={layout}
             isMomentumAllowed={typeof view.range === 'object'}

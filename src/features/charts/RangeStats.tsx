@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stat, StatRow } from '../../components/Stat';
+import { Text } from '../../components/Text';
 import { getMetricFormat, toRateParts } from '../../domain/charts/chartMetrics';
 import type { ChartModel } from '../../domain/charts/chartModel';
 import { computePace } from '../../domain/charts/computePace';
@@ -13,8 +14,8 @@ import { useCanvasWidth } from './canvas/useCanvasStyle';
 import { useProgressCheck } from './useProgressCheck';
 
 /**
- * In multiples of the figures' font size. The figures change during a gesture, and reserved widths
- * keep the row from wrapping and moving the plot under the finger.
+ * In multiples of the figures' font size. Reserved widths keep the row from wrapping differently for
+ * each range, which would move the plot.
  */
 const CHANGE_WIDTH_EM = 3.8;
 const PACE_WIDTH_EM = 4.4;
@@ -22,26 +23,55 @@ const COMPACT_PACE_WIDTH_EM = 3.2;
 /** A narrower row names the pace's period in the label instead of the unit. */
 const MIN_FULL_ROW_WIDTH_EM = 13;
 
+interface StatColumnProps extends ComponentProps<typeof Stat> {
+  /** Says what the figure covers, since the columns cover different periods. */
+  scope: string;
+  widthEm?: number;
+}
+
+function StatColumn({ scope, widthEm = 0, ...statProps }: StatColumnProps): ReactNode {
+  const { fontSize } = useFontStyle('heading');
+  return (
+    <View style={[styles.column, { minWidth: widthEm * fontSize }]}>
+      <Stat {...statProps} />
+      <Text preset="caption" color="textMuted">
+        {scope}
+      </Text>
+    </View>
+  );
+}
+
 /** The goal date, or the latest value where there is no date to show. */
-function OutlookStat({ model }: { model: ChartModel }): ReactNode {
+function OutlookStat({ model, isCompact }: { model: ChartModel; isCompact: boolean }): ReactNode {
   const formatter = useFormatter();
   if (model.goal?.status === 'dated') {
     const { goalDay } = model.goal;
     const yearText =
       getYear(goalDay) === getYear(model.today) ? undefined : String(getYear(goalDay));
     return (
-      <Stat
+      <StatColumn
         label="Goal date"
+        scope={isCompact ? '4-week pace' : 'at 4-week pace'}
         value={[{ value: formatter.formatDateWithoutYear(goalDay), unit: yearText }]}
       />
     );
   }
   if (model.goal?.status === 'reached') {
-    return <Stat label="Goal" value="Reached" />;
+    return (
+      <StatColumn label="Goal" value="Reached" scope={formatter.formatWeight(model.goal.goalKg)} />
+    );
   }
   const latestPoint = model.points.at(-1);
   const { getValueParts } = getMetricFormat(model.metric, formatter);
-  return <Stat label="Latest" value={latestPoint && getValueParts(latestPoint.value)} />;
+  return (
+    latestPoint && (
+      <StatColumn
+        label="Latest"
+        value={getValueParts(latestPoint.value)}
+        scope={formatter.formatRelativeDate(latestPoint.day)}
+      />
+    )
+  );
 }
 
 export function RangeStats({
@@ -55,7 +85,6 @@ export function RangeStats({
   const isProgress = useProgressCheck(model.metric);
   const { fontSize } = useFontStyle('heading');
   const isCompact = useCanvasWidth() < MIN_FULL_ROW_WIDTH_EM * fontSize;
-  const paceWidthEm = isCompact ? COMPACT_PACE_WIDTH_EM : PACE_WIDTH_EM;
 
   const change = computePeriodChange(model.series, viewport);
   const { rate, period } = computePace(change);
@@ -63,21 +92,20 @@ export function RangeStats({
 
   return (
     <StatRow>
-      <View style={[styles.column, { minWidth: CHANGE_WIDTH_EM * fontSize }]}>
-        <Stat
-          label="Change"
-          value={change && getChangeParts(change.changeKg)}
-          color={change && isProgress(change.changeKg) ? 'primary' : 'text'}
-        />
-      </View>
-      <View style={[styles.column, { minWidth: paceWidthEm * fontSize }]}>
-        {isCompact ? (
-          <Stat label={`Per ${period}`} value={paceParts} />
-        ) : (
-          <Stat label="Pace" value={paceParts && toRateParts(paceParts, period)} />
-        )}
-      </View>
-      <OutlookStat model={model} />
+      <StatColumn
+        label="Change"
+        value={change && getChangeParts(change.changeKg)}
+        color={change && isProgress(change.changeKg) ? 'primary' : 'text'}
+        scope="in this range"
+        widthEm={CHANGE_WIDTH_EM}
+      />
+      <StatColumn
+        label={isCompact ? `Per ${period}` : 'Pace'}
+        value={isCompact ? paceParts : paceParts && toRateParts(paceParts, period)}
+        scope="in this range"
+        widthEm={isCompact ? COMPACT_PACE_WIDTH_EM : PACE_WIDTH_EM}
+      />
+      <OutlookStat model={model} isCompact={isCompact} />
     </StatRow>
   );
 }

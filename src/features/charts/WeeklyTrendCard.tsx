@@ -11,14 +11,15 @@ import { joinQuantityParts } from '../../domain/format/createWeightFormatter';
 import { computeRecentWeeklyTrend } from '../../domain/weight/weeklyTrend';
 import { useFormatter, useRegion } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
-import { TrendBarsCanvas } from './canvas/TrendBarsCanvas';
+import { TREND_CANVAS_HEIGHT, TrendBarsCanvas } from './canvas/TrendBarsCanvas';
+import { DeferredMount } from './DeferredMount';
 import { useProgressCheck } from './useProgressCheck';
 
 interface WeeklyTrendCardProps extends TrendBarRange {
   model: ChartModel;
 }
 
-/** Its range changes only when a gesture ends, so a gesture step does not render it. */
+/** It is memoized, so a selection or the start of a gesture does not redraw the bars. */
 export const WeeklyTrendCard = memo(({ model, ...range }: WeeklyTrendCardProps): ReactNode => {
   const formatter = useFormatter();
   const isProgress = useProgressCheck(model.metric);
@@ -50,12 +51,16 @@ export const WeeklyTrendCard = memo(({ model, ...range }: WeeklyTrendCardProps):
           role="img"
           aria-label={`Weekly trend, ${datesText}: between ${formatChange(Math.min(...changes))} and ${formatChange(Math.max(...changes))} a week`}
         >
-          <TrendBarsCanvas
-            bars={bars}
-            highlightedIndex={recentTrend && getTrendBarIndex(range, recentTrend.weekStartDay)}
-            isProgress={isProgress}
-            formatTick={(change) => getChangeParts(change)[0]?.value ?? ''}
-          />
+          <View style={styles.canvas}>
+            <DeferredMount>
+              <TrendBarsCanvas
+                bars={bars}
+                highlightedIndex={recentTrend && getTrendBarIndex(range, recentTrend.weekStartDay)}
+                isProgress={isProgress}
+                formatTick={(change) => getChangeParts(change)[0]?.value ?? ''}
+              />
+            </DeferredMount>
+          </View>
           <Text preset="caption" color="textMuted">
             {range.weeksPerBar > 1
               ? `Each bar is the average of ${range.weeksPerBar} weeks`
@@ -73,4 +78,5 @@ export const WeeklyTrendCard = memo(({ model, ...range }: WeeklyTrendCardProps):
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
+  canvas: { height: TREND_CANVAS_HEIGHT },
 });

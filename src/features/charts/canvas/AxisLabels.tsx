@@ -1,7 +1,6 @@
-import { Points } from '@shopify/react-native-skia';
+import { Group, Points } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { listTimeTicks } from '../../../domain/charts/listTimeTicks';
-import type { Weekday } from '../../../domain/dates/calendar';
 import { CanvasLabel, measureLabelWidth } from './CanvasLabel';
 import type { PlotContext } from './plotContext';
 import { AXIS_LABEL_OFFSET } from './usePlotLayout';
@@ -9,17 +8,32 @@ import { AXIS_LABEL_OFFSET } from './usePlotLayout';
 const TICK_MARK_OFFSETS = [3, 7];
 const TIME_LABEL_OFFSET = 10;
 
+export function GridLines({ frame, layout, yScale, colors }: PlotContext): ReactNode {
+  const points = frame.valueAxis.ticks.flatMap(({ value }) =>
+    [0, layout.width].map((x) => ({ x, y: yScale(value) })),
+  );
+  if (points.length === 0) {
+    return null;
+  }
+  return (
+    <Points mode="lines" points={points} color={colors.border} style="stroke" strokeWidth={1} />
+  );
+}
+
 export function ValueAxisLabels({ frame, layout, yScale, colors, font }: PlotContext): ReactNode {
-  return frame.valueAxis.ticks.map(({ value, label }) => (
-    <CanvasLabel
-      key={value}
-      text={label}
-      x={layout.plot.right + AXIS_LABEL_OFFSET}
-      centerY={yScale(value)}
-      color={colors.textMuted}
-      font={font}
-    />
-  ));
+  return (
+    <Group color={colors.textMuted}>
+      {frame.valueAxis.ticks.map(({ value, label }) => (
+        <CanvasLabel
+          key={value}
+          text={label}
+          x={layout.plot.right + AXIS_LABEL_OFFSET}
+          centerY={yScale(value)}
+          font={font}
+        />
+      ))}
+    </Group>
+  );
 }
 
 /** Omits a label that the edge of the canvas would clip. */
@@ -31,7 +45,7 @@ export function TimeAxisLabels({
   colors,
   font,
   firstWeekday,
-}: PlotContext & { firstWeekday: Weekday }): ReactNode {
+}: PlotContext): ReactNode {
   const { plot, fontSize, timeAxisTop, width } = layout;
   const ticks = listTimeTicks(frame.viewport, {
     axisWidthEm: (plot.right - plot.left) / fontSize,
@@ -49,15 +63,8 @@ export function TimeAxisLabels({
     TICK_MARK_OFFSETS.map((offset) => ({ x: xScale(value), y: timeAxisTop + offset })),
   );
   return (
-    <>
-      <Points
-        mode="lines"
-        points={markPoints}
-        color={colors.textMuted}
-        opacity={0.5}
-        style="stroke"
-        strokeWidth={1}
-      />
+    <Group color={colors.textMuted}>
+      <Points mode="lines" points={markPoints} opacity={0.5} style="stroke" strokeWidth={1} />
       {ticks.map(({ value, label }) => (
         <CanvasLabel
           key={value}
@@ -65,10 +72,9 @@ export function TimeAxisLabels({
           x={xScale(value)}
           centerY={timeAxisTop + TIME_LABEL_OFFSET + fontSize / 2}
           align="center"
-          color={colors.textMuted}
           font={font}
         />
       ))}
-    </>
+    </Group>
   );
 }

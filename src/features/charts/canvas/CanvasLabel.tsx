@@ -10,7 +10,8 @@ interface CanvasLabelProps {
   x: number;
   centerY: number;
   align?: keyof typeof ALIGNMENT_FRACTIONS;
-  color: string;
+  /** Undefined inherits the paint of the enclosing Group, which saves a paint per label. */
+  color?: string;
   font: SkFont | null;
 }
 

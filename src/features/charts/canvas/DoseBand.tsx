@@ -1,4 +1,4 @@
-import { Points, RoundedRect } from '@shopify/react-native-skia';
+import { Group, Path, Points, Skia } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import type { EpochDay } from '../../../domain/dates/epochDay';
 import { findDosePeriod, type DosePeriod } from '../../../domain/doses/dosePeriods';
@@ -17,49 +17,62 @@ const BAR_RADIUS = 6;
 const BAR_GAP = 2;
 const LABEL_PADDING = 6;
 
-interface DosePeriodBarProps extends PlotContext {
-  period: DosePeriod;
-  isHighlighted: boolean;
+interface DosePeriodBarsProps extends PlotContext {
+  periods: readonly DosePeriod[];
+  barColor: string;
+  labelColor: string;
 }
 
-function DosePeriodBar({
-  period,
-  isHighlighted,
-  layout,
-  formatter,
-  xScale,
-  colors,
-  font,
-}: DosePeriodBarProps): ReactNode {
-  const left = Math.max(xScale(period.startDay), layout.plot.left - MARKER_INSET);
-  const right = Math.min(xScale(period.endDay + 1) - BAR_GAP, layout.plot.right + MARKER_INSET);
-  if (right <= left) {
-    return null;
+/** Returns the dose with its unit, without it, or undefined, whichever fits in `barWidth`. */
+function findFittingLabel(
+  doseMg: number,
+  barWidth: number,
+  { formatter, font }: PlotContext,
+): string | undefined {
+  const maxWidth = barWidth - 2 * LABEL_PADDING;
+  if (maxWidth <= 0) {
+    return undefined;
   }
-  const top = layout.timeAxisTop - BAR_HEIGHT;
-  const label = [formatter.formatDose(period.doseMg), formatter.formatNumber(period.doseMg)].find(
-    (text) => measureLabelWidth(text, font) + 2 * LABEL_PADDING <= right - left,
+  return [formatter.formatDose(doseMg), formatter.formatNumber(doseMg)].find(
+    (text) => measureLabelWidth(text, font) <= maxWidth,
   );
+}
+
+/** The bars share one path, so the number of Skia nodes does not grow with `periods`. */
+function DosePeriodBars({
+  periods,
+  barColor,
+  labelColor,
+  ...context
+}: DosePeriodBarsProps): ReactNode {
+  const { layout, xScale, font } = context;
+  const top = layout.timeAxisTop - BAR_HEIGHT;
+  const bars = periods
+    .map(({ startDay, endDay, doseMg }) => {
+      const left = Math.max(xScale(startDay), layout.plot.left - MARKER_INSET);
+      const right = Math.min(xScale(endDay + 1) - BAR_GAP, layout.plot.right + MARKER_INSET);
+      return { doseMg, rect: { x: left, y: top, width: right - left, height: BAR_HEIGHT } };
+    })
+    .filter(({ rect }) => rect.width > 0);
+  const pathBuilder = Skia.PathBuilder.Make();
+  bars.forEach(({ rect }) => pathBuilder.addRRect({ rect, rx: BAR_RADIUS, ry: BAR_RADIUS }));
+
   return (
-    <>
-      <RoundedRect
-        x={left}
-        y={top}
-        width={right - left}
-        height={BAR_HEIGHT}
-        r={BAR_RADIUS}
-        color={isHighlighted ? colors.dose : colors.doseMuted}
-      />
-      {label !== undefined && (
-        <CanvasLabel
-          text={label}
-          x={left + LABEL_PADDING}
-          centerY={top + BAR_HEIGHT / 2}
-          color={isHighlighted ? colors.onDose : colors.dose}
-          font={font}
-        />
-      )}
-    </>
+    <Group color={labelColor}>
+      <Path path={pathBuilder.build()} color={barColor} />
+      {bars.map(({ doseMg, rect }, index) => {
+        const label = findFittingLabel(doseMg, rect.width, context);
+        return label === undefined ? null : (
+          <CanvasLabel
+            key={index}
+            text={label}
+            x={rect.x + LABEL_PADDING}
+            centerY={top + BAR_HEIGHT / 2}
+            font={font}
+          />
+        );
+      })}
+    </Group>
   );
 }
 
@@ -97,19 +110,26 @@ export function DoseBand({
   selectedDay,
   ...context
 }: PlotContext & { selectedDay: EpochDay | undefined }): ReactNode {
+  const { colors } = context;
   const { dosePeriods } = context.frame;
   const highlightedPeriod = findDosePeriod(dosePeriods, selectedDay ?? context.model.today);
   return (
     <>
       <InjectionMarkers {...context} />
-      {dosePeriods.map((period, index) => (
-        <DosePeriodBar
-          key={index}
+      <DosePeriodBars
+        {...context}
+        periods={dosePeriods.filter((period) => period !== highlightedPeriod)}
+        barColor={colors.doseMuted}
+        labelColor={colors.dose}
+      />
+      {highlightedPeriod && (
+        <DosePeriodBars
           {...context}
-          period={period}
-          isHighlighted={period === highlightedPeriod}
+          periods={[highlightedPeriod]}
+          barColor={colors.dose}
+          labelColor={colors.onDose}
         />
-      ))}
+      )}
     </>
   );
 }

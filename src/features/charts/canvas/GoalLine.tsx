@@ -17,14 +17,16 @@ export function GoalLine({ model: { goal }, layout, yScale, colors }: PlotContex
   const rangeHeight = yScale(goalKg - rangeKg) - yScale(goalKg + rangeKg);
   return (
     <>
-      <Rect
-        x={0}
-        y={goalY - rangeHeight / 2}
-        width={layout.width}
-        height={rangeHeight}
-        color={colors.primary}
-        opacity={0.08}
-      />
+      {rangeKg > 0 && (
+        <Rect
+          x={0}
+          y={goalY - rangeHeight / 2}
+          width={layout.width}
+          height={rangeHeight}
+          color={colors.primary}
+          opacity={0.08}
+        />
+      )}
       <Line
         p1={{ x: 0, y: goalY }}
         p2={{ x: layout.width, y: goalY }}

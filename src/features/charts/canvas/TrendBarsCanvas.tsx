@@ -4,7 +4,7 @@ import { Bar, CartesianChart } from 'victory-native';
 import { CanvasLabel } from './CanvasLabel';
 import { useCanvasStyle, useCanvasWidth, useLabelFontSize } from './useCanvasStyle';
 
-const CANVAS_HEIGHT = 84;
+export const TREND_CANVAS_HEIGHT = 84;
 const VERTICAL_PADDING = 9;
 const LABEL_COLUMN_WIDTH_EM = 3;
 const MAX_BAR_WIDTH = 22;
@@ -38,7 +38,7 @@ export function TrendBarsCanvas({
 }: TrendBarsCanvasProps): ReactNode {
   const { colors, font } = useCanvasStyle();
   const fontSize = useLabelFontSize();
-  const size = { width: useCanvasWidth(), height: CANVAS_HEIGHT };
+  const size = { width: useCanvasWidth(), height: TREND_CANVAS_HEIGHT };
   const labelColumnWidth = LABEL_COLUMN_WIDTH_EM * fontSize;
   const barWidth = Math.min(
     ((size.width - labelColumnWidth) / bars.length) * BAR_FILL_RATIO,

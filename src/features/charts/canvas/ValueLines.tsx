@@ -23,7 +23,8 @@ export function ValueLines(context: PlotContext): ReactNode {
 
   return (
     <>
-      <Area points={areaPoints} y0={bottom} opacity={0.18}>
+      {/* The main line covers the edge, and an antialiased fill is rasterized on the CPU. */}
+      <Area points={areaPoints} y0={bottom} opacity={0.18} antiAlias={false}>
         <LinearGradient
           start={{ x: 0, y: top }}
           end={{ x: 0, y: bottom }}

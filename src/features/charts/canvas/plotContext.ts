@@ -3,6 +3,7 @@ import type { PointsArray } from 'victory-native';
 import type { ChartFrame } from '../../../domain/charts/chartFrame';
 import type { ChartPoint, LineSegment } from '../../../domain/charts/chartLine';
 import type { ChartModel } from '../../../domain/charts/chartModel';
+import type { Weekday } from '../../../domain/dates/calendar';
 import type { Formatter } from '../../../domain/format/createFormatter';
 import type { CanvasStyle } from './useCanvasStyle';
 import type { PlotLayout } from './usePlotLayout';
@@ -21,6 +22,7 @@ export interface PlotContext extends PlotScales, CanvasStyle {
   frame: ChartFrame;
   layout: PlotLayout;
   formatter: Formatter;
+  firstWeekday: Weekday;
 }
 
 export function toCanvasPoint({ day, value }: ChartPoint, { xScale, yScale }: PlotScales): SkPoint {
