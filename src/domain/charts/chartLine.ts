@@ -1,8 +1,8 @@
 import { isDayInRange, type DayRange } from '../dates/epochDay';
 import { findLowerBound } from '../sortedArrays';
 
-/** Three months of daily points are drawn without downsampling. */
-const DEFAULT_MAX_POINT_COUNT = 100;
+/** Draws three months of daily points without downsampling, and ten years in 64-day buckets. */
+const DEFAULT_MAX_POINT_COUNT = 120;
 /** A bucket keeps two points, so a shorter one removes nothing from one point a day. */
 const MIN_DAILY_BUCKET_DAYS = 4;
 

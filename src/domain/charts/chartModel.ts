@@ -19,8 +19,6 @@ import { MIN_VIEWPORT_DAYS } from './viewport';
 /** Monthly weigh-ins are joined by a line. A longer gap is left empty. */
 export const MAX_WEIGH_IN_GAP_DAYS = 45;
 const MAX_HEART_RATE_GAP_DAYS = DAYS_PER_WEEK;
-/** A year of weekly injections keeps every marker. More would merge into a line. */
-const MAX_INJECTION_MARKER_COUNT = 60;
 const UNDATED_PROJECTION_DAYS = 12 * DAYS_PER_WEEK;
 
 export interface ChartInputs {
@@ -119,13 +117,10 @@ export function buildChartModel(inputs: ChartInputs, metric: ChartMetric): Chart
       heartRateSamples.map(({ date, bpm }) => ({ day: toEpochDay(date), value: bpm })),
       MAX_HEART_RATE_GAP_DAYS,
     ),
+    // Equal values keep one marker per bucket, so a regular schedule stays evenly spaced.
     injectionLine: buildChartLine(
-      doseHistory.injections.map((injection) => ({
-        day: getInjectionDay(injection),
-        value: injection.doseMg,
-      })),
+      doseHistory.injections.map((injection) => ({ day: getInjectionDay(injection), value: 0 })),
       Infinity,
-      MAX_INJECTION_MARKER_COUNT,
     ),
     dosePeriods: computeDosePeriods(doseHistory, profile.doseIntervalDays, today),
     projection,

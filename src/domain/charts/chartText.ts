@@ -3,6 +3,7 @@ import type { DayRange } from '../dates/epochDay';
 import { findDosePeriod } from '../doses/dosePeriods';
 import type { Formatter } from '../format/createFormatter';
 import { joinQuantityParts } from '../format/createWeightFormatter';
+import { clampValue } from '../math';
 import { computePeriodChange } from '../weight/computePeriodChange';
 import { getSevenDayAverage } from '../weight/weightSeries';
 import type { LayerFlags } from './chartLayers';
@@ -20,11 +21,15 @@ function formatValue(value: number, { metric }: ChartModel, formatter: Formatter
   return joinQuantityParts(getMetricFormat(metric, formatter).getValueParts(value));
 }
 
-/** Returns the whole days of `viewport`, without the projected ones unless it shows only those. */
-function getDescribedRange(viewport: Viewport, { today }: ChartModel): DayRange {
-  const startDay = Math.ceil(viewport.startDay);
-  const endDay = Math.floor(viewport.endDay);
-  return { startDay, endDay: startDay < today ? Math.min(endDay, today) : endDay };
+/**
+ * Returns the whole days of `viewport` from the first weigh-in on, without the projected ones unless
+ * it shows only those.
+ */
+function getDescribedRange(viewport: Viewport, { points, today }: ChartModel): DayRange {
+  const firstDay = Math.ceil(viewport.startDay);
+  const lastDay = Math.floor(viewport.endDay);
+  const endDay = firstDay < today ? Math.min(lastDay, today) : lastDay;
+  return { startDay: clampValue(points[0]?.day ?? firstDay, firstDay, endDay), endDay };
 }
 
 export function describeViewport(

@@ -174,10 +174,10 @@ describe('the projection', () => {
     ).toEqual(['In 4 weeks: 87.5 kg', 'In 8 weeks: 84.7 kg', 'In 12 weeks: 81.9 kg']);
   });
 
-  it('says how many days are still needed', async () => {
+  it('counts the logged days toward the required ten', async () => {
     await openCharts({ weighIns: buildWeighInSequence(Array(9).fill(80)) });
 
-    expect(screen.getByText(/1 more day to go/)).toBeOnTheScreen();
+    expect(screen.getByText(/You have 9 of 10/)).toBeOnTheScreen();
   });
 });
 

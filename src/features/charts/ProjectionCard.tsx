@@ -37,21 +37,20 @@ function describeGoal(goal: GoalOutlook, { formatDate, formatWeight }: Formatter
 }
 
 function MissingProjectionCard({ model }: { model: ChartModel }): ReactNode {
-  const { formatCount } = useFormatter();
   const dayCount = getDailyMeans(model.series, getProjectionWindow(model.today)).length;
-  const missingDayCount = MIN_PROJECTION_DAY_COUNT - dayCount;
+  const needsMoreDays = dayCount < MIN_PROJECTION_DAY_COUNT;
   return (
     <Card>
       <CardHeader title="Projection" value="Not enough data" />
-      {missingDayCount > 0 && (
+      {needsMoreDays && (
         <ProgressBar
           label="Days logged for a projection"
           percent={(dayCount / MIN_PROJECTION_DAY_COUNT) * 100}
         />
       )}
       <Text preset="detail" color="textMuted">
-        {missingDayCount > 0
-          ? `It takes weigh-ins on ${MIN_PROJECTION_DAY_COUNT} days within four weeks. ${formatCount(missingDayCount, 'more day')} to go.`
+        {needsMoreDays
+          ? `It takes weigh-ins on ${MIN_PROJECTION_DAY_COUNT} days within four weeks. You have ${dayCount} of ${MIN_PROJECTION_DAY_COUNT}.`
           : 'It takes two 7-day averages. Weigh in on three days in one week to add them.'}
       </Text>
     </Card>

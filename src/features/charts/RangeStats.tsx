@@ -85,6 +85,7 @@ export function RangeStats({
   const isProgress = useProgressCheck(model.metric);
   const { fontSize } = useFontStyle('heading');
   const isCompact = useCanvasWidth() < MIN_FULL_ROW_WIDTH_EM * fontSize;
+  const scope = isCompact ? 'this range' : 'in this range';
 
   const change = computePeriodChange(model.series, viewport);
   const { rate, period } = computePace(change);
@@ -96,13 +97,13 @@ export function RangeStats({
         label="Change"
         value={change && getChangeParts(change.changeKg)}
         color={change && isProgress(change.changeKg) ? 'primary' : 'text'}
-        scope="in this range"
+        scope={scope}
         widthEm={CHANGE_WIDTH_EM}
       />
       <StatColumn
         label={isCompact ? `Per ${period}` : 'Pace'}
         value={isCompact ? paceParts : paceParts && toRateParts(paceParts, period)}
-        scope="in this range"
+        scope={scope}
         widthEm={isCompact ? COMPACT_PACE_WIDTH_EM : PACE_WIDTH_EM}
       />
       <OutlookStat model={model} isCompact={isCompact} />

@@ -19,6 +19,12 @@ interface WeeklyTrendCardProps extends TrendBarRange {
   model: ChartModel;
 }
 
+function describeExtent(changes: number[], formatChange: (change: number) => string): string {
+  const lowestText = formatChange(Math.min(...changes));
+  const highestText = formatChange(Math.max(...changes));
+  return lowestText === highestText ? lowestText : `between ${lowestText} and ${highestText}`;
+}
+
 /** It is memoized, so a selection or the start of a gesture does not redraw the bars. */
 export const WeeklyTrendCard = memo(({ model, ...range }: WeeklyTrendCardProps): ReactNode => {
   const formatter = useFormatter();
@@ -49,7 +55,7 @@ export const WeeklyTrendCard = memo(({ model, ...range }: WeeklyTrendCardProps):
         <View
           accessible
           role="img"
-          aria-label={`Weekly trend, ${datesText}: between ${formatChange(Math.min(...changes))} and ${formatChange(Math.max(...changes))} a week`}
+          aria-label={`Weekly trend, ${datesText}: ${describeExtent(changes, formatChange)} a week`}
         >
           <View style={styles.canvas}>
             <DeferredMount>

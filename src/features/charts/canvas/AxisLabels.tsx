@@ -1,4 +1,4 @@
-import { Group, Points } from '@shopify/react-native-skia';
+import { Group, Line, Points } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { listTimeTicks } from '../../../domain/charts/listTimeTicks';
 import { CanvasLabel, measureLabelWidth } from './CanvasLabel';
@@ -9,14 +9,16 @@ const TICK_MARK_OFFSETS = [3, 7];
 const TIME_LABEL_OFFSET = 10;
 
 export function GridLines({ frame, layout, yScale, colors }: PlotContext): ReactNode {
-  const points = frame.valueAxis.ticks.flatMap(({ value }) =>
-    [0, layout.width].map((x) => ({ x, y: yScale(value) })),
-  );
-  if (points.length === 0) {
-    return null;
-  }
   return (
-    <Points mode="lines" points={points} color={colors.border} style="stroke" strokeWidth={1} />
+    <Group color={colors.border} strokeWidth={1}>
+      {frame.valueAxis.ticks.map(({ value }) => (
+        <Line
+          key={value}
+          p1={{ x: 0, y: yScale(value) }}
+          p2={{ x: layout.width, y: yScale(value) }}
+        />
+      ))}
+    </Group>
   );
 }
 

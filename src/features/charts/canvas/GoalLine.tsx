@@ -46,28 +46,39 @@ function getDirectionSuffix(goalY: number, { top, bottom }: PlotContext['layout'
   return goalY < top ? ' ↑' : '';
 }
 
+/** Leaves out the weights where the plot would clip them. */
+function describeRange(
+  goalKg: number,
+  rangeKg: number,
+  { layout, formatter, font }: PlotContext,
+): string {
+  const { formatWeight } = formatter;
+  const text = `Range ${formatWeight(goalKg - rangeKg)} to ${formatWeight(goalKg + rangeKg)}`;
+  const maxWidth = layout.plot.right - layout.plot.left - layout.fontSize;
+  return measureLabelWidth(text, font) <= maxWidth ? text : 'Your range';
+}
+
 /**
- * Is drawn on the goal line, or on the lower end of the maintenance range. For a goal outside the
+ * Is drawn on the goal line, or inside the lower end of the maintenance range. For a goal outside the
  * axis it is drawn at the nearest edge, with an arrow.
  */
-export function GoalLabel({
-  model: { goal },
-  layout,
-  formatter,
-  yScale,
-  colors,
-  font,
-}: PlotContext): ReactNode {
+export function GoalLabel(context: PlotContext): ReactNode {
+  const { layout, formatter, yScale, colors, font } = context;
+  const { goal } = context.model;
   if (!goal) {
     return null;
   }
   const { plot, fontSize } = layout;
   const { goalKg, rangeKg = 0 } = goal;
   const goalY = yScale(goalKg - rangeKg);
-  const rangeText = rangeKg > 0 ? ` ± ${formatter.formatWeightDifference(rangeKg)}` : '';
-  const text = `Goal ${formatter.formatWeight(goalKg)}${rangeText}${getDirectionSuffix(goalY, plot)}`;
+  const hasRange = rangeKg > 0;
+  const goalText = hasRange
+    ? describeRange(goalKg, rangeKg, context)
+    : `Goal ${formatter.formatWeight(goalKg)}`;
+  const text = goalText + getDirectionSuffix(goalY, plot);
   const height = fontSize + 2 * LABEL_PADDING;
-  const centerY = clampValue(goalY, plot.top + height / 2, plot.bottom - height / 2);
+  const labelY = hasRange ? goalY - height / 2 - LABEL_PADDING : goalY;
+  const centerY = clampValue(labelY, plot.top + height / 2, plot.bottom - height / 2);
   return (
     <>
       <RoundedRect

@@ -22,7 +22,7 @@ import { ValueLines } from './ValueLines';
 const VALUE_DOMAIN: [number, number] = [0, 1000];
 /** Each line has its own days and maps them through the scales, so `data` only has to be non-empty. */
 const SCALE_DATA = VALUE_DOMAIN.map((value, day) => ({ day, value }));
-/** victory-native's grid takes two Skia nodes per tick. GridLines takes one in total. */
+/** victory-native's grid takes a clip and a paint per tick. GridLines shares one of each. */
 const HIDDEN_Y_AXES = [{ tickCount: 0, lineWidth: 0 }];
 
 export type LinePlotProps = Omit<PlotContext, 'frame' | keyof PlotScales> &
