@@ -106,6 +106,15 @@ describe('navigation', () => {
     expect(screen.getByRole('heading', { name: 'New weigh-in' })).toBeOnTheScreen();
   });
 
+  it('dismisses a sheet when a deep link opens an editor', async () => {
+    const { services } = await renderApp();
+    await openTab('Settings', /^Units/);
+
+    await runAndSettle(() => services.linking.openLink('weightjournal://weigh-in'));
+
+    expect(screen.getByRole('heading', { name: 'New weigh-in' })).toBeOnTheScreen();
+  });
+
   it('returns from another tab to Home on Android Back', async () => {
     const { services } = await renderApp();
     await openTab('Settings');

@@ -1,5 +1,6 @@
 import { useMemo, useReducer, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { useSheetDismissal } from '../components/sheets/SheetHost';
 import { useProfile } from '../database/useJournal';
 import { INITIAL_NAVIGATION_STATE, reduceNavigation } from '../navigation/reduceNavigation';
 import { NavigationContext, type Navigation } from '../navigation/useNavigation';
@@ -10,6 +11,7 @@ import { TabNavigator } from './TabNavigator';
 
 export function NavigationRoot(): ReactNode {
   const { isOnboarded } = useProfile();
+  const dismissSheet = useSheetDismissal();
   const [{ tabKey, modals }, dispatchAction] = useReducer(
     reduceNavigation,
     INITIAL_NAVIGATION_STATE,
@@ -17,6 +19,8 @@ export function NavigationRoot(): ReactNode {
   const navigation = useMemo<Navigation>(
     () => ({
       openModal: (route) => {
+        // A deep link or a notification can arrive while a sheet is open.
+        dismissSheet();
         Keyboard.dismiss();
         dispatchAction({ type: 'openModal', route });
       },
@@ -25,7 +29,7 @@ export function NavigationRoot(): ReactNode {
         dispatchAction({ type: 'selectTab', tabKey: selectedTabKey });
       },
     }),
-    [],
+    [dismissSheet],
   );
 
   return (

@@ -31,16 +31,23 @@ function TabScene({ tab, isSelected }: { tab: Tab; isSelected: boolean }): React
   );
 }
 
+/** Rendered before the tabs, so that a tab's own Back handler takes precedence. */
+function BackToHomeHandler(): ReactNode {
+  const { selectTab } = useNavigation();
+  useBackButton(() => selectTab('home'));
+  return null;
+}
+
 export function TabNavigator({ tabKey }: { tabKey: TabKey }): ReactNode {
   const { selectTab } = useNavigation();
   const { width } = useSafeAreaFrame();
   const visibleTabs = getVisibleTabs(useProfile().glp1Mode);
   const selectedTab = visibleTabs.find(({ key }) => key === tabKey) ?? visibleTabs[0];
   const index = ALL_TABS.findIndex((tab) => tab === selectedTab);
-  useBackButton(() => selectTab('home'), index > 0);
 
   return (
     <View style={styles.container}>
+      {index > 0 && <BackToHomeHandler />}
       <TabView
         lazy
         animationEnabled={false}

@@ -1,7 +1,7 @@
 import {
   createContext,
   Fragment,
-  useCallback,
+  useMemo,
   useRef,
   useState,
   type PropsWithChildren,
@@ -17,35 +17,48 @@ type ShowSheet = <Result>(
   renderSheet: (closeSheet: CloseSheet<Result>) => ReactNode,
 ) => Promise<Result | undefined>;
 
-const SheetContext = createContext<ShowSheet | undefined>(undefined);
+interface SheetControls {
+  showSheet: ShowSheet;
+  dismissSheet: () => void;
+}
+
+const SheetContext = createContext<SheetControls | undefined>(undefined);
 
 export function useSheet(): ShowSheet {
-  return useRequiredContext(SheetContext, 'SheetContext');
+  return useRequiredContext(SheetContext, 'SheetContext').showSheet;
+}
+
+/** Returns a function that dismisses the current sheet, if there is one. */
+export function useSheetDismissal(): () => void {
+  return useRequiredContext(SheetContext, 'SheetContext').dismissSheet;
 }
 
 /** Shows one sheet at a time above the tabs and modals. A new sheet dismisses the current one. */
 export function SheetHost({ children }: PropsWithChildren): ReactNode {
   const [sheet, setSheet] = useState<{ key: number; element: ReactNode }>();
-  const lastSheetRef = useRef<{ key: number; dismissSheet: () => void }>(undefined);
+  const lastSheetRef = useRef<{ key: number; closeSheet: () => void }>(undefined);
 
-  const showSheet = useCallback<ShowSheet>(
-    (renderSheet) =>
+  const controls = useMemo<SheetControls>(() => {
+    function dismissSheet(): void {
+      lastSheetRef.current?.closeSheet();
+    }
+    const showSheet: ShowSheet = (renderSheet) =>
       new Promise((resolve) => {
-        lastSheetRef.current?.dismissSheet();
+        dismissSheet();
         const key = (lastSheetRef.current?.key ?? 0) + 1;
-        lastSheetRef.current = { key, dismissSheet: () => resolve(undefined) };
-        const element = renderSheet((result) => {
+        const closeSheet: Parameters<typeof renderSheet>[0] = (result) => {
           setSheet((currentSheet) => (currentSheet?.key === key ? undefined : currentSheet));
           resolve(result);
-        });
+        };
+        lastSheetRef.current = { key, closeSheet };
         Keyboard.dismiss();
-        setSheet({ key, element });
-      }),
-    [],
-  );
+        setSheet({ key, element: renderSheet(closeSheet) });
+      });
+    return { showSheet, dismissSheet };
+  }, []);
 
   return (
-    <SheetContext value={showSheet}>
+    <SheetContext value={controls}>
       <View aria-hidden={sheet !== undefined} collapsable={false} style={styles.content}>
         {children}
       </View>
