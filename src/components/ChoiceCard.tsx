@@ -10,6 +10,7 @@ import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface ChoiceCardProps {
   icon: LucideIcon;
@@ -30,6 +31,7 @@ export function ChoiceCard({
   onPress,
 }: ChoiceCardProps): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const { foreground } = TONES[tone];
   return (
     <Touchable
@@ -39,7 +41,7 @@ export function ChoiceCard({
       onPress={onPress}
     >
       <Card style={[styles.card, isSelected && { borderColor: colors[foreground] }]}>
-        <IconBadge icon={icon} tone={tone} size={44} />
+        {!isCompact && <IconBadge icon={icon} tone={tone} size={44} />}
         <View style={styles.text}>
           <Text preset="bodyStrong">{title}</Text>
           <Text preset="detail" color="textMuted">

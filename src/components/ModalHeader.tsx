@@ -29,7 +29,7 @@ export function ModalHeader({ title, action }: ModalHeaderProps): ReactNode {
       />
       <View style={styles.title}>
         {title !== undefined && (
-          <Text role="heading" preset="bodyStrong" align="center" maxScale={1.4}>
+          <Text role="heading" preset="bodyStrong" align="center" maxScale={1.4} numberOfLines={2}>
             {title}
           </Text>
         )}

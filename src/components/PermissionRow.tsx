@@ -5,6 +5,7 @@ import { useServices } from '../services/useServices';
 import { Chip } from './Chip';
 import { ListRow } from './ListRow';
 import { TextButton } from './TextButton';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface PermissionRowProps {
   icon: LucideIcon;
@@ -26,6 +27,7 @@ export function PermissionRow({
   onOpenSettings,
 }: PermissionRowProps): ReactNode {
   const { linking } = useServices();
+  const isCompact = useIsCompactLayout();
   const accessories = {
     undetermined: (
       <TextButton label="Allow" accessibilityLabel={`Allow ${title}`} onPress={onRequest} />
@@ -39,5 +41,12 @@ export function PermissionRow({
       />
     ),
   };
-  return <ListRow icon={icon} title={title} subtitle={reason} accessory={accessories[status]} />;
+  return (
+    <ListRow
+      icon={isCompact ? undefined : icon}
+      title={title}
+      subtitle={reason}
+      accessory={accessories[status]}
+    />
+  );
 }

@@ -13,17 +13,19 @@ import { acceptDisclaimer } from '../../database/operations/profileOperations';
 import { clampValue } from '../../domain/math';
 import { useRegion } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 
 const MIN_FAN_WIDTH = 130;
 const MAX_FAN_WIDTH = 340;
-/** The fan shrinks on a short screen, so that the disclaimer stays in view. */
-const RESERVED_HEIGHT = 480;
+/** The fan shrinks on a short screen and with large text, to keep the disclaimer in view. */
+const RESERVED_HEIGHT = 510;
 
 export function WelcomeScreen(): ReactNode {
   const runWrite = useWrite();
   const { defaultUnit } = useRegion();
   const { width, height } = useSafeAreaFrame();
-  const availableWidth = Math.min(width - 2 * SPACING.xl, height - RESERVED_HEIGHT);
+  const reservedHeight = RESERVED_HEIGHT * useTheme().fontScale;
+  const availableWidth = Math.min(width - 2 * SPACING.xl, height - reservedHeight);
 
   return (
     <Screen
