@@ -3,13 +3,14 @@ import { parseArgs } from 'node:util';
 import { compareTimestamps, createTimestampAtInstant } from '../src/domain/dates/timestamp';
 import { buildImportPreview, type ImportPreview } from '../src/domain/import/buildImportPreview';
 import { DATE_ORDERS } from '../src/domain/import/cells/parseDate';
+import { STONE_NOTATIONS } from '../src/domain/import/mapping/mapping';
 import { listProfileNames, validateMapping } from '../src/domain/import/mapping/validateMapping';
 import { readImportFile } from '../src/domain/import/readImportFile';
 import { WEIGHT_UNITS } from '../src/domain/weight/units';
 import { HOST_TIME_ZONE } from './hostTimeZone';
 
 const USAGE =
-  'Usage: npm run -s inspect:import -- FILE [--unit kg|lb|st] [--date-order dmy|mdy] [--profile NAME]';
+  'Usage: npm run -s inspect:import -- FILE [--unit kg|lb|st] [--stones decimal|pounds] [--date-order dmy|mdy] [--profile NAME]';
 
 function parseChoice<Choice extends string>(
   flagName: string,
@@ -29,6 +30,7 @@ async function inspectFile(): Promise<ImportPreview> {
     allowPositionals: true,
     options: {
       unit: { type: 'string' },
+      stones: { type: 'string' },
       'date-order': { type: 'string' },
       profile: { type: 'string' },
     },
@@ -50,6 +52,7 @@ async function inspectFile(): Promise<ImportPreview> {
   const mapping = {
     columns: inferred.columns,
     unit: inferred.unit ?? unit,
+    stoneNotation: parseChoice('stones', flags.stones, STONE_NOTATIONS),
     dateOrder: inferred.dateOrder ?? dateOrder,
     profileName: parseChoice('profile', flags.profile, profileNames),
   };

@@ -12,6 +12,7 @@ const AMBIGUOUS_CSV = `Date,Profile,Weight,Fat
 03/04/2026,Profile A,153.4,38.2
 04/04/2026,Profile B,141.0,30.5
 05/04/2026,Profile A,152.8,38.1`;
+const STONES_CSV = 'Date,Weight (st)\n14/03/2026,14.11\n21/03/2026,14.10\n28/03/2026,14.8';
 const UNKNOWN_COLUMNS_CSV = 'Date,Morning,Evening\n2026-03-14,91.4,92.0\n2026-03-15,91.1,91.9';
 const INVALID_ROWS_CSV = `Date,Weight,Body fat,BMI,Waist (cm)
 2026-03-01,14 st 9.8 lb,32.6,30.2,104
@@ -51,6 +52,7 @@ export const SCREEN_STATES: ScreenState[] = [
   defineFileState('refused', '[{"date":', 'is damaged'),
   { ...defineFileState('questions', AMBIGUOUS_CSV, 'A quick check'), height: 1200 },
   defineFileState('unanswered', AMBIGUOUS_CSV, 'Answer the questions', 'Preview'),
+  defineFileState('stones', STONES_CSV, 'Which weight is'),
   defineFileState('unknown-columns', UNKNOWN_COLUMNS_CSV, 'A quick check'),
   defineFileState('column-picker', UNKNOWN_COLUMNS_CSV, 'Weight column', /^Weight, /),
   defineFileState('preview', SCALE_CSV, 'weigh-ins ready'),

@@ -1,4 +1,5 @@
 import type { EpochDay } from '../dates/epochDay';
+import { normalizeForSearch } from '../format/normalizeForSearch';
 import type { Injection } from '../records/injection';
 import { appendToBucket } from './appendToBucket';
 import { isSameTime, listIndexDays, toRecordTime, type RecordTime } from './recordTime';
@@ -11,7 +12,7 @@ interface InjectionIndex<Item> {
 }
 
 function getBucketKey(day: EpochDay, { drug, doseMg }: ComparableInjection): string {
-  return `${day} ${doseMg} ${drug.trim().toLowerCase()}`;
+  return `${day} ${doseMg} ${normalizeForSearch(drug)}`;
 }
 
 /** Indexes all of `injections`, in any order, for duplicate lookups in constant time. */

@@ -61,6 +61,7 @@ it('keeps both of two equal injections', () => {
 
 it.each([
   [1, { drug: 'zepbound' }],
+  [1, { drug: 'Zépbound' }],
   [1, { injectedAt: '2027-01-08T12:00:00+00:00', isDateOnly: true }],
   [0, { injectedAt: '2027-01-08T08:01:00+00:00' }],
   [0, { drug: 'Mounjaro' }],

@@ -109,7 +109,8 @@ describe('stones', () => {
   it.each([
     ['Weight', '13 st 7 lb'],
     ['Weight', '13st 7'],
-    ['Weight (stone)', '13.5'],
+    ['Weight (stone)', '13.50'],
+    ['Weight', '13st 7lbs.'],
     ['Weight (st)', '13:7'],
     ['Weight (st lb)', '13.7'],
     ['St,Lbs', '13,7'],
@@ -121,6 +122,21 @@ describe('stones', () => {
 
     expect(weighIns).toMatchObject([{ weightKg: 85.73 }]);
   });
+
+  it.each([
+    ['decimal', 83.19],
+    ['pounds', 87.09],
+  ] as const)('reads 13.10 in %s notation as %s kg', async (stoneNotation, weightKg) => {
+    const { weighIns } = await previewFile(`Date,Stone\n${DATE},13.10`, { stoneNotation });
+
+    expect(weighIns).toMatchObject([{ weightKg }]);
+  });
+
+  it('takes decimal notation from a value whose decimals exceed 13', async () => {
+    const { weighIns } = await previewFile(`Date,Stone\n${DATE},13.5\n2026-03-15,13.14`);
+
+    expect(weighIns[0].weightKg).toBe(85.73);
+  });
 });
 
 describe('questions', () => {
@@ -130,6 +146,8 @@ describe('questions', () => {
     ['unit', 'a unit in only some cells', `Date,Weight\n${DATE},91.4 kg\n2026-03-15,91`],
     ['unit', 'a unit only in a goal', `Goal weight: 70 kg\nDate,Weight\n${DATE},91.4`],
     ['dateOrder', 'only dates like 03/04/2026', 'Date,Kg\n03/04/2026,80\n05/04/2026,81'],
+    ['stoneNotation', 'decimals up to 13', `Date,Weight (st)\n${DATE},13.5\n2026-03-15,13.13`],
+    ['stoneNotation', 'the unit in the cell', `Date,Weight\n${DATE},13.5 st`],
     ['dateOrder', 'dotted dates', 'Date,Kg\n03.04.2026,80'],
     ['dateOrder', 'dates after a weekday', 'Date,Kg\nFri 03/04/2026,80'],
     ['dateOrder', 'dates after a time', 'Date,Kg\n07:05 03/04/2026,80'],

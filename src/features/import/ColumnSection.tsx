@@ -24,6 +24,7 @@ const FIELD_LABELS = {
   drug: 'Medication',
   dose: 'Dose',
   site: 'Site',
+  injectionDate: 'Shot date',
   injectionTime: 'Shot time',
   injectionNote: 'Shot note',
 };

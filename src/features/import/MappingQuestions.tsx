@@ -8,14 +8,18 @@ import { useOptionPicker } from '../../components/sheets/useOptionPicker';
 import { Text } from '../../components/Text';
 import { WEIGHT_UNIT_OPTIONS } from '../../domain/forms/weightInput';
 import { DATE_ORDERS, parseDate } from '../../domain/import/cells/parseDate';
-import type { Mapping } from '../../domain/import/mapping/mapping';
+import { STONE_NOTATIONS, type Mapping } from '../../domain/import/mapping/mapping';
 import {
   findAmbiguousDate,
+  findAmbiguousStones,
   findWeightWithoutUnit,
   listProfileNames,
 } from '../../domain/import/mapping/validateMapping';
+import { convertToPounds } from '../../domain/import/rows/readWeight';
 import type { Table } from '../../domain/import/table/table';
 import type { MassUnit } from '../../domain/import/vocabulary/unitNames';
+import { roundToDecimals } from '../../domain/math';
+import { POUNDS_PER_STONE } from '../../domain/weight/units';
 import { useFormatter } from '../../services/useFormatter';
 
 const MAX_SEGMENT_COUNT = 3;
@@ -76,6 +80,25 @@ export function UnitQuestion({ table, form }: MappingFormProps): ReactNode {
       question={`What unit is “${example}” in?`}
       options={[...WEIGHT_UNIT_OPTIONS, ...statedOptions]}
       {...form.getFieldProps('unit')}
+    />
+  );
+}
+
+export function StoneNotationQuestion({ table, form }: MappingFormProps): ReactNode {
+  const { formatNumber } = useFormatter();
+  const example = useMemo(() => findAmbiguousStones(table, form.values), [form.values, table]);
+  if (example === undefined) {
+    return null;
+  }
+  const options = STONE_NOTATIONS.map((value) => {
+    const pounds = roundToDecimals(convertToPounds(example, value) % POUNDS_PER_STONE, 1);
+    return { value, label: `${example.stones} st ${formatNumber(pounds)} lb` };
+  });
+  return (
+    <QuestionCard
+      question={`Which weight is “${example.stones}.${example.decimals}”?`}
+      options={options}
+      {...form.getFieldProps('stoneNotation')}
     />
   );
 }

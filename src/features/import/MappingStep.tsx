@@ -8,7 +8,12 @@ import { useProfile } from '../../database/useJournal';
 import type { Mapping } from '../../domain/import/mapping/mapping';
 import { validateMapping } from '../../domain/import/mapping/validateMapping';
 import { ColumnSection } from './ColumnSection';
-import { DateOrderQuestion, ProfileQuestion, UnitQuestion } from './MappingQuestions';
+import {
+  DateOrderQuestion,
+  ProfileQuestion,
+  StoneNotationQuestion,
+  UnitQuestion,
+} from './MappingQuestions';
 import { StepHeader } from './StepHeader';
 import type { LoadedFile } from './useFileImport';
 
@@ -21,7 +26,14 @@ const WEIGH_IN_FIELDS = [
   'note',
   'profile',
 ] as const;
-const INJECTION_FIELDS = ['drug', 'dose', 'site', 'injectionTime', 'injectionNote'] as const;
+const INJECTION_FIELDS = [
+  'drug',
+  'dose',
+  'site',
+  'injectionDate',
+  'injectionTime',
+  'injectionNote',
+] as const;
 
 interface MappingStepProps {
   file: LoadedFile;
@@ -57,6 +69,7 @@ export function MappingStep({ file, onSubmit, onBack }: MappingStepProps): React
       />
       <ProfileQuestion table={table} form={form} />
       <UnitQuestion table={table} form={form} />
+      <StoneNotationQuestion table={table} form={form} />
       <DateOrderQuestion table={table} form={form} />
       <ColumnSection title="Columns" fields={WEIGH_IN_FIELDS} table={table} form={form} />
       {(glp1Mode || mapping.columns.drug !== undefined) && (

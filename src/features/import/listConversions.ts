@@ -74,10 +74,10 @@ export function listConversions(
     return weighInConversions ?? [];
   }
 
-  const { date, time, injectionTime, drug, dose } = mapping.columns;
+  const { date, time, injectionDate, injectionTime, drug, dose } = mapping.columns;
   const { row, record } = injectionExample;
   const timeConversions = listTimeConversions(
-    { date: getCell(row, date), time: getCell(row, injectionTime ?? time) },
+    { date: getCell(row, injectionDate ?? date), time: getCell(row, injectionTime ?? time) },
     { timestamp: record.injectedAt, isDateOnly: record.isDateOnly },
     formatter,
   );

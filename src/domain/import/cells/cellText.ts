@@ -3,7 +3,7 @@ import { FALSE_WORDS, TRUE_WORDS } from '../vocabulary/words';
 
 const MAX_DISPLAY_LENGTH = 40;
 const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
-const NO_VALUE_PATTERN = /^(?:[-–— ]+|null|none|n\/?a)$/i;
+const NO_VALUE_PATTERN = /^(?:[-–— ]+|null|none|#?n\/?a)$/i;
 const NO_TEXT_PATTERN = /^(?:[-–— ]+|null)$/;
 /** The apostrophe with which a CSV export keeps a spreadsheet from evaluating a cell. */
 const FORMULA_GUARD_PATTERN = /^'(?='*[=+\-@\t\r])/;

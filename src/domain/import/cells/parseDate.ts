@@ -36,10 +36,10 @@ const DAY_AND_MONTH_PATTERN = /^(?:\d\d?:[\d:]+\D)?\D*(\d\d?)[-/.\s]+(\d\d?)[-/.
 /** Each pattern captures the three parts of the date, then the rest of the cell. */
 const DATE_FORMATS: { pattern: RegExp; order?: DateOrder | 'ymd' }[] = [
   { pattern: /^(\d{4})[-/. ]+(\d\d?|[a-z]+)[-/. ]+(\d\d?)(?![\d:])(.*)$/, order: 'ymd' },
-  { pattern: /^(\d\d?)[-/. ] ?(\d\d?)[-/. ] ?(\d{4}|\d\d)(?![\d:])(.*)$/ },
+  { pattern: /^(\d\d?)[-/. ] ?(\d\d?)[-/. ][ ']?(\d{4}|\d\d)(?![\d:])(.*)$/ },
   {
     pattern:
-      /^(\d\d?)(?:st|nd|rd|th|er)?[-/. ]*(?:de |of )?([a-z]+)[-/.,' ]*(?:de )?(\d{4}|\d\d)(?![\d:])(.*)$/,
+      /^(\d\d?)(?:st|nd|rd|th|er)?[-/. ]*(?:de |of )?([a-z]+)[-/.,' ]*(?:del? )?(\d{4}|\d\d)(?![\d:])(.*)$/,
     order: 'dmy',
   },
   {

@@ -6,9 +6,13 @@ export const OUNCES_PER_POUND = 16;
 const GRAMS_PER_KG = 1000;
 
 const PLAIN_NUMBER_PATTERN = /^\d+(?:\.\d+)?$/;
-const QUANTITY_PATTERN = /^([-+]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[-+]?\d+)?) *(?:([a-zμ%]+)\.?)?$/;
+/** The decimal mark is a point, a comma or, in Spanish handwriting, an apostrophe. */
+const QUANTITY_PATTERN =
+  /^([-+]?(?:\d+(?:[.,]\d*|'\d\d?)?|[.,]\d+)(?:e[-+]?\d+)?) *(?:([a-zμ%]+)\.?)?$/;
+/** Unicode normalization would turn `1½` into `11⁄2`, so this is replaced first. */
+const HALF_PATTERN = /(?:(\d) ?)?½/;
 const LABELED_STONES_PATTERN =
-  /^(\d+) ?st(?:ones?)?[., ]*(\d+(?:[.,]\d+)?) ?(?:lbs?|pounds?)?(?: (\d+(?:[.,]\d+)?) ?oz)?$/;
+  /^(\d+) ?st(?:ones?)?[., ]*(\d+(?:[.,]\d+)?) ?(?:lbs?\.?|pounds?)?(?: (\d+(?:[.,]\d+)?) ?oz)?$/;
 const STONE_PAIR_PATTERNS = new Map<Unit | undefined, RegExp>([
   ['st', /^(\d+)[ :'/-]+(\d+(?:[.,]\d+)?)$/],
   ['st+lb', /^(\d+)[ :'/.,-]+(\d+(?:[.,]\d+)?)$/],
@@ -20,7 +24,7 @@ export interface Quantity {
 }
 
 function parseNumber(text = '0'): number {
-  return Number(text.replace(',', '.'));
+  return Number(text.replace(/[,']/, '.'));
 }
 
 export function parseUnit(cell: string): Unit | undefined {
@@ -37,7 +41,7 @@ export function parseQuantity(cell: string, defaultUnit?: Unit): Quantity | unde
     return { amount: parseFloat(cell), unit: defaultUnit };
   }
 
-  const text = normalizeCell(cell);
+  const text = normalizeCell(cell.replace(HALF_PATTERN, (_, digit = '0') => `${digit}.5`));
   const stones = LABELED_STONES_PATTERN.exec(text) ?? stonePairPattern?.exec(text);
   if (stones) {
     const pounds = parseNumber(stones[2]) + parseNumber(stones[3]) / OUNCES_PER_POUND;

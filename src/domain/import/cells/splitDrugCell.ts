@@ -1,4 +1,5 @@
-import { parseText } from './cellText';
+import { parseFlag, parseText } from './cellText';
+import { parseQuantity } from './parseQuantity';
 
 /** Does not match a concentration such as `10 mg/ml`. */
 const DOSE_PATTERN = /\(?((?:\d{1,6}(?:[.,]\d{1,6})?|\.\d{1,6}) ?(?:mg|mcg))\b(?! ?\/)\)?/i;
@@ -15,6 +16,11 @@ export function splitDrugCell(cell: string): { drug: string; doseText: string } 
     .trim()
     .replace(/^[-–,:]|[-–,:]$/g, '');
   return { drug: drug.trim(), doseText: match[1] ?? '' };
+}
+
+/** A column titled `Shot` can also hold a counter or a check mark. */
+export function isDrugCell(cell: string): boolean {
+  return parseQuantity(cell) === undefined && parseFlag(cell) === undefined;
 }
 
 export function parseDrugName(cell: string): string {

@@ -1,7 +1,7 @@
 import { parseFlag } from '../cells/cellText';
 import { isBareNumber, parseQuantity, parseUnit } from '../cells/parseQuantity';
 import { parseTime, parseUtcOffset } from '../cells/parseTime';
-import { splitDrugCell } from '../cells/splitDrugCell';
+import { isDrugCell, splitDrugCell } from '../cells/splitDrugCell';
 import { hasRole, type Column } from '../table/columns';
 import { findColumn, listColumns, sampleColumn, type Table } from '../table/table';
 import { toMassUnit, type Unit } from '../vocabulary/unitNames';
@@ -12,10 +12,6 @@ import { findWeightColumn } from './findWeightColumn';
 import type { MappedColumns } from './mapping';
 
 const MAX_SINGLE_ROW_PROFILE_COUNT = 8;
-
-function isText(cell: string): boolean {
-  return parseQuantity(cell) === undefined;
-}
 
 function isMassUnitName(cell: string): boolean {
   return toMassUnit(parseUnit(cell)) !== undefined;
@@ -79,8 +75,8 @@ function findProfileColumn(table: Table): Column | undefined {
   return namesEntries ? undefined : column;
 }
 
-function inferInjectionColumns(table: Table): MappedColumns {
-  const drug = findColumn(table, 'drug', (cell) => isText(cell) && parseFlag(cell) === undefined);
+function inferInjectionColumns(table: Table, date: Column | undefined): MappedColumns {
+  const drug = findColumn(table, 'drug', isDrugCell);
   const dose =
     table.columns.find(({ name, unit }) => name === '' && unit === 'mg') ??
     findColumn(table, 'dose', (cell) => /\d/.test(cell));
@@ -92,6 +88,7 @@ function inferInjectionColumns(table: Table): MappedColumns {
     dose,
     doseUnit: findColumn(table, 'doseUnit', (cell) => !isBareNumber(cell) && !isMassUnitName(cell)),
     site: listColumns(table, 'site')[0],
+    injectionDate: listColumns(table, 'injectionDate').find((column) => column !== date),
     injectionTime: findColumn(table, 'injectionTime', parseTime),
     injectionNote: listColumns(table, 'injectionNote')[0],
     isTaken: findColumn(table, 'isTaken', (cell) => parseFlag(cell) === true),
@@ -118,7 +115,7 @@ export function inferColumns(table: Table): MappedColumns {
     isDeleted: findColumn(table, 'isDeleted'),
     isWeightEstimated: findColumn(table, 'isWeightEstimated'),
     isFatEstimated: findColumn(table, 'isFatEstimated'),
-    ...inferInjectionColumns(table),
+    ...inferInjectionColumns(table, date),
     ...(findPreset(table)?.isTimeOfInjection ? { injectionTime: time } : { time }),
   };
 }

@@ -7,6 +7,9 @@ import { findPreset } from './findPreset';
 import { findUnitColumn, inferColumns } from './inferColumns';
 import type { MappedField, Mapping } from './mapping';
 
+/** Matches the name of `DD/MM/YYYY`, `TT.MM.JJJJ` and `jj/mm/aaaa`. */
+const DAY_FIRST_TITLE_PATTERN = /ddmm|ttmm|jjmmaa/;
+
 /** Reads `#Units: kg` or `Weight log (kg)`. A caption with a number, such as a goal, is ignored. */
 function findCaptionUnit({ captions }: Table): MassUnit | undefined {
   const units = captions
@@ -40,7 +43,7 @@ function inferDateOrder(table: Table, date: Column | undefined): DateOrder | und
   if (provenOrders.size > 0) {
     return provenOrders.size === 1 ? [...provenOrders][0] : undefined;
   }
-  if (date?.name.includes('ddmmyy')) {
+  if (DAY_FIRST_TITLE_PATTERN.test(date?.name ?? '')) {
     return 'dmy';
   }
   return date?.name.includes('mmddyy') ? 'mdy' : findPreset(table)?.dateOrder;
@@ -51,6 +54,7 @@ export function inferMapping(table: Table): Mapping {
   return {
     columns,
     unit: inferUnit(table, columns.weight),
+    stoneNotation: undefined,
     dateOrder: inferDateOrder(table, columns.date),
     profileName: undefined,
   };
@@ -72,6 +76,7 @@ export function assignColumn(
         ...mapping,
         columns: { ...columns, unit: findUnitColumn(table, column) },
         unit: inferUnit(table, column),
+        stoneNotation: undefined,
       };
     case 'profile':
       return { ...mapping, columns, profileName: undefined };

@@ -16,6 +16,8 @@ export type MappedField =
   | 'dose'
   | 'doseUnit'
   | 'site'
+  /** Set only if injections have a date column of their own. */
+  | 'injectionDate'
   | 'injectionTime'
   | 'injectionNote'
   /** Marks the injections that were taken. */
@@ -29,11 +31,16 @@ export type MappedField =
 
 export type MappedColumns = Partial<Record<MappedField, Column>>;
 
+/** `13.5` stones is 13 st 7 lb as `decimal`, and 13 st 5 lb as `pounds`. */
+export const STONE_NOTATIONS = ['decimal', 'pounds'] as const;
+export type StoneNotation = (typeof STONE_NOTATIONS)[number];
+
 /** How to read a table. An undefined choice is one that the file does not settle. */
 export interface Mapping {
   columns: MappedColumns;
   /** The unit of the weights that have none in their own row. */
   unit: MassUnit | undefined;
+  stoneNotation: StoneNotation | undefined;
   dateOrder: DateOrder | undefined;
   /** The value of the profile column whose rows are read. */
   profileName: string | undefined;

@@ -1,7 +1,8 @@
 import type { MappedColumns } from '../mapping/mapping';
-import { getCell, type Row, type Table } from '../table/table';
-import type { CellError } from './cellError';
+import { getCell, sampleColumn, type Row, type Table } from '../table/table';
+import { createCellError, type CellError } from './cellError';
 
+const INTEGER_PATTERN = /^\d+$/;
 const SPLIT_DECIMAL_PATTERN = /^\d+,\d{1,2}$/;
 const EXTRA_CELLS_ERROR: CellError = {
   message: 'It has more cells than the file has columns. A value with a comma needs quotes.',
@@ -17,20 +18,25 @@ export function createRowAligner(
 ): (row: Row) => Row | CellError {
   const columnCount = table.columns.length;
   const hasTrailingDelimiters = table.rows.every(({ cells }) => cells.length > columnCount);
+  const isNoteAfterWeight = weight !== undefined && note?.index === weight.index + 1;
+  const canHaveDecimalsInNotes =
+    isNoteAfterWeight && sampleColumn(table, weight).every((cell) => INTEGER_PATTERN.test(cell));
 
-  function hasSplitWeight(row: Row): boolean {
-    if (!weight || (hasTrailingDelimiters && note?.index !== weight.index + 1)) {
-      return false;
-    }
-    return SPLIT_DECIMAL_PATTERN.test(`${getCell(row, weight)},${row.cells[weight.index + 1]}`);
+  /** Returns the weight cell joined with the next one, if they form a number such as `93,4`. */
+  function findSplitWeight(row: Row): string | undefined {
+    const text = weight && `${getCell(row, weight)},${row.cells[weight.index + 1]}`;
+    return text && SPLIT_DECIMAL_PATTERN.test(text) ? text : undefined;
   }
 
   return (row) => {
     const { rowNumber, cells } = row;
     if (cells.length <= columnCount) {
-      return row;
+      const splitWeight = canHaveDecimalsInNotes && findSplitWeight(row);
+      return splitWeight
+        ? createCellError(splitWeight, 'spans two columns. A value with a comma needs quotes.')
+        : row;
     }
-    if (hasSplitWeight(row)) {
+    if ((isNoteAfterWeight || !hasTrailingDelimiters) && findSplitWeight(row)) {
       return EXTRA_CELLS_ERROR;
     }
     if (cells.slice(columnCount).every((cell) => cell.trim() === '')) {

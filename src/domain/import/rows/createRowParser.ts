@@ -1,8 +1,10 @@
-import { isBlankCell, normalizeCell, parseFlag, parseText } from '../cells/cellText';
+import { isBlankCell, parseFlag, parseText } from '../cells/cellText';
 import { isDateCell } from '../cells/parseDate';
 import type { ImportedInjection, ImportedWeighIn } from '../importedRecords';
 import type { Mapping } from '../mapping/mapping';
+import { parseLabel } from '../table/columns';
 import { getCell, type Row, type Table } from '../table/table';
+import { isMonthTitle } from '../table/tableTitles';
 import { SUMMARY_WORDS } from '../vocabulary/words';
 import { isCellError, type CellError } from './cellError';
 import { createCompositionReader } from './createCompositionReader';
@@ -36,13 +38,13 @@ export function createRowParser(
   }
 
   function isSummaryRow(row: Row): boolean {
-    return SUMMARY_WORDS.has(normalizeCell(getCell(row, columns.date)).replace(':', ''));
+    return SUMMARY_WORDS.has(parseLabel(getCell(row, columns.date)).words[0] ?? '');
   }
 
   /** A day without a weight is no error, but a line that was not split into cells is one. */
   function parseRowWithoutWeight(row: Row): ParsedRow {
     const cell = row.cells.length === 1 ? row.cells.join().trim() : getCell(row, columns.date);
-    return isBlankCell(cell) || isDateCell(cell) || isSummaryRow(row)
+    return isBlankCell(cell) || isDateCell(cell) || isMonthTitle(cell) || isSummaryRow(row)
       ? {}
       : { error: createDateError(cell) };
   }
@@ -52,7 +54,7 @@ export function createRowParser(
     if (!weight) {
       return parseRowWithoutWeight(row);
     }
-    const time = readTimestamp(row, getCell(row, columns.time));
+    const time = readTimestamp(row, getCell(row, columns.date), getCell(row, columns.time));
     if (isCellError(time)) {
       return isSummaryRow(row) ? {} : { error: time };
     }

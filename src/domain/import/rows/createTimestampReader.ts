@@ -7,7 +7,6 @@ import {
   type Timestamp,
   type TimeZone,
 } from '../../dates/timestamp';
-import { isBlankCell } from '../cells/cellText';
 import { parseDate } from '../cells/parseDate';
 import { parseTime, parseUtcOffset, type TimeOfDay } from '../cells/parseTime';
 import { findPreset } from '../mapping/findPreset';
@@ -19,6 +18,7 @@ import { UTC_WORDS } from '../vocabulary/words';
 import { createCellError, type CellError } from './cellError';
 
 const NOON_MS = MS_PER_DAY / 2;
+const DIGIT_PATTERN = /[\d０-９]/;
 const TWO_DIGIT_TEXTS = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, '0'));
 
 export interface TimeContext {
@@ -31,8 +31,12 @@ interface RecordTimestamp {
   isDateOnly: boolean;
 }
 
-/** `timeCell` is used if the date cell of `row` has no time of its own, or midnight. */
-export type ReadTimestamp = (row: Row, timeCell: string) => RecordTimestamp | CellError;
+/** `timeCell` is used if `dateCell` has no time of its own, or midnight. */
+export type ReadTimestamp = (
+  row: Row,
+  dateCell: string,
+  timeCell: string,
+) => RecordTimestamp | CellError;
 
 function formatClockTime(secondOfDay: number): string {
   const hours = TWO_DIGIT_TEXTS[Math.floor(secondOfDay / 3600)];
@@ -83,15 +87,15 @@ export function createTimestampReader(
     };
   }
 
-  return (row, timeCell) => {
-    const dateCell = getCell(row, columns.date);
+  return (row, dateCell, timeCell) => {
     const date = dateOrder
       ? parseDate(dateCell, dateOrder)
       : (parseDate(dateCell, 'dmy') ?? parseDate(dateCell, 'mdy'));
     if (!date) {
       return createDateError(dateCell);
     }
-    const usesTimeCell = !date.time?.secondOfDay && !isBlankCell(timeCell);
+    // A time cell without a digit, such as `morning`, leaves the record date-only.
+    const usesTimeCell = !date.time?.secondOfDay && DIGIT_PATTERN.test(timeCell);
     const time = usesTimeCell ? parseTime(timeCell) : date.time;
     if (usesTimeCell && !time) {
       return createCellError(timeCell, 'isn’t a time of day.');

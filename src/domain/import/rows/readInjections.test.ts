@@ -10,6 +10,9 @@ it.each([
   ['Drug,Dose', 'Wegovy 0.25 mg,0.25'],
   ['Injection', 'Wegovy (0.25mg)'],
   ['Wegovy dose (mg)', '0.25'],
+  ['Wegovy', '0.25 mg'],
+  ['Shot,Wegovy dose', '1,0.25'],
+  ['Präparat,Dosis', 'Wegovy,0.25'],
 ])('reads %s with %s as 0.25 mg of Wegovy', async (titles, cells) => {
   const { injections } = await previewFile([`Date,${titles}`, `2026-03-14,${cells}`]);
 
@@ -43,6 +46,37 @@ it('reads an injection from a table with one metric per row', async () => {
   ]);
 
   expect(injections).toMatchObject([{ drug: 'Zepbound', doseMg: 2.5 }]);
+});
+
+it('reads a dose column for each drug', async () => {
+  const { injections } = await previewFile([
+    'Date,Wegovy (mg),Mounjaro (mg)',
+    '2026-03-14,1.7,',
+    '2026-03-21,,5',
+  ]);
+
+  expect(injections).toMatchObject([
+    { drug: 'Wegovy', doseMg: 1.7 },
+    { drug: 'Mounjaro', doseMg: 5 },
+  ]);
+});
+
+it('fails syringe units under the name of a drug', async () => {
+  const { rowErrors } = await previewFile(['Date,Tirzepatide dose (units)', '2026-03-14,10']);
+
+  expect(rowErrors).toMatchObject([{ message: '“10 units” isn’t a dose in mg.' }]);
+});
+
+it('dates an injection by its own date column', async () => {
+  const preview = await previewFile([
+    'Shot date,Drug,Dose,Weigh-in date,Time,Kg',
+    '2026-03-14,Zepbound,5,2026-03-17,07:05,80',
+  ]);
+
+  expect(preview).toMatchObject({
+    weighIns: [{ measuredAt: '2026-03-17T07:05:00+00:00' }],
+    injections: [{ injectedAt: '2026-03-14T12:00:00+00:00', isDateOnly: true }],
+  });
 });
 
 it('keeps a concentration in the name of the drug', async () => {

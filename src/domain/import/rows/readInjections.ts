@@ -6,8 +6,8 @@ import { appendUnit, parseQuantity } from '../cells/parseQuantity';
 import { parseDrugName, splitDrugCell } from '../cells/splitDrugCell';
 import type { ImportedInjection } from '../importedRecords';
 import type { MappedColumns, MappedField } from '../mapping/mapping';
+import { getDoseUnitName } from '../table/columns';
 import { getCell, type Row } from '../table/table';
-import { SYRINGE_UNIT_WORDS } from '../vocabulary/words';
 import { createCellError, isCellError, type CellError } from './cellError';
 import type { ReadTimestamp } from './createTimestampReader';
 
@@ -44,8 +44,7 @@ function readDrugAndDose(
 ): Pick<ImportedInjection, 'drug' | 'doseMg'> | CellError | undefined {
   const drugCell = getItem('drug');
   const parts = splitDrugCell(drugCell);
-  const unitName =
-    getItem('doseUnit') || dose?.unit || dose?.words.find((word) => SYRINGE_UNIT_WORDS.has(word));
+  const unitName = getItem('doseUnit') || (dose && getDoseUnitName(dose));
   const doseText = isBlankCell(getItem('dose'))
     ? parts.doseText
     : appendUnit(getItem('dose'), unitName);
@@ -82,7 +81,9 @@ function readInjection(
   if (!drugAndDose || isCellError(drugAndDose)) {
     return drugAndDose;
   }
-  const time = readTimestamp(row, getItem(columns.injectionTime ? 'injectionTime' : 'time'));
+  const { date, injectionDate, injectionTime } = columns;
+  const timeCell = getItem(injectionTime || injectionDate ? 'injectionTime' : 'time');
+  const time = readTimestamp(row, getCell(row, injectionDate ?? date), timeCell);
   if (isCellError(time)) {
     return time;
   }

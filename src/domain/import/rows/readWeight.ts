@@ -1,12 +1,21 @@
 import { roundToDecimals } from '../../math';
 import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '../../records/weighIn';
-import { convertFromKg } from '../../weight/units';
+import { convertFromKg, POUNDS_PER_STONE } from '../../weight/units';
 import { isBlankCell, parseFlag } from '../cells/cellText';
-import { convertMassToKg, parseQuantity, parseUnit } from '../cells/parseQuantity';
-import type { Mapping } from '../mapping/mapping';
+import { convertMassToKg, parseQuantity, parseUnit, type Quantity } from '../cells/parseQuantity';
+import type { Mapping, StoneNotation } from '../mapping/mapping';
 import { getCell, type Row } from '../table/table';
 import { toMassUnit, type MassUnit } from '../vocabulary/unitNames';
 import { createCellError, type CellError } from './cellError';
+
+const DECIMAL_PATTERN = /^(\d+)[.,](\d+)/;
+
+/** A weight such as `13.5` stones, whose meaning depends on the StoneNotation. */
+export interface DottedStones {
+  stones: number;
+  /** Text, because `13.1` and `13.10` differ as pounds. */
+  decimals: string;
+}
 
 interface Weight {
   weightKg: number;
@@ -19,6 +28,29 @@ function formatLimit(limitKg: number, fileUnit: MassUnit): string {
   return `${roundToDecimals(convertFromKg(limitKg, unit), 1)} ${unit}`;
 }
 
+/** Reads the weight cell in its own unit, else in that of its row, else in that of `mapping`. */
+export function readWeightQuantity(row: Row, { columns, unit }: Mapping): Quantity | undefined {
+  const unitCell = getCell(row, columns.unit);
+  const defaultUnit = isBlankCell(unitCell) ? unit : parseUnit(unitCell);
+  return parseQuantity(getCell(row, columns.weight), defaultUnit);
+}
+
+export function readDottedStones(row: Row, mapping: Mapping): DottedStones | undefined {
+  const match =
+    readWeightQuantity(row, mapping)?.unit === 'st' &&
+    DECIMAL_PATTERN.exec(getCell(row, mapping.columns.weight));
+  return match ? { stones: Number(match[1]), decimals: match[2] ?? '' } : undefined;
+}
+
+export function convertToPounds(
+  { stones, decimals }: DottedStones,
+  notation: StoneNotation,
+): number {
+  return notation === 'pounds'
+    ? stones * POUNDS_PER_STONE + Number(decimals)
+    : Number(`${stones}.${decimals}`) * POUNDS_PER_STONE;
+}
+
 /** Returns undefined if `row` has no measured weight. */
 export function readWeight(row: Row, mapping: Mapping): Weight | CellError | undefined {
   const { columns } = mapping;
@@ -26,14 +58,16 @@ export function readWeight(row: Row, mapping: Mapping): Weight | CellError | und
   if (isBlankCell(cell) || parseFlag(getCell(row, columns.isWeightEstimated))) {
     return undefined;
   }
-  const unitCell = getCell(row, columns.unit);
-  const quantity = parseQuantity(cell, isBlankCell(unitCell) ? mapping.unit : parseUnit(unitCell));
+  const stones = mapping.stoneNotation === 'pounds' && readDottedStones(row, mapping);
+  const quantity = stones
+    ? { amount: convertToPounds(stones, 'pounds'), unit: 'lb' }
+    : readWeightQuantity(row, mapping);
   if (quantity?.amount === 0) {
     return undefined;
   }
   const unit = toMassUnit(quantity?.unit);
   if (!quantity || !unit) {
-    return createCellError(`${cell} ${unitCell}`.trim(), 'isn’t a weight.');
+    return createCellError(`${cell} ${getCell(row, columns.unit)}`.trim(), 'isn’t a weight.');
   }
 
   const weightKg = convertMassToKg(quantity.amount, unit);

@@ -1,7 +1,7 @@
 import { normalizeCell } from '../cells/cellText';
 import { COLUMN_NAMES, type ColumnRole } from '../vocabulary/columnNames';
 import { UNIT_BY_NAME, type Unit } from '../vocabulary/unitNames';
-import { FILLER_WORDS } from '../vocabulary/words';
+import { FILLER_WORDS, SYRINGE_UNIT_WORDS } from '../vocabulary/words';
 
 const MAX_TITLE_LENGTH = 200;
 const NAMESPACE_PATTERN = /^(?:hkquantitytypeidentifier|com\.[\w.]+\.)/i;
@@ -66,6 +66,10 @@ export function getNameRank({ name, coreName }: Label, role: ColumnRole): number
 
 export function hasRole(label: Label, ...roles: ColumnRole[]): boolean {
   return roles.some((role) => getNameRank(label, role) >= 0);
+}
+
+export function getDoseUnitName({ unit, words }: Label): string | undefined {
+  return unit ?? words.find((word) => SYRINGE_UNIT_WORDS.has(word));
 }
 
 export function hasWordFrom({ words }: Label, wordSet: ReadonlySet<string>): boolean {

@@ -44,6 +44,14 @@ function joinDateColumns(table: Table): Table {
     : table;
 }
 
+/** A two-digit year comes last, unless the title is like `Date (YY/MM/DD)`. */
+function expandLeadingYears(table: Table): Table {
+  const column = table.columns.find(({ words }) => words.join(' ').endsWith(' yy mm dd'));
+  return column
+    ? joinColumns(table, [column], 'Date', ([cell = '']) => cell.replace(/^\d\d\D/, '20$&'))
+    : table;
+}
+
 function joinMeridiemColumn(table: Table): Table {
   const meridiem = findColumn(table, 'meridiem');
   const time = meridiem && findColumn(table, 'time', (cell) => /\d$/.test(cell));
@@ -116,6 +124,7 @@ function distributeDateRows(table: Table): Table {
 const RESHAPING_STEPS = [
   distributeDateRows,
   joinDateColumns,
+  expandLeadingYears,
   joinMeridiemColumn,
   pivotMetrics,
   addDrugFromTitle,

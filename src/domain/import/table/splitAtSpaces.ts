@@ -3,7 +3,8 @@ import { parseQuantity, parseUnit } from '../cells/parseQuantity';
 import { hasRole, parseLabel } from './columns';
 
 const MAX_DATE_WORD_COUNT = 7;
-const SEPARATOR_PATTERN = /^[-–—:=]$/;
+const SEPARATOR_PATTERN = /^(?:[-–—:=•*→]|[-=]>)?$/;
+const YEAR_PATTERN = /^20\d\d$/;
 const DECIMAL_PATTERN = /^\d+\.\d+$/;
 
 function isTextWord(word: string): boolean {
@@ -34,10 +35,11 @@ export function splitAtSpaces(line: string): string[] {
     if (index < dateWordCount || parseUnit(word)) {
       return true;
     }
-    // A time stays in the cell of its date, so its title stays with that of the date.
-    return dateWordCount === 0
-      ? index === 1 && hasRole(parseLabel(word), 'time')
-      : index > dateWordCount && isTextWord(word) && isTextWord(words[index - 1] ?? '');
+    if (dateWordCount > 0) {
+      return index > dateWordCount && isTextWord(word) && isTextWord(words[index - 1] ?? '');
+    }
+    // `Date Time` titles one column, and `March 2026` is one caption.
+    return (index === 1 && hasRole(parseLabel(word), 'time')) || YEAR_PATTERN.test(word);
   }
 
   const cells: string[] = [];

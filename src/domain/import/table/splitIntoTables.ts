@@ -1,6 +1,7 @@
 import { isDateCell } from '../cells/parseDate';
 import { parseQuantity, parseUnit } from '../cells/parseQuantity';
 import { MAX_COLUMN_COUNT } from '../refusals';
+import type { Unit } from '../vocabulary/unitNames';
 import { createColumn, hasRole, parseLabel } from './columns';
 import { listFilledCells, type Row, type Table } from './table';
 
@@ -33,8 +34,18 @@ function isTitleRow(row: Row | undefined): boolean {
   return row !== undefined && listFilledCells(row).length === 1 && isTextRow(row);
 }
 
+/** Reads `kg`, `(kg)` or `in kg`. */
+function parseUnitTitle(cell: string): Unit | undefined {
+  const { coreName, unit } = parseLabel(cell);
+  return coreName === '' ? unit : undefined;
+}
+
 function isUnitRow(row: Row | undefined): boolean {
-  return row !== undefined && isTextRow(row) && listFilledCells(row).some(parseUnit);
+  return row !== undefined && isTextRow(row) && listFilledCells(row).some(parseUnitTitle);
+}
+
+function isFreeText(cell: string): boolean {
+  return cell !== '' && !parseQuantity(cell) && !parseUnit(cell);
 }
 
 function createTable(captionRows: Row[], titles: readonly string[], bodyRows: Row[]): Table {
@@ -42,7 +53,7 @@ function createTable(captionRows: Row[], titles: readonly string[], bodyRows: Ro
   return {
     captions: captionRows.slice(-MAX_CAPTION_COUNT).map((row) => listFilledCells(row).join(' ')),
     columns: titles.slice(0, MAX_COLUMN_COUNT).map((title, index) => {
-      const unit = parseUnit(unitRow?.cells[index]?.trim() ?? '');
+      const unit = parseUnitTitle(unitRow?.cells[index] ?? '');
       return createColumn(unit ? `${title} (${unit})` : title, index);
     }),
     rows: bodyRows.filter(
@@ -66,8 +77,12 @@ function findTableByContent(rows: readonly Row[]): Table[] {
     return [createTable(rows.slice(0, headerIndex), header.cells, rows.slice(headerIndex + 1))];
   }
   const bodyIndex = rows.findIndex((row) => !isTextRow(row));
+  const bodyRows = rows.slice(bodyIndex);
   const titles = dataRow.cells.map(() => '');
-  return [createTable(rows.slice(0, bodyIndex), titles, rows.slice(bodyIndex))];
+  if (bodyRows.some(({ cells }) => isFreeText(cells[titles.length]?.trim() ?? ''))) {
+    titles.push('Note');
+  }
+  return [createTable(rows.slice(0, bodyIndex), titles, bodyRows)];
 }
 
 /** Distinguishes a further header from a text row such as `Week 2,,Start` inside a table. */

@@ -30,8 +30,13 @@ export function addMetricFromTitle(table: Table): Table {
   return isNamedByTitle && !findMetricColumn(table) ? prependTitleColumn(table, 'Metric') : table;
 }
 
+/** True for `March` and `March 2026`. */
+export function isMonthTitle(title: string): boolean {
+  return MONTH_BY_NAME.has(parseLabel(title.replace(/ \d{4}$/, '')).name);
+}
+
 function isPeriodTitle(title: string): boolean {
-  return /\d{4}/.test(title) || MONTH_BY_NAME.has(parseLabel(title).name);
+  return /\d{4}/.test(title) || isMonthTitle(title);
 }
 
 /** Weight tables under different titles can belong to different people, so the user chooses. */

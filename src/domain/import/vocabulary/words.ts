@@ -6,7 +6,8 @@ function createWordSet(words: string): ReadonlySet<string> {
 export const FILLER_WORDS = createWordSet(
   `in of the my at on recorded measured measurement measurements logged log entry record reading
   actual current scale value local utc gmt iso unix seconds ms millis nanos yyyy yy mm dd hh ss
-  der messung en de du la mesure del medicion van meting`,
+  jjjj jj aaaa tt
+  der messung aktuell aktuelles en de du la mesure actuel del medicion van meting huidig`,
 );
 
 export const WEIGHT_WORDS = createWordSet('weight bodyweight gewicht poids peso');
@@ -18,7 +19,8 @@ export const NON_MEASUREMENT_WORDS = createWordSet(
   `goal goals target targets plan plans planned schedule schedules scheduled reminder reminders
   milestone milestones trend trends forecast projected projection predicted expected ideal optimal
   settings preferences inventory exercise exercises workout workouts sets food foods meals
-  ziel objectif cible tendance objetivo meta tendencia doel`,
+  desired dream ziel soll wunsch geplantes prognose objectif cible tendance vise souhaite prevu
+  theorique objetivo meta tendencia deseado esperado previsto doel streef gewenst verwacht ideaal`,
 );
 
 /** Mark a column that is computed from the weight, or is a part of it. */
@@ -27,8 +29,13 @@ export const DERIVED_WEIGHT_WORDS = createWordSet(
   rolling smoothed min max minimum maximum lowest highest start starting initial previous last
   standard control level lean fat free muscle bone water protein lifted unit units id date time
   interpolated estimated
-  differenz anderung perte variation moyen cambio perdido inicial medio promedio minimo
-  maximo verschil gemiddeld durchschnittliches minimales maximales minimal maximal`,
+  differenz anderung veranderung verloren verlust abnahme abgenommen zunahme vorwoche durchschnitt
+  durchschnittliches minimales maximales minimal maximal fett muskeln knochen wasser
+  perte perdu perdre pris restant ecart evolution variation moyen depart precedent grasse graisse
+  musculaire osseux eau
+  cambio perdido perdida perder ganado restante diferencia variacion inicial anterior medio promedio
+  minimo maximo grasa graso magro muscular oseo agua
+  verschil verlies afgevallen aangekomen kwijt begin vorig gemiddeld vet spieren botten`,
 );
 
 /** Mark a date that is not the date of the measurement. */
@@ -40,9 +47,10 @@ export const OTHER_DATE_WORDS = createWordSet(
 /** Dose units that cannot be converted to mg without the concentration. */
 export const SYRINGE_UNIT_WORDS = createWordSet('unit units iu ml click clicks');
 
-/** Stand in place of the date in a row that summarizes the rows above it. */
+/** Start the date cell of a summary row. */
 export const SUMMARY_WORDS = createWordSet(
-  'total totals sum average mean summe gesamt durchschnitt moyenne promedio totaal gemiddelde',
+  `total totals sum average mean goal target summe gesamt durchschnitt ziel moyenne objectif
+  promedio objetivo totaal gemiddelde doel`,
 );
 
 export const TRUE_WORDS = createWordSet('true yes y x 1 ✓ ✔ ✅ ja oui si wahr vrai taken done');
