@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { compareTimestamps, createTimestampAtInstant } from '../src/domain/dates/timestamp';
 import { buildImportPreview, type ImportPreview } from '../src/domain/import/buildImportPreview';
 import { DATE_ORDERS } from '../src/domain/import/cells/parseDate';
-import { STONE_NOTATIONS } from '../src/domain/import/mapping/mapping';
+import { STONE_NOTATIONS } from '../src/domain/import/cells/parseDottedStones';
 import { listProfileNames, validateMapping } from '../src/domain/import/mapping/validateMapping';
 import { readImportFile } from '../src/domain/import/readImportFile';
 import { WEIGHT_UNITS } from '../src/domain/weight/units';

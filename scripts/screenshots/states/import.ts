@@ -60,7 +60,20 @@ export const SCREEN_STATES: ScreenState[] = [
   defineFileState('preview-shots', readFixture('shotsy-uk.csv'), 'shots ready'),
   { ...defineFileState('preview-errors', INVALID_ROWS_CSV, 'weigh-ins ready'), height: 1500 },
   defineFileState('all-errors', INVALID_ROWS_CSV, 'Row 10', /^See all/),
-  defineFileState('no-valid-rows', 'Date,Weight (kg)\n14/03,91.4', 'Nothing new'),
+  defineFileState('no-valid-rows', 'Date,Weight (kg)\n14/03,91.4', 'Nothing to import'),
+  {
+    ...defineFileState('columns', readFixture('shotsy-uk.csv'), 'Shot columns', 'Change columns'),
+    height: 1300,
+  },
+  {
+    name: 'save-failed',
+    scenario: 'empty',
+    reachState: async (page) => {
+      await chooseFile(page, SCALE_CSV);
+      await page.evaluate(() => window.previewServices.sqlFaults.failNextWrite());
+      await pressButtons(page, /^Import 412/);
+    },
+  },
   defineFileState('result', SCALE_CSV, 'weigh-ins imported', /^Import 412/),
   defineFileState(
     'nothing-new',

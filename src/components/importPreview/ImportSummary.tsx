@@ -25,12 +25,14 @@ export function ImportSummary({ sourceName, records, errorCount }: ImportSummary
   const formatter = useFormatter();
   const rangeText = useMemo(() => formatRecordRange(records, formatter), [formatter, records]);
   const newCount = records.weighIns.length + records.injections.length;
+  const emptyTitle =
+    errorCount && records.duplicateCount === 0 ? 'Nothing to import' : 'Nothing new';
 
   return (
     <>
       <ScreenHeading
         overline={rangeText ? `${sourceName} · ${preventBreaksInDates(rangeText)}` : sourceName}
-        title={newCount > 0 ? `${formatRecordCounts(records, formatter)} ready` : 'Nothing new'}
+        title={newCount > 0 ? `${formatRecordCounts(records, formatter)} ready` : emptyTitle}
       />
       <Card>
         <ImportChart weighIns={records.weighIns} />

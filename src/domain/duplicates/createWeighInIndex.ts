@@ -31,6 +31,13 @@ function createEntry<Item extends ComparableWeighIn>(weighIn: Item): Entry<Item>
   };
 }
 
+function isMatch(first: Entry<unknown>, second: Entry<unknown>): boolean {
+  return (
+    Math.abs(first.hundredths - second.hundredths) <= TOLERANCE_HUNDREDTHS &&
+    isSameTime(first.time, second.time)
+  );
+}
+
 function getBucketKey(day: EpochDay, hundredths: number): number {
   return day * BUCKETS_PER_DAY + Math.floor(hundredths / 100);
 }
@@ -51,18 +58,15 @@ export function createWeighInIndex<Item extends ComparableWeighIn>(
     }
   }
 
-  function findMatch({ weighIn, time, hundredths }: Entry<ComparableWeighIn>): Item | undefined {
+  function findMatch(candidate: Entry<ComparableWeighIn>): Item | undefined {
+    const { weighIn, time, hundredths } = candidate;
     if (weighIn.externalId !== undefined && weighInByExternalId.has(weighIn.externalId)) {
       return weighInByExternalId.get(weighIn.externalId);
     }
-    const isMatch = (entry: Entry<Item>): boolean =>
-      Math.abs(entry.hundredths - hundredths) <= TOLERANCE_HUNDREDTHS &&
-      isSameTime(entry.time, time);
-
     for (const day of listIndexDays(time)) {
       const lastKey = getBucketKey(day, hundredths + TOLERANCE_HUNDREDTHS);
       for (let key = getBucketKey(day, hundredths - TOLERANCE_HUNDREDTHS); key <= lastKey; key++) {
-        const match = buckets.get(key)?.find(isMatch);
+        const match = buckets.get(key)?.find((entry) => isMatch(entry, candidate));
         if (match) {
           return match.weighIn;
         }

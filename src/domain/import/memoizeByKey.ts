@@ -2,9 +2,12 @@
 export function memoizeByKey<Key, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {
   const valueByKey = new Map<Key, Value>();
   return (key) => {
-    if (!valueByKey.has(key)) {
-      valueByKey.set(key, computeValue(key));
+    const cachedValue = valueByKey.get(key);
+    if (cachedValue !== undefined || valueByKey.has(key)) {
+      return cachedValue as Value;
     }
-    return valueByKey.get(key) as Value;
+    const value = computeValue(key);
+    valueByKey.set(key, value);
+    return value;
   };
 }

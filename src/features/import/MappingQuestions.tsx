@@ -8,18 +8,17 @@ import { useOptionPicker } from '../../components/sheets/useOptionPicker';
 import { Text } from '../../components/Text';
 import { WEIGHT_UNIT_OPTIONS } from '../../domain/forms/weightInput';
 import { DATE_ORDERS, parseDate } from '../../domain/import/cells/parseDate';
-import { STONE_NOTATIONS, type Mapping } from '../../domain/import/mapping/mapping';
+import { getRemainderPounds, STONE_NOTATIONS } from '../../domain/import/cells/parseDottedStones';
+import type { Mapping } from '../../domain/import/mapping/mapping';
 import {
   findAmbiguousDate,
   findAmbiguousStones,
   findWeightWithoutUnit,
   listProfileNames,
 } from '../../domain/import/mapping/validateMapping';
-import { convertToPounds } from '../../domain/import/rows/readWeight';
 import type { Table } from '../../domain/import/table/table';
 import type { MassUnit } from '../../domain/import/vocabulary/unitNames';
 import { roundToDecimals } from '../../domain/math';
-import { POUNDS_PER_STONE } from '../../domain/weight/units';
 import { useFormatter } from '../../services/useFormatter';
 
 const MAX_SEGMENT_COUNT = 3;
@@ -91,7 +90,7 @@ export function StoneNotationQuestion({ table, form }: MappingFormProps): ReactN
     return null;
   }
   const options = STONE_NOTATIONS.map((value) => {
-    const pounds = roundToDecimals(convertToPounds(example, value) % POUNDS_PER_STONE, 1);
+    const pounds = roundToDecimals(getRemainderPounds(example, value), 1);
     return { value, label: `${example.stones} st ${formatNumber(pounds)} lb` };
   });
   return (

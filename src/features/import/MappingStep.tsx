@@ -50,7 +50,7 @@ export function MappingStep({ file, onSubmit, onBack }: MappingStepProps): React
     validateValues: (values) => validateMapping(table, values),
     onSubmit,
   });
-  const footerError = form.hasErrors ? 'Answer the questions above first.' : undefined;
+  const footerError = form.hasErrors ? 'Answer the questions first.' : undefined;
 
   return (
     <Screen

@@ -51,7 +51,7 @@ export function OmissionSection({ preview }: { preview: ImportPreview }): ReactN
         {invalidCompositionCount > 0 && (
           <OmissionRow
             icon={Percent}
-            title={`Body fat or lean mass in ${formatCount(invalidCompositionCount, 'row')}`}
+            title={`Body fat or lean mass in ${formatCount(invalidCompositionCount, 'row').replace(' ', '\u00a0')}`}
             message="The value is out of range or unclear. The weight is still imported."
           />
         )}

@@ -5,6 +5,7 @@ import type { ImportPreview } from '../../domain/import/buildImportPreview';
 import { appendUnit } from '../../domain/import/cells/parseQuantity';
 import type { Mapping } from '../../domain/import/mapping/mapping';
 import { getCell } from '../../domain/import/table/table';
+import { toMassUnit } from '../../domain/import/vocabulary/unitNames';
 
 /** One value as the file writes it and as the journal will show it. */
 export interface Conversion {
@@ -48,7 +49,7 @@ function listWeighInConversions(
   if (bodyFatPct !== undefined) {
     conversions.push({
       label: 'Body fat',
-      source: appendUnit(getCell(row, columns.bodyFat), columns.bodyFat?.unit),
+      source: appendUnit(getCell(row, columns.bodyFat), toMassUnit(columns.bodyFat?.unit)),
       result: `${formatter.formatDecimal(bodyFatPct, 1)}%`,
     });
   }

@@ -10,7 +10,7 @@ const PLAIN_NUMBER_PATTERN = /^\d+(?:\.\d+)?$/;
 const QUANTITY_PATTERN =
   /^([-+]?(?:\d+(?:[.,]\d*|'\d\d?)?|[.,]\d+)(?:e[-+]?\d+)?) *(?:([a-zμ%]+)\.?)?$/;
 /** Unicode normalization would turn `1½` into `11⁄2`, so this is replaced first. */
-const HALF_PATTERN = /(?:(\d) ?)?½/;
+const HALF_PATTERN = /(\d) ?½/;
 const LABELED_STONES_PATTERN =
   /^(\d+) ?st(?:ones?)?[., ]*(\d+(?:[.,]\d+)?) ?(?:lbs?\.?|pounds?)?(?: (\d+(?:[.,]\d+)?) ?oz)?$/;
 const STONE_PAIR_PATTERNS = new Map<Unit | undefined, RegExp>([
@@ -24,7 +24,7 @@ export interface Quantity {
 }
 
 function parseNumber(text = '0'): number {
-  return Number(text.replace(/[,']/, '.'));
+  return Number(text.replace(',', '.').replace("'", '.'));
 }
 
 export function parseUnit(cell: string): Unit | undefined {
@@ -41,7 +41,7 @@ export function parseQuantity(cell: string, defaultUnit?: Unit): Quantity | unde
     return { amount: parseFloat(cell), unit: defaultUnit };
   }
 
-  const text = normalizeCell(cell.replace(HALF_PATTERN, (_, digit = '0') => `${digit}.5`));
+  const text = normalizeCell(cell.replace(HALF_PATTERN, '$1.5'));
   const stones = LABELED_STONES_PATTERN.exec(text) ?? stonePairPattern?.exec(text);
   if (stones) {
     const pounds = parseNumber(stones[2]) + parseNumber(stones[3]) / OUNCES_PER_POUND;

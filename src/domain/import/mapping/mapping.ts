@@ -1,6 +1,9 @@
+import { isBlankCell } from '../cells/cellText';
 import type { DateOrder } from '../cells/parseDate';
+import type { StoneNotation } from '../cells/parseDottedStones';
+import { parseUnit } from '../cells/parseQuantity';
 import type { Column } from '../table/columns';
-import type { MassUnit } from '../vocabulary/unitNames';
+import type { MassUnit, Unit } from '../vocabulary/unitNames';
 
 export type MappedField =
   | 'date'
@@ -31,10 +34,6 @@ export type MappedField =
 
 export type MappedColumns = Partial<Record<MappedField, Column>>;
 
-/** `13.5` stones is 13 st 7 lb as `decimal`, and 13 st 5 lb as `pounds`. */
-export const STONE_NOTATIONS = ['decimal', 'pounds'] as const;
-export type StoneNotation = (typeof STONE_NOTATIONS)[number];
-
 /** How to read a table. An undefined choice is one that the file does not settle. */
 export interface Mapping {
   columns: MappedColumns;
@@ -44,4 +43,9 @@ export interface Mapping {
   dateOrder: DateOrder | undefined;
   /** The value of the profile column whose rows are read. */
   profileName: string | undefined;
+}
+
+/** Returns the unit of a weight that has none in its own cell. */
+export function getDefaultUnit(unitCell: string, mapping: Mapping): Unit | undefined {
+  return isBlankCell(unitCell) ? mapping.unit : parseUnit(unitCell);
 }

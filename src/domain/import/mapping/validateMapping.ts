@@ -1,12 +1,14 @@
 import type { FormErrors } from '../../forms/FormErrors';
 import { isBlankCell } from '../cells/cellText';
 import { parseDate, readDayAndMonth } from '../cells/parseDate';
+import { parseDottedStones, type DottedStones } from '../cells/parseDottedStones';
 import { parseQuantity } from '../cells/parseQuantity';
-import { readDottedStones, readWeightQuantity, type DottedStones } from '../rows/readWeight';
+import { memoizeByKey } from '../memoizeByKey';
 import type { Column } from '../table/columns';
-import { getCell, type Table } from '../table/table';
-import type { MappedColumns, Mapping } from './mapping';
+import { getCell, sampleColumn, type Table } from '../table/table';
+import { getDefaultUnit, type MappedColumns, type Mapping } from './mapping';
 
+const STONE_UNIT_PATTERN = /st/i;
 const POUNDS_PATTERN = /^(?:0?\d|1[0-3])$/;
 
 function isAmbiguousDate(cell: string): boolean {
@@ -29,13 +31,13 @@ export function findAmbiguousDate({ rows }: Table, columns: MappedColumns): stri
 
 /** Returns the first weight that has no unit in its own row. */
 export function findWeightWithoutUnit({ rows }: Table, columns: MappedColumns): string | undefined {
-  const unlabeledRow = rows.find((row) => {
-    if (!isBlankCell(getCell(row, columns.unit))) {
-      return false;
-    }
-    const quantity = parseQuantity(getCell(row, columns.weight));
+  const isBareWeight = memoizeByKey((cell: string) => {
+    const quantity = parseQuantity(cell);
     return quantity && quantity.amount > 0 && !quantity.unit;
   });
+  const unlabeledRow = rows.find(
+    (row) => isBlankCell(getCell(row, columns.unit)) && isBareWeight(getCell(row, columns.weight)),
+  );
   return unlabeledRow && getCell(unlabeledRow, columns.weight);
 }
 
@@ -43,12 +45,16 @@ export function findWeightWithoutUnit({ rows }: Table, columns: MappedColumns): 
  * Returns the first weight such as `13.5` stones. One such as `13.57`, whose decimals cannot be
  * pounds, proves decimal notation for the whole table.
  */
-export function findAmbiguousStones({ rows }: Table, mapping: Mapping): DottedStones | undefined {
-  const firstRow = rows.find((row) => parseQuantity(getCell(row, mapping.columns.weight))?.amount);
-  if (!firstRow || readWeightQuantity(firstRow, mapping)?.unit !== 'st') {
+export function findAmbiguousStones(table: Table, mapping: Mapping): DottedStones | undefined {
+  const { weight, unit } = mapping.columns;
+  const samples = [weight, unit].flatMap((column) => sampleColumn(table, column));
+  if (mapping.unit !== 'st' && !samples.some((cell) => STONE_UNIT_PATTERN.test(cell))) {
     return undefined;
   }
-  const weights = rows.flatMap((row) => readDottedStones(row, mapping) ?? []);
+  const weights = table.rows.flatMap((row) => {
+    const defaultUnit = getDefaultUnit(getCell(row, unit), mapping);
+    return parseDottedStones(getCell(row, weight), defaultUnit) ?? [];
+  });
   return weights.every(({ decimals }) => POUNDS_PATTERN.test(decimals))
     ? weights.find(({ decimals }) => Number(decimals) > 0)
     : undefined;

@@ -3,6 +3,7 @@ import { MAX_BODY_FAT_PCT, MIN_BODY_FAT_PCT } from '../../records/weighIn';
 import { isBlankCell, parseFlag } from '../cells/cellText';
 import { convertMassToKg, parseQuantity, type Quantity } from '../cells/parseQuantity';
 import type { MappedColumns } from '../mapping/mapping';
+import { memoizeByKey } from '../memoizeByKey';
 import { hasRole } from '../table/columns';
 import { getCell, sampleColumn, type Row, type Table } from '../table/table';
 import { toMassUnit, type Unit } from '../vocabulary/unitNames';
@@ -19,8 +20,12 @@ interface Composition {
 
 type ReadComposition = (row: Row, weightKg: number, weightUnit: Unit | undefined) => Composition;
 
-function readQuantity(cell: string, defaultUnit: Unit | undefined): Quantity | undefined {
-  return isBlankCell(cell) ? NO_VALUE : parseQuantity(cell, defaultUnit);
+/** Parses each distinct cell once, since a long history repeats the same values. */
+function createQuantityReader(): typeof parseQuantity {
+  const getParser = memoizeByKey((unit: Unit | undefined) =>
+    memoizeByKey((cell: string) => (isBlankCell(cell) ? NO_VALUE : parseQuantity(cell, unit))),
+  );
+  return (cell, defaultUnit) => (cell === '' ? NO_VALUE : getParser(defaultUnit)(cell));
 }
 
 function toLeanKg({ amount, unit }: Quantity, weightKg: number): number | undefined {
@@ -30,6 +35,7 @@ function toLeanKg({ amount, unit }: Quantity, weightKg: number): number | undefi
 }
 
 export function createCompositionReader(table: Table, columns: MappedColumns): ReadComposition {
+  const readQuantity = createQuantityReader();
   const isFatMass = columns.bodyFat !== undefined && hasRole(columns.bodyFat, 'fatMass');
   const fatAmounts = sampleColumn(table, columns.bodyFat).flatMap(
     (cell) => parseQuantity(cell)?.amount || [],

@@ -10,8 +10,8 @@ import { isCellError, type CellError } from './cellError';
 import { createCompositionReader } from './createCompositionReader';
 import { createRowAligner } from './createRowAligner';
 import { createDateError, createTimestampReader, type TimeContext } from './createTimestampReader';
+import { createWeightReader } from './createWeightReader';
 import { readInjections } from './readInjections';
-import { readWeight } from './readWeight';
 
 /** A row can hold a weigh-in and injections, and one of them can fail without the others. */
 interface ParsedRow {
@@ -29,6 +29,7 @@ export function createRowParser(
   const { columns, profileName } = mapping;
   const alignRow = createRowAligner(table, columns);
   const readTimestamp = createTimestampReader(table, mapping, context);
+  const readWeight = createWeightReader(mapping);
   const readComposition = createCompositionReader(table, columns);
 
   function isExcluded(row: Row): boolean {
@@ -50,7 +51,7 @@ export function createRowParser(
   }
 
   function parseWeighIn(row: Row): ParsedRow {
-    const weight = readWeight(row, mapping);
+    const weight = readWeight(row);
     if (!weight) {
       return parseRowWithoutWeight(row);
     }
@@ -88,6 +89,9 @@ export function createRowParser(
       return {};
     }
     const parsedRow = parseWeighIn(row);
+    if (!columns.drug) {
+      return parsedRow;
+    }
     for (const result of readInjections(row, columns, readTimestamp)) {
       if (isCellError(result)) {
         parsedRow.error ??= result;

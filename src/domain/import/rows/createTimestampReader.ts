@@ -54,6 +54,7 @@ export function createTimestampReader(
   const isUtc =
     findPreset(table)?.isUtc ||
     [columns.date, columns.time].some((column) => column && hasWordFrom(column, UTC_WORDS));
+  const getTime = memoizeByKey(parseTime);
   const getLocalDate = memoizeByKey(toLocalDate);
   const getOffsetText = memoizeByKey(formatUtcOffset);
   const getOffsetMinutes = memoizeByKey(parseUtcOffset);
@@ -96,7 +97,7 @@ export function createTimestampReader(
     }
     // A time cell without a digit, such as `morning`, leaves the record date-only.
     const usesTimeCell = !date.time?.secondOfDay && DIGIT_PATTERN.test(timeCell);
-    const time = usesTimeCell ? parseTime(timeCell) : date.time;
+    const time = usesTimeCell ? getTime(timeCell) : date.time;
     if (usesTimeCell && !time) {
       return createCellError(timeCell, 'isn’t a time of day.');
     }

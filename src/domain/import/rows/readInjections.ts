@@ -104,7 +104,7 @@ export function readInjections(
   readTimestamp: ReadTimestamp,
 ): (ImportedInjection | CellError)[] {
   const drugCell = getCell(row, columns.drug);
-  if (!columns.drug || (isBlankCell(drugCell) && isBlankCell(getCell(row, columns.dose)))) {
+  if (isBlankCell(drugCell) && isBlankCell(getCell(row, columns.dose))) {
     return [];
   }
   const drugs = drugCell.split(ITEM_SEPARATOR_PATTERN);

@@ -33,7 +33,7 @@ function createInjectionCells(row: Row, productColumns: readonly ProductColumn[]
   ];
 }
 
-/** Replaces the dose columns that name a drug, as `Wegovy (mg)` does, with drug and dose columns. */
+/** Replaces columns that name a drug, as `Wegovy (mg)` does, with a drug and a dose column. */
 export function addDrugFromTitle(table: Table): Table {
   const productColumns = table.columns.flatMap((column) => parseProductColumn(table, column) ?? []);
   if (productColumns.length === 0 || findColumn(table, 'drug', isDrugCell)) {

@@ -53,9 +53,10 @@ export function parseLabel(text: string): Label {
   };
 }
 
-export function createColumn(title: string, index: number): Column {
-  const label = parseLabel(title);
-  return { ...label, index, title: label.title || `Column ${index + 1}` };
+/** Uses no spread, which gives each column its own hidden class in V8 and slows every getCell. */
+export function createColumn(text: string, index: number): Column {
+  const { title, words, name, coreName, unit } = parseLabel(text);
+  return { index, title: title || `Column ${index + 1}`, words, name, coreName, unit };
 }
 
 /** Returns the position of `label` among the names of `role`, or -1. */

@@ -106,10 +106,11 @@ export function pivotMetrics(table: Table): Table {
     columns: [...METRIC_TITLES, 'Dose', ...keptTitles].map(createColumn),
     rows: table.rows.map((row) => ({
       rowNumber: row.rowNumber,
-      cells: (cellsByWeightRow.get(row) ?? EMPTY_METRIC_CELLS).concat(
+      cells: [
+        ...(cellsByWeightRow.get(row) ?? EMPTY_METRIC_CELLS),
         doseNames.includes(getCell(row, metricColumn)) ? getValue(row) : '',
-        row.cells.filter(isKept),
-      ),
+        ...row.cells.filter(isKept),
+      ],
     })),
   };
 }

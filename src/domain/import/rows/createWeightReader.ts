@@ -1,0 +1,73 @@
+import { roundToDecimals } from '../../math';
+import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '../../records/weighIn';
+import { convertFromKg, POUNDS_PER_STONE } from '../../weight/units';
+import { isBlankCell, parseFlag } from '../cells/cellText';
+import { getRemainderPounds, parseDottedStones } from '../cells/parseDottedStones';
+import { convertMassToKg, parseQuantity } from '../cells/parseQuantity';
+import { getDefaultUnit, type Mapping } from '../mapping/mapping';
+import { memoizeByKey } from '../memoizeByKey';
+import { getCell, type Row } from '../table/table';
+import { toMassUnit, type MassUnit } from '../vocabulary/unitNames';
+import { createCellError, type CellError } from './cellError';
+
+interface Weight {
+  weightKg: number;
+  /** The unit in which the file gives the weight. */
+  unit: MassUnit;
+}
+
+/** Undefined for a row without a measured weight. */
+type WeightResult = Weight | CellError | undefined;
+
+function formatLimit(limitKg: number, fileUnit: MassUnit): string {
+  const unit = fileUnit === 'kg' || fileUnit === 'g' ? 'kg' : 'lb';
+  return `${roundToDecimals(convertFromKg(limitKg, unit), 1)} ${unit}`;
+}
+
+function parseWeight(cell: string, unitCell: string, mapping: Mapping): WeightResult {
+  const defaultUnit = getDefaultUnit(unitCell, mapping);
+  const dotted = mapping.stoneNotation === 'pounds' && parseDottedStones(cell, defaultUnit);
+  const quantity = dotted
+    ? {
+        amount: dotted.stones + getRemainderPounds(dotted, 'pounds') / POUNDS_PER_STONE,
+        unit: 'st',
+      }
+    : parseQuantity(cell, defaultUnit);
+  if (isBlankCell(cell) || quantity?.amount === 0) {
+    return undefined;
+  }
+  const unit = toMassUnit(quantity?.unit);
+  if (!quantity || !unit) {
+    return createCellError(`${cell} ${unitCell}`.trim(), 'isn’t a weight.');
+  }
+
+  const weightKg = convertMassToKg(quantity.amount, unit);
+  if (weightKg < MIN_WEIGHT_KG) {
+    return createCellError(
+      cell,
+      `is below the lowest weight, ${formatLimit(MIN_WEIGHT_KG, unit)}.`,
+    );
+  }
+  if (weightKg > MAX_WEIGHT_KG) {
+    return createCellError(
+      cell,
+      `is above the highest weight, ${formatLimit(MAX_WEIGHT_KG, unit)}.`,
+    );
+  }
+  return { weightKg, unit };
+}
+
+/** Parses each distinct cell once, since a long history repeats the same weights. */
+export function createWeightReader(mapping: Mapping): (row: Row) => WeightResult {
+  const { columns } = mapping;
+  const getWeightParser = memoizeByKey((unitCell: string) =>
+    memoizeByKey((cell: string) => parseWeight(cell, unitCell, mapping)),
+  );
+  return (row) => {
+    if (parseFlag(getCell(row, columns.isWeightEstimated))) {
+      return undefined;
+    }
+    const parseCell = getWeightParser(getCell(row, columns.unit));
+    return parseCell(getCell(row, columns.weight));
+  };
+}
