@@ -5,7 +5,7 @@ import { PHONE_CONTEXT_OPTIONS } from './scripts/browser/openPreview';
 const port = Number(process.env.PREVIEW_PORT ?? 4183);
 
 export default defineConfig({
-  testDir: 'test/browser',
+  testDir: 'test',
   testMatch: '*.spec.ts',
   fullyParallel: true,
   workers: 2,

@@ -61,6 +61,8 @@ export default defineConfig(({ mode }) => {
         transform: { define },
       },
     },
+    // A cached response is usable offline only while it is fresh, and CORS adds `Vary: Origin`.
+    preview: { cors: false, headers: { 'Cache-Control': 'max-age=3600' } },
     worker: { format: 'es' },
     build: {
       outDir: '../../dist/preview',

@@ -1,3 +1,4 @@
+import renderToCanvas from 'html2canvas-pro';
 import type { Bytes, FileContent, PickedFile } from '../../src/services/FileStore';
 import type { PixelSize } from '../../src/services/ViewCapture';
 
@@ -17,7 +18,6 @@ export function focusElement(view: unknown): void {
 }
 
 export async function captureElement(view: unknown, size: PixelSize): Promise<Bytes> {
-  const { default: renderToCanvas } = await import('html2canvas-pro');
   const element = toElement(view);
   const rendering = await renderToCanvas(element, {
     scale: size.width / element.offsetWidth,
