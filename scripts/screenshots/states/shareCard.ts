@@ -15,6 +15,7 @@ const CARD_EXAMPLES: CardExample[] = [
   { name: 'weigh-in-photo', switchNames: ['Show photo'] },
   { name: 'first-weigh-in', scenario: buildSingleWeighInScenario },
   { name: 'milestone', choices: [/^Milestone/, /^Halfway/], switchNames: ['Show exact weight'] },
+  { name: 'milestone-stones', scenario: 'weekly', choices: [/^Milestone/, /^1½ st/] },
   { name: 'first-shot', choices: [/^Milestone/, /^First shot/] },
   { name: 'comparison', choices: [/^Comparison/], switchNames: ['Show photos'] },
   { name: 'year', choices: [/^Year/, /^2026/] },

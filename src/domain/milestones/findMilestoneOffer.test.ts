@@ -31,7 +31,7 @@ function findOfferedId({
     buildWeighIn({ measuredAt: getTimestampDaysAgo(daysAgo), weightKg: 115 }),
   ];
   const milestones = listMilestones({ profile, weighIns, injections, taperPlans: [] }, TODAY);
-  return findMilestoneOffer(milestones, alertStates, TODAY)?.id;
+  return findMilestoneOffer(milestones, profile, alertStates, TODAY)?.id;
 }
 
 describe('findMilestoneOffer', () => {
@@ -44,6 +44,12 @@ describe('findMilestoneOffer', () => {
 
   it('offers the most significant milestone of a day', () => {
     expect(findOfferedId({ profile: buildProfile({ goalKg: 115 }) })).toBe('goal');
+  });
+
+  it('offers no weight milestone after a switch to maintaining the latest weight', () => {
+    const profile = buildProfile({ goalKg: 115, goalMode: 'maintain' });
+
+    expect(findOfferedId({ profile })).toBeUndefined();
   });
 
   it('offers no earlier milestone after a dismissal', () => {

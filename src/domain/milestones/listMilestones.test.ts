@@ -45,7 +45,8 @@ describe('weight milestones', () => {
     // 200.1 lb to 195.1 lb: the stored values differ by 4.98 lb.
     ['lb', [90.76, 88.5], ['5 lb down']],
     ['st', [90.72, 87.59], []],
-    ['st', [90.72, 87.54], ['0.5 st down']],
+    ['st', [90.72, 87.54], ['½ st down']],
+    ['st', [200, 190.4], ['½ st down', '1 st down', '1½ st down']],
   ] as const)('in %s, %j reaches %j', (unit, weightsKg, expectedTitles) => {
     expect(listWeightTitles([...weightsKg], { unit })).toEqual(expectedTitles);
   });
@@ -86,6 +87,10 @@ describe('weight milestones', () => {
 
   it('ignores a weigh-in that is more than 10% from the one before it', () => {
     expect(listWeightTitles([90, 62, 90])).toEqual([]);
+  });
+
+  it('ignores a second implausible weigh-in in a row', () => {
+    expect(listWeightTitles([90, 62, 62.1, 90])).toEqual([]);
   });
 
   it('dates a milestone by the first weigh-in that reached it', () => {

@@ -36,19 +36,20 @@ function listBestWeighIns(
   start: WeighIn,
   direction: GoalDirection,
 ): WeighIn[] {
-  const startIndex = weighIns.indexOf(start);
   const bestWeighIns: WeighIn[] = [];
   let bestKg = start.weightKg;
-  weighIns.forEach((weighIn, index) => {
-    if (index <= startIndex || (weighIn.weightKg - bestKg) * direction <= 0) {
-      return;
-    }
-    const candidate = { id: weighIn.id, weightKg: weighIn.weightKg, day: getWeighInDay(weighIn) };
-    if (!findImplausibleNeighbor(weighIns.slice(index - 1, index), candidate)) {
+  let previous = start;
+  for (const weighIn of weighIns.slice(weighIns.indexOf(start) + 1)) {
+    const { id, weightKg } = weighIn;
+    if ((weightKg - bestKg) * direction > 0) {
+      if (findImplausibleNeighbor([previous], { id, weightKg, day: getWeighInDay(weighIn) })) {
+        continue;
+      }
       bestWeighIns.push(weighIn);
-      bestKg = weighIn.weightKg;
+      bestKg = weightKg;
     }
-  });
+    previous = weighIn;
+  }
   return bestWeighIns;
 }
 

@@ -31,11 +31,21 @@ export type MedicationMilestone = BaseMilestone & {
 
 export type Milestone = WeightMilestone | MedicationMilestone;
 
+/** `2.5` or `35`, and `1½` in stones, where `1.5` could be read as 1 st 5 lb. */
+export function formatMilestoneAmount(amount: number, { formatNumber, unit }: Formatter): string {
+  if (unit !== 'st' || Number.isInteger(amount)) {
+    return formatNumber(amount);
+  }
+  return amount < 1 ? '½' : `${Math.floor(amount)}½`;
+}
+
 /** `35 lb down`, `Halfway to your goal` or `30 days off GLP-1`. */
-export function formatMilestone(milestone: Milestone, { formatNumber, unit }: Formatter): string {
+export function formatMilestone(milestone: Milestone, formatter: Formatter): string {
   switch (milestone.kind) {
-    case 'change':
-      return `${formatNumber(milestone.amount)} ${unit} ${formatDirection(milestone.direction)}`;
+    case 'change': {
+      const amount = formatMilestoneAmount(milestone.amount, formatter);
+      return `${amount} ${formatter.unit} ${formatDirection(milestone.direction)}`;
+    }
     case 'percent':
       return `${milestone.percent}% ${formatDirection(milestone.direction)}`;
     case 'halfway':

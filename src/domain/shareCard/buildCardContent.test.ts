@@ -57,7 +57,7 @@ describe('a milestone card', () => {
   const source = buildCardSource({ weighIns: WEIGH_INS }, { unit: 'st' });
 
   it.each([
-    ['change-0.5', '−0.5'],
+    ['change-0.5', '−½'],
     ['change-1', '−1'],
   ])('shows %s in stones as %s', (milestoneId, expectedValue) => {
     const content = buildContent(selectMilestone(milestoneId), source);

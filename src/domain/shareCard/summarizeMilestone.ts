@@ -1,6 +1,6 @@
 import { DAYS_PER_WEEK } from '../dates/epochDay';
 import type { Formatter } from '../format/createFormatter';
-import type { Milestone } from '../milestones/milestone';
+import { formatMilestoneAmount, type Milestone } from '../milestones/milestone';
 import { getWeighInDay } from '../records/weighIn';
 import { sliceByDayRange } from '../sortedArrays';
 import type { CardSource } from './cardTypes';
@@ -15,11 +15,8 @@ function formatMilestoneText(
   const duration = formatter.formatCount(Math.max(dayCount, 1), 'day');
   switch (milestone.kind) {
     case 'change': {
-      const decimalCount = Number.isInteger(milestone.amount) ? 0 : 1;
-      const value = formatter.formatSignedDecimal(
-        milestone.amount * milestone.direction,
-        decimalCount,
-      );
+      const sign = milestone.direction === 1 ? '+' : '−';
+      const value = sign + formatMilestoneAmount(milestone.amount, formatter);
       return {
         headline: [{ value, unit: formatter.unit }],
         caption: dayCount > 1 ? `${duration}, one at a time` : 'One day at a time',

@@ -2,7 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/Notice';
 import { useAlertDismissal } from '../../components/useAlertDismissal';
-import { useRecords } from '../../database/useJournal';
+import { useProfile, useRecords } from '../../database/useJournal';
 import {
   findMilestoneOffer,
   getMilestoneAlertKey,
@@ -36,6 +36,7 @@ function MilestoneNotice({ milestone }: { milestone: Milestone }): ReactNode {
 }
 
 export function MilestoneOffer(): ReactNode {
-  const milestone = findMilestoneOffer(useMilestones(), useRecords('alertStates'), useToday());
+  const alertStates = useRecords('alertStates');
+  const milestone = findMilestoneOffer(useMilestones(), useProfile(), alertStates, useToday());
   return milestone && <MilestoneNotice milestone={milestone} />;
 }

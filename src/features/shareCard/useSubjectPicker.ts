@@ -12,7 +12,7 @@ type PickSubject = () => Promise<CardSubject | undefined>;
 
 export const SUBJECT_KINDS: Record<SubjectKind, { label: string; description: string }> = {
   milestone: { label: 'Milestone', description: 'A moment you reached' },
-  weighIn: { label: 'Weigh-in', description: 'How far you had come on one day' },
+  weighIn: { label: 'Weigh-in', description: 'Your progress on one day' },
   comparison: { label: 'Comparison', description: 'Two dates, then and now' },
   year: { label: 'Year', description: 'A calendar year in review' },
 };
