@@ -14,6 +14,8 @@ const SWIPE_COMPLETION_DISTANCE = 40;
 
 interface StoryPagerProps extends StoryHeaderProps {
   onPageChange: (pageIndex: number) => void;
+  /** Called on a turn past the last page. */
+  onFinish?: () => void;
   /** Fills the screen behind the page. */
   background?: ReactNode;
   footer?: ReactNode;
@@ -26,6 +28,7 @@ interface StoryPagerProps extends StoryHeaderProps {
 /** A dark full-screen page. A tap on either side or a swipe turns it. */
 export function StoryPager({
   onPageChange,
+  onFinish,
   background,
   footer,
   overlay,
@@ -33,10 +36,10 @@ export function StoryPager({
   ...headerProps
 }: StoryPagerProps): ReactNode {
   const { pageIndex, pageCount } = headerProps;
+  const isLastPage = pageIndex === pageCount - 1;
   const { screenReader } = useServices();
   const isVisible = useIsScreenVisible();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const isFinishingSwipeRef = useRef(false);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
@@ -44,26 +47,17 @@ export function StoryPager({
 
   function movePage(offset: number): void {
     const nextIndex = pageIndex + offset;
-    if (nextIndex >= 0 && nextIndex < pageCount) {
+    if (nextIndex === pageCount) {
+      onFinish?.();
+    } else if (nextIndex >= 0) {
       onPageChange(nextIndex);
       screenReader.announceText(`Page ${nextIndex + 1} of ${pageCount}`);
     }
   }
 
   function finishSwipe(translationX: number): void {
-    // Releasing a mouse drag also presses the tap area beneath it, in the same frame.
-    isFinishingSwipeRef.current = true;
-    requestAnimationFrame(() => {
-      isFinishingSwipeRef.current = false;
-    });
     if (Math.abs(translationX) > SWIPE_COMPLETION_DISTANCE) {
       movePage(-Math.sign(translationX));
-    }
-  }
-
-  function handleTap(offset: number): void {
-    if (!isFinishingSwipeRef.current) {
-      movePage(offset);
     }
   }
 
@@ -91,13 +85,13 @@ export function StoryPager({
                 <Touchable
                   aria-label="Previous page"
                   disabled={pageIndex === 0}
-                  onPress={() => handleTap(-1)}
+                  onPress={() => movePage(-1)}
                   style={styles.previousArea}
                 />
                 <Touchable
-                  aria-label="Next page"
-                  disabled={pageIndex === pageCount - 1}
-                  onPress={() => handleTap(1)}
+                  aria-label={isLastPage && onFinish ? 'Finish' : 'Next page'}
+                  disabled={isLastPage && !onFinish}
+                  onPress={() => movePage(1)}
                   style={styles.nextArea}
                 />
               </View>

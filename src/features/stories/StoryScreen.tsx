@@ -9,7 +9,7 @@ import { useChapterSummary } from '../../components/useChapterSummary';
 import { useRecords } from '../../database/useJournal';
 import type { Chapter } from '../../domain/records/chapter';
 import type { ModalProps } from '../../navigation/routes';
-import { useCloseWhenMissing } from '../../navigation/useNavigation';
+import { useCloseWhenMissing, useCurrentModal } from '../../navigation/useNavigation';
 import { useTheme } from '../../theme/useTheme';
 import { ChapterList } from './ChapterList';
 import { ChapterPage } from './ChapterPage';
@@ -46,6 +46,7 @@ function ChapterStory({ chapter, onChapterChange }: ChapterStoryProps): ReactNod
   const chapters = useRecords('chapters');
   const summary = useChapterSummary(chapter);
   const showSheet = useSheet();
+  const { requestClose } = useCurrentModal();
   const pageIndex = chapters.indexOf(chapter);
   const showPage = (index: number): void => onChapterChange(chapters[index]?.id);
 
@@ -71,6 +72,7 @@ function ChapterStory({ chapter, onChapterChange }: ChapterStoryProps): ReactNod
       pageIndex={pageIndex}
       pageCount={chapters.length}
       onPageChange={showPage}
+      onFinish={requestClose}
       background={
         <>
           {pictures}

@@ -43,14 +43,21 @@ async function openRecapSummary(options: RenderOptions = {}) {
 }
 
 describe('StoryScreen', () => {
-  it.each(['Autumn walks', '97.0 kg', '−3.0 kg', 'The hill got shorter.'])(
-    'shows "%s" on the first page',
-    async (expectedText) => {
-      await openStory();
+  it('starts with the first chapter’s title, weight, change and reflection', async () => {
+    await openStory();
 
+    for (const expectedText of ['Autumn walks', '97.0 kg', '−3.0 kg', 'The hill got shorter.']) {
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
-    },
-  );
+    }
+  });
+
+  it('returns to Home after the last page', async () => {
+    await openStory();
+
+    await pressButtons('Next page', 'Next page', 'Finish');
+
+    expect(screen.getByRole('heading', { name: 'Your story' })).toBeOnTheScreen();
+  });
 
   it('has a page for a chapter without weigh-ins', async () => {
     await openStory();

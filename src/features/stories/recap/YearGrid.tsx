@@ -16,6 +16,8 @@ const ROW_HEIGHT = 26;
 const GRID_WIDTH = 31 * COLUMN_WIDTH;
 const GRID_HEIGHT = 12 * ROW_HEIGHT;
 const DOT_RADIUS = 3.7;
+const INJECTION_DOT_RADIUS = 2.6;
+const INJECTION_DOT_OFFSET_Y = 9;
 
 function LegendItem({ color, label }: { color: string; label: string }): ReactNode {
   return (
@@ -26,7 +28,7 @@ function LegendItem({ color, label }: { color: string; label: string }): ReactNo
   );
 }
 
-/** One row per month and one dot per day, colored on days with a weigh-in or an injection. */
+/** One row per month and one dot per day, bright for a weigh-in. An injection is a dot beneath it. */
 export function YearGrid({ recap }: { recap: Recap }): ReactNode {
   const { months, dailyMeans, injectionDays } = recap;
   const { formatCount } = useFormatter();
@@ -39,11 +41,16 @@ export function YearGrid({ recap }: { recap: Recap }): ReactNode {
     })),
   );
 
-  function buildDaysPath(days: readonly EpochDay[]): string {
+  function selectDots(days: readonly EpochDay[]): typeof dots {
     const daySet = new Set(days);
-    const centers = dots.filter(({ day }) => daySet.has(day));
-    return buildDotsPath(centers, DOT_RADIUS);
+    return dots.filter(({ day }) => daySet.has(day));
   }
+
+  const weighInDots = selectDots(dailyMeans.map(({ day }) => day));
+  const injectionDots = selectDots(injectionDays).map(({ x, y }) => ({
+    x,
+    y: y + INJECTION_DOT_OFFSET_Y,
+  }));
 
   return (
     <>
@@ -58,11 +65,8 @@ export function YearGrid({ recap }: { recap: Recap }): ReactNode {
         <View style={styles.dots}>
           <Svg width="100%" height="100%" viewBox={`0 0 ${GRID_WIDTH} ${GRID_HEIGHT}`}>
             <Path d={buildDotsPath(dots, DOT_RADIUS)} fill={RECAP_COLORS.surface} />
-            <Path
-              d={buildDaysPath(dailyMeans.map(({ day }) => day))}
-              fill={RECAP_COLORS.highlight}
-            />
-            <Path d={buildDaysPath(injectionDays)} fill={injectionColor} />
+            <Path d={buildDotsPath(weighInDots, DOT_RADIUS)} fill={RECAP_COLORS.highlight} />
+            <Path d={buildDotsPath(injectionDots, INJECTION_DOT_RADIUS)} fill={injectionColor} />
           </Svg>
         </View>
       </View>
