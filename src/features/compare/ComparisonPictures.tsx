@@ -6,6 +6,7 @@ import { Chip } from '../../components/Chip';
 import { LANDSCAPE_PALETTES } from '../../components/landscape/landscapePalettes';
 import { TrendLandscape } from '../../components/landscape/TrendLandscape';
 import { Photo } from '../../components/photos/Photo';
+import { PhotoAccessNotice } from '../../components/photos/PhotoAccessNotice';
 import { usePhotoState } from '../../components/photos/PhotoStateProvider';
 import { RevealPhotosButton } from '../../components/photos/RevealPhotosButton';
 import { SegmentedControl, type Option } from '../../components/SegmentedControl';
@@ -81,7 +82,7 @@ function TrendPane({ comparison }: PicturesProps): ReactNode {
 
 /** The two photos in the chosen mode, or the trend between the dates when neither has a photo. */
 export function ComparisonPictures({ comparison }: PicturesProps): ReactNode {
-  const { isPhotoMissing } = usePhotoState();
+  const { isPhotoMissing, permission, requestPermission } = usePhotoState();
   const height = useFrameHeight();
   const [mode, setMode] = useState<CompareMode>('sideBySide');
   const linkedPhotos = COMPARISON_SIDES.flatMap((side) => comparison[side].photo ?? []);
@@ -108,6 +109,13 @@ export function ComparisonPictures({ comparison }: PicturesProps): ReactNode {
 
   return (
     <>
+      {linkedPhotos.some(isPhotoMissing) && (
+        <PhotoAccessNotice
+          permission={permission}
+          requestPermission={requestPermission}
+          requestMessage="The journal needs your permission to show these photos."
+        />
+      )}
       {beforePhoto && afterPhoto && (
         <SegmentedControl label="View" options={MODE_OPTIONS} value={mode} onChange={setMode} />
       )}
