@@ -1,8 +1,7 @@
-import { useRef, type RefObject } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import type { HostInstance, LayoutChangeEvent } from 'react-native';
 import type { FileContent } from '../../services/FileStore';
 import { useServices } from '../../services/useServices';
-import { useLayoutSize } from '../useLayoutSize';
 
 /**
  * In points. Both platforms rasterize a view at its layout size and resample the result, so the
@@ -25,8 +24,11 @@ export interface CardCapture {
 export function useCardCapture({ minHeight = MIN_CARD_HEIGHT } = {}): CardCapture {
   const { viewCapture } = useServices();
   const cardRef = useRef<HostInstance>(null);
-  const { height, onLayout } = useLayoutSize();
-  const cardHeight = Math.max(minHeight, Math.floor(height));
+  const [cardHeight, setCardHeight] = useState(minHeight);
+
+  function onCardLayout({ nativeEvent }: LayoutChangeEvent): void {
+    setCardHeight(Math.max(minHeight, Math.floor(nativeEvent.layout.height)));
+  }
 
   async function captureImage(fileName: string): Promise<FileContent> {
     if (!cardRef.current) {
@@ -38,5 +40,5 @@ export function useCardCapture({ minHeight = MIN_CARD_HEIGHT } = {}): CardCaptur
     });
     return { name: fileName, mimeType: 'image/png', bytes };
   }
-  return { cardRef, minHeight, cardHeight, onCardLayout: onLayout, captureImage };
+  return { cardRef, minHeight, cardHeight, onCardLayout, captureImage };
 }
