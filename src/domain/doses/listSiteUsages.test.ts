@@ -21,6 +21,17 @@ it('returns the latest use of a site in any letter case', () => {
   expect(leftArmUsage.lastUsedDay).toBe(TODAY - 2);
 });
 
+it.each([
+  ['Stomach - Upper Left', 'Left belly'],
+  ['Right abdomen', 'Right belly'],
+  ['THIGH (left)', 'Left thigh'],
+  ['Right upper arm', 'Right arm'],
+])('counts the imported site "%s" as %s', (importedSite, expectedSite) => {
+  const usages = listUsages([importedSite]).filter(({ lastUsedDay }) => lastUsedDay !== undefined);
+
+  expect(usages).toMatchObject([{ site: expectedSite }]);
+});
+
 it('marks the site whose latest use is the oldest', () => {
   const sites = ['Left arm', 'Left thigh', 'Right arm', 'Left belly', 'Right belly', 'Right thigh'];
 
@@ -32,5 +43,5 @@ it('marks the first unused site before any used one', () => {
 });
 
 it('marks nothing until a listed site has been used', () => {
-  expect(listMarkedSites([undefined, 'Stomach - Upper Left'])).toEqual([]);
+  expect(listMarkedSites([undefined, 'Stomach - Upper Mid'])).toEqual([]);
 });
