@@ -69,6 +69,7 @@ export const SCREEN_STATES: ScreenState[] = [
   defineState('tab-empty', buildEmptyScenario),
   defineState('tab-single', buildSingleInjectionScenario),
   { ...defineState('tab-crowded', buildCrowdedDosesScenario), height: 1400 },
+  { ...defineState('tab-off-glp1', 'off-glp1'), height: 1400 },
   defineState('day', 'glp1', /^Thursday, January 7/),
   defineState('day-empty', 'glp1', /^Friday, January 8/),
   defineState('day-crowded', buildCrowdedDosesScenario, /^Wednesday, January 6/),
@@ -104,6 +105,15 @@ export const SCREEN_STATES: ScreenState[] = [
       await pressButtons(page, 'Log shot', 'Other dose');
       await page.getByLabel('Dose in mg').fill('50');
       await pressButtons(page, 'Save');
+    },
+  },
+  {
+    name: 'editor-write-failure',
+    scenario: 'glp1',
+    reachState: async (page) => {
+      await page.evaluate(() => window.previewServices.sqlFaults.failNextWrite());
+      await pressButtons(page, 'Log shot', 'Save');
+      await page.getByText('Couldn’t save').waitFor();
     },
   },
   defineState('side-effects', 'glp1', /^Thursday, January 7/, 'Side effects'),

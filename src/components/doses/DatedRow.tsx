@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { getYear } from '../../domain/dates/calendar';
 import type { EpochDay } from '../../domain/dates/epochDay';
+import { useToday } from '../../services/useToday';
 import { SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Chip } from '../Chip';
 import { EntryButton } from '../EntryButton';
 import { Text } from '../Text';
+
+/** Without its year, an older date could be read as a future one. */
+const MAX_AGE_WITHOUT_YEAR_DAYS = 180;
 
 interface DatedRowProps {
   day: EpochDay;
@@ -20,11 +25,18 @@ interface DatedRowProps {
 }
 
 /** A row of a ListGroup or a DatedRecordList. */
-export function DatedRow({ title, value, detail = '', ...buttonProps }: DatedRowProps): ReactNode {
+export function DatedRow({ title, value, detail, ...buttonProps }: DatedRowProps): ReactNode {
   const styles = useStyles();
+  const today = useToday();
+  const { day, needsMonth } = buttonProps;
+  const needsYear = needsMonth && today - day > MAX_AGE_WITHOUT_YEAR_DAYS;
+  const detailText = [needsYear && getYear(day), detail].filter(Boolean).join(' · ');
   return (
     <View style={styles.row}>
-      <EntryButton description={[title, value, detail].filter(Boolean).join(', ')} {...buttonProps}>
+      <EntryButton
+        description={[title, value, detailText].filter(Boolean).join(', ')}
+        {...buttonProps}
+      >
         <View>
           <View style={styles.titleLine}>
             <Text preset="bodyStrong" style={styles.title}>
@@ -32,9 +44,9 @@ export function DatedRow({ title, value, detail = '', ...buttonProps }: DatedRow
             </Text>
             <Chip tone="dose" label={value} />
           </View>
-          {detail !== '' && (
+          {detailText !== '' && (
             <Text preset="detail" color="textMuted">
-              {detail}
+              {detailText}
             </Text>
           )}
         </View>

@@ -1,6 +1,7 @@
 import Activity from 'lucide-react-native/icons/activity';
 import Syringe from 'lucide-react-native/icons/syringe';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/sheets/Sheet';
@@ -12,6 +13,7 @@ import { formatTimeAndSite } from '../../domain/doses/doseText';
 import { describeSymptoms } from '../../domain/doses/symptoms';
 import type { ModalRoute } from '../../navigation/routes';
 import { useFormatter } from '../../services/useFormatter';
+import { SPACING } from '../../theme/tokens';
 import { LogButtons } from './LogButtons';
 
 interface DaySheetProps {
@@ -20,8 +22,14 @@ interface DaySheetProps {
   onClose: (route?: ModalRoute) => void;
 }
 
-function formatSubtitle(lines: string[], note: string): string | undefined {
-  return [...lines, note && `“${note}”`].filter(Boolean).join('\n') || undefined;
+function RowNote({ note }: { note: string }): ReactNode {
+  return (
+    note !== '' && (
+      <Text preset="reflection" color="textMuted" numberOfLines={3} style={styles.note}>
+        {note}
+      </Text>
+    )
+  );
 }
 
 export function DaySheet({ day, onClose }: DaySheetProps): ReactNode {
@@ -41,27 +49,34 @@ export function DaySheet({ day, onClose }: DaySheetProps): ReactNode {
       ) : (
         <ListGroup>
           {injections.map((injection) => (
-            <ListRow
-              key={injection.id}
-              icon={Syringe}
-              tone="dose"
-              title={injection.drug}
-              value={formatter.formatDose(injection.doseMg)}
-              subtitle={formatSubtitle([formatTimeAndSite(injection, formatter)], injection.note)}
-              onPress={() => onClose({ name: 'injectionEditor', injectionId: injection.id })}
-            />
+            <Fragment key={injection.id}>
+              <ListRow
+                icon={Syringe}
+                tone="dose"
+                title={injection.drug}
+                value={formatter.formatDose(injection.doseMg)}
+                subtitle={formatTimeAndSite(injection, formatter) || undefined}
+                onPress={() => onClose({ name: 'injectionEditor', injectionId: injection.id })}
+              />
+              <RowNote note={injection.note} />
+            </Fragment>
           ))}
           {log && (
             <ListRow
               icon={Activity}
               tone="notice"
               title="Side effects"
-              subtitle={formatSubtitle(describeSymptoms(log.symptoms, tags), log.note)}
+              subtitle={describeSymptoms(log.symptoms, tags).join('\n') || undefined}
               onPress={() => onClose({ name: 'sideEffectEditor', day })}
             />
           )}
+          {log && <RowNote note={log.note} />}
         </ListGroup>
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { marginBottom: SPACING.md },
+});

@@ -5,6 +5,7 @@ import { MonthCalendar } from '../../components/calendar/MonthCalendar';
 import { Card } from '../../components/Card';
 import { useSheet } from '../../components/sheets/SheetHost';
 import { useMedicationRecords } from '../../database/useVisibleRecords';
+import { getMonthRange } from '../../domain/dates/calendar';
 import type { EpochDay } from '../../domain/dates/epochDay';
 import { findDailyLog, getInjectionsOnDay } from '../../domain/doses/dayRecords';
 import type { ModalRoute } from '../../navigation/routes';
@@ -53,6 +54,8 @@ export function DoseCalendar(): ReactNode {
   return (
     <Card style={styles.card}>
       <MonthCalendar
+        // The tab stays mounted, so the key moves it to each new month.
+        key={getMonthRange(today).startDay}
         tone="dose"
         maxDay={today}
         getDayMarking={getDayMarking}

@@ -8,7 +8,7 @@ import { useDoseStatus } from './useDoseStatus';
 
 export function LastShotCard(): ReactNode {
   const { selectTab } = useNavigation();
-  const { formatDose, formatLongDate } = useFormatter();
+  const { formatDose, formatDate } = useFormatter();
   const status = useDoseStatus();
   if (!status?.lastInjection || status.isOffGlp1) {
     return null;
@@ -16,7 +16,7 @@ export function LastShotCard(): ReactNode {
   const doseText = formatDose(status.lastInjection.doseMg);
   const detail = status.nextInjectionText
     ? `${doseText} · ${status.nextInjectionText}`
-    : `${doseText} on ${formatLongDate(getInjectionDay(status.lastInjection))}`;
+    : `${doseText} on ${formatDate(getInjectionDay(status.lastInjection))}`;
 
   return (
     <RingCard

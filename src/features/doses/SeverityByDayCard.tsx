@@ -24,7 +24,7 @@ export function SeverityByDayCard(): ReactNode {
         </Text>
         <Text preset="detail" color="textMuted">
           {rows.length > 0
-            ? `Average severity you logged, ${periodText}`
+            ? `Your average severity, ${periodText}`
             : 'Log side effects in the days after a shot, and their average by day appears here.'}
         </Text>
       </View>

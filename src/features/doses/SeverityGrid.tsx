@@ -52,7 +52,7 @@ function HeaderRow({ dayCount }: { dayCount: number }): ReactNode {
       <GridRow
         label={
           <Text preset="caption" color="textMuted">
-            1 is shot day
+            Shot is day 1
           </Text>
         }
         cells={dayNumbers.map((dayNumber) => (

@@ -34,6 +34,10 @@ export function StopWeightCard({ stopDay }: { stopDay: EpochDay }): ReactNode {
   const change = comparison?.change;
   const message = getMessage(comparison);
 
+  function formatStopWeightLabel(day: EpochDay): string {
+    return `${day > stopDay ? 'After' : 'At'} stopping · ${formatDateWithoutYear(day)}`;
+  }
+
   return (
     <Card>
       <Text role="heading" preset="bodyStrong">
@@ -42,7 +46,7 @@ export function StopWeightCard({ stopDay }: { stopDay: EpochDay }): ReactNode {
       {comparison && (
         <StatRow>
           <Stat
-            label={`At stopping · ${formatDateWithoutYear(comparison.stopWeight.day)}`}
+            label={formatStopWeightLabel(comparison.stopWeight.day)}
             value={getWeightParts(comparison.stopWeight.weightKg)}
           />
           {change && (
