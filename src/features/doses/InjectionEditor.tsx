@@ -59,6 +59,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: SPACING.sm,
     paddingVertical: SPACING.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
