@@ -1,7 +1,6 @@
 import type { EpochDay } from '../dates/epochDay';
 import { getLocalTime } from '../dates/timestamp';
 import type { Formatter } from '../format/createFormatter';
-import { preventLineBreaks } from '../format/preventLineBreaks';
 import type { Injection } from '../records/injection';
 import type { DayCounter } from './doseSchedule';
 
@@ -22,7 +21,7 @@ export function formatInterval(intervalDays: number): string {
 
 /** `Zepbound 7.5 mg`. */
 export function formatDrugAndDose({ drug, doseMg }: Injection, formatter: Formatter): string {
-  return `${drug} ${preventLineBreaks(formatter.formatDose(doseMg))}`;
+  return `${drug} ${formatter.formatDose(doseMg)}`;
 }
 
 /** `8:05 PM · Left arm`. Empty for an injection with neither a time nor a site. */

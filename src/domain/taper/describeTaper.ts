@@ -29,7 +29,7 @@ function describeStep(
   }
   return {
     statusLabel,
-    headline: `${doseText} until ${preventLineBreaks(formatDate(endDay))}`,
+    headline: `${doseText} until ${formatDate(endDay)}`,
     detail: `Taper ${statusLabel.toLowerCase()} · ${intervalText}`,
   };
 }
@@ -50,7 +50,7 @@ export function describeTaper(
     case 'planned':
       return {
         statusLabel: 'Planned',
-        headline: `Taper starts ${preventLineBreaks(formatDate(startDay))}`,
+        headline: `Taper starts ${formatDate(startDay)}`,
         detail: `${formatCount(plan.steps.length, 'step')} until ${formatDate(stopDay)}`,
       };
     case 'cancelled':
