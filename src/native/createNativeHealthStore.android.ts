@@ -1,1 +1,0 @@
-export { createHealthConnectStore as createNativeHealthStore } from './health/createHealthConnectStore';

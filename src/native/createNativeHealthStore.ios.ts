@@ -1,1 +1,0 @@
-export { createHealthKitStore as createNativeHealthStore } from './health/createHealthKitStore';
