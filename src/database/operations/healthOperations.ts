@@ -101,7 +101,7 @@ export async function undoHealthImport(
   await undoImport(transaction, importChanges);
   await transaction.deleteRecords('heartRateSamples', addedIds);
   await updateSyncState(transaction, {
-    duplicateExternalIds: previousJournal.healthSyncStates[0]?.duplicateExternalIds,
+    duplicateExternalIds: previousJournal.healthSyncStates[0]?.duplicateExternalIds ?? [],
   });
   await disableHealthSync(transaction);
 }

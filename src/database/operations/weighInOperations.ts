@@ -4,7 +4,7 @@ import {
 } from '../../domain/chapters/automaticChapters';
 import type { Draft } from '../../domain/records/fields';
 import { createHealthSyncState } from '../../domain/records/healthSyncState';
-import { getWeighInDay, type WeighIn } from '../../domain/records/weighIn';
+import { getWeighInDay, isManagedBySync, type WeighIn } from '../../domain/records/weighIn';
 import type { Transaction } from '../createTransaction';
 
 async function deleteEmptyAutomaticChapters(transaction: Transaction): Promise<void> {
@@ -39,7 +39,9 @@ export async function removeWeighIns(
 export async function saveWeighIn(transaction: Transaction, draft: Draft<WeighIn>): Promise<void> {
   const storedWeighIn = transaction.getJournal().weighIns.find(({ id }) => id === draft.id);
   if (!storedWeighIn) {
-    await addWeighIns(transaction, [{ ...draft, updatedAt: transaction.now }]);
+    // Health sync can remove a weigh-in while its editor is open, and must not remove it again.
+    const newWeighIn = isManagedBySync(draft) ? { ...draft, isEdited: true } : draft;
+    await addWeighIns(transaction, [{ ...newWeighIn, updatedAt: transaction.now }]);
     return;
   }
 

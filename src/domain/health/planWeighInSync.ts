@@ -1,7 +1,7 @@
 import { toEpochMs } from '../dates/timestamp';
 import { createWeighInIndex } from '../duplicates/createWeighInIndex';
 import type { Journal } from '../records/journal';
-import type { WeighIn } from '../records/weighIn';
+import { isManagedBySync, type WeighIn } from '../records/weighIn';
 import type { DeletedIdsByType, HealthChanges } from './healthChanges';
 import type { HealthWeighIn } from './joinSamples';
 
@@ -18,10 +18,6 @@ interface WeighInSyncPlan {
   duplicateExternalIds: string[];
   /** How many of the read weigh-ins the user has deleted from the journal. */
   userDeletedCount: number;
-}
-
-function isManagedBySync(weighIn: WeighIn): weighIn is WeighIn & { externalId: string } {
-  return weighIn.source === 'health' && weighIn.externalId !== undefined && !weighIn.isEdited;
 }
 
 function applySampleValues(
@@ -44,7 +40,7 @@ function applySampleValues(
 function findUpdatedWeighIns(journal: SyncedJournal, changes: WeighInChanges): WeighIn[] {
   const sampleById = new Map(changes.weighIns.map((sample) => [sample.externalId, sample]));
   return journal.weighIns.filter(isManagedBySync).flatMap((stored) => {
-    const sample = sampleById.get(stored.externalId);
+    const sample = stored.externalId && sampleById.get(stored.externalId);
     const updated = sample ? applySampleValues(stored, sample, changes.deletedIds) : stored;
     return SYNCED_FIELDS.some((field) => updated[field] !== stored[field]) ? [updated] : [];
   });
@@ -93,11 +89,10 @@ function planAdditions(
   };
 }
 
-/** Sync updates and removes only the weigh-ins that it added and the user has never edited. */
 export function planWeighInSync(journal: SyncedJournal, changes: WeighInChanges): WeighInSyncPlan {
   const removedWeighIns = journal.weighIns
     .filter(isManagedBySync)
-    .filter(({ externalId }) => changes.deletedIds.weight.has(externalId));
+    .filter(({ externalId }) => externalId && changes.deletedIds.weight.has(externalId));
   return {
     ...planAdditions(journal, changes.weighIns, removedWeighIns),
     updatedWeighIns: findUpdatedWeighIns(journal, changes),

@@ -13,12 +13,19 @@ export const healthSyncStateSchema = baseRecordSchema.extend({
    * The id of each sample that was skipped as a duplicate. It stays skipped after the user edits
    * or deletes the weigh-in that it matched.
    */
-  duplicateExternalIds: z.array(z.string()).optional(),
+  duplicateExternalIds: z.array(z.string()),
   lastSyncedAt: timestampSchema.optional(),
 });
 
 export type HealthSyncState = z.infer<typeof healthSyncStateSchema>;
 
 export function createHealthSyncState(updatedAt: Timestamp): HealthSyncState {
-  return { id: 'healthSync', isEnabled: false, anchors: {}, deletedExternalIds: [], updatedAt };
+  return {
+    id: 'healthSync',
+    isEnabled: false,
+    anchors: {},
+    deletedExternalIds: [],
+    duplicateExternalIds: [],
+    updatedAt,
+  };
 }

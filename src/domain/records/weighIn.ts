@@ -40,3 +40,11 @@ export type WeighIn = z.infer<typeof weighInSchema>;
 export function getWeighInDay(weighIn: Pick<WeighIn, 'measuredAt'>): EpochDay {
   return toEpochDay(weighIn.measuredAt);
 }
+
+/** Health sync updates and removes only the weigh-ins that it added and the user never edited. */
+export function isManagedBySync({
+  source,
+  isEdited,
+}: Pick<WeighIn, 'source' | 'isEdited'>): boolean {
+  return source === 'health' && !isEdited;
+}

@@ -94,6 +94,20 @@ describe('deletions in the health store', () => {
     expect(getWeightsKg()).toEqual([80]);
   });
 
+  it('keeps a weigh-in that the user saved after sync had removed it', async () => {
+    const { database, healthStore, runSync, getWeighIns, weighIn } = await openWithSyncedWeight();
+    healthStore.deleteSample('weight', 'weight');
+    await runSync();
+    await database.runTransaction((transaction) =>
+      saveWeighIn(transaction, { ...weighIn, note: 'Slept well' }),
+    );
+
+    healthStore.expireAnchors();
+    await runSync();
+
+    expect(getWeighIns()).toMatchObject([{ note: 'Slept well' }]);
+  });
+
   it('clears the body fat of a deleted sample', async () => {
     const { healthStore, runSync, getWeighIns, weighIn } = await openWithSyncedWeight();
     healthStore.upsertSample('bodyFat', buildHealthSample('fat', 25));

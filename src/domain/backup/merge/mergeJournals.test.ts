@@ -40,6 +40,24 @@ describe('the profile', () => {
 
     expect(profiles).toMatchObject([{ lastBackupAt: NOW }]);
   });
+
+  it('does not take the time of a backup that lacks an earlier entry', () => {
+    const { profiles } = mergeSeeds(
+      { weighIns: [buildWeighIn({ updatedAt: EARLIER })] },
+      { profile: { lastBackupAt: NOW } },
+    );
+
+    expect(profiles[0].lastBackupAt).toBeUndefined();
+  });
+
+  it('takes the time of a backup that lacks only later entries', () => {
+    const { profiles } = mergeSeeds(
+      { weighIns: [buildWeighIn()] },
+      { profile: { lastBackupAt: EARLIER } },
+    );
+
+    expect(profiles).toMatchObject([{ lastBackupAt: EARLIER }]);
+  });
 });
 
 describe('tags', () => {
@@ -76,6 +94,18 @@ describe('tags', () => {
 
     expect(tags).toMatchObject([{ label: 'Rowing' }, { label: 'Sculling' }]);
   });
+
+  it('do not take the label of a tag whose own rename was refused', () => {
+    const storedTags = ['Cycling', 'Rowing', 'Sculling'].map((label) =>
+      buildTag({ id: label, label, updatedAt: EARLIER }),
+    );
+    const incomingTags = [
+      buildTag({ id: 'Cycling', label: 'Rowing' }),
+      buildTag({ id: 'Rowing', label: 'Sculling' }),
+    ];
+
+    expect(mergeSeeds({ tags: storedTags }, { tags: incomingTags }).tags).toEqual(storedTags);
+  });
 });
 
 it('merges duplicate injections into one with the values of both', () => {
@@ -85,6 +115,25 @@ it('merges duplicate injections into one with the values of both', () => {
   );
 
   expect(injections).toMatchObject([{ note: 'Easy\n\nNew pen', site: 'Left thigh' }]);
+});
+
+it('keeps two injections of a split dose that both journals imported', () => {
+  const { injections } = mergeSeeds(
+    { injections: [buildInjection(), buildInjection()] },
+    { injections: [buildInjection(), buildInjection()] },
+  );
+
+  expect(injections).toHaveLength(2);
+});
+
+it('keeps the time of an injection whose later duplicate is date-only', () => {
+  const injectedAt = '2027-01-04T20:15:00+00:00';
+  const { injections } = mergeSeeds(
+    { injections: [buildInjection({ injectedAt: '2027-01-04T12:00:00+00:00', isDateOnly: true })] },
+    { injections: [buildInjection({ injectedAt, updatedAt: EARLIER })] },
+  );
+
+  expect(injections).toMatchObject([{ injectedAt, isDateOnly: undefined }]);
 });
 
 it('merges the side-effect logs of one date, preferring the later severity', () => {

@@ -1,7 +1,9 @@
+import { toEpochMs, type Timestamp } from '../../dates/timestamp';
 import { createInjectionIndex } from '../../duplicates/createInjectionIndex';
 import { createWeighInIndex } from '../../duplicates/createWeighInIndex';
 import type { CollectionName, Journal, RecordByCollection } from '../../records/journal';
 import type { Reminder } from '../../records/reminder';
+import { isManagedBySync } from '../../records/weighIn';
 import type { WriteContext } from '../../records/writeContext';
 import { areJsonValuesEqual } from '../areJsonValuesEqual';
 import { sortRecords } from '../sortRecords';
@@ -29,8 +31,41 @@ function createReminderIndex(reminders: readonly Reminder[]): DuplicateIndex<Rem
   };
 }
 
-/** docs/backup-format.md states the rules. Merging `backupJournal` again changes nothing. */
-export function mergeJournals(
+/** A new phone can sync a sample before a backup reports that the user deleted it. */
+function removeDeletedSamples(journal: Journal, backupJournal: Journal): Journal {
+  const knownIds = new Set(journal.healthSyncStates[0]?.deletedExternalIds);
+  const newlyDeletedIds = new Set<string | undefined>(
+    backupJournal.healthSyncStates[0]?.deletedExternalIds.filter((id) => !knownIds.has(id)),
+  );
+  const weighIns = journal.weighIns.filter(
+    (weighIn) => !(isManagedBySync(weighIn) && newlyDeletedIds.has(weighIn.externalId)),
+  );
+  return { ...journal, weighIns };
+}
+
+function listEntries(journal: Journal): { id: string; updatedAt: Timestamp }[] {
+  const { injections, sideEffectLogs, taperCheckIns, weighIns } = journal;
+  return [...weighIns, ...injections, ...sideEffectLogs, ...taperCheckIns];
+}
+
+/** A backup becomes the last one only if it holds every merged entry that is older than it. */
+function selectLastBackupTime(
+  storedBackupAt: Timestamp | undefined,
+  backupJournal: Journal,
+  mergedJournal: Journal,
+): Timestamp | undefined {
+  const backupAt = backupJournal.profiles[0]?.lastBackupAt;
+  if (!backupAt || (storedBackupAt && toEpochMs(storedBackupAt) >= toEpochMs(backupAt))) {
+    return storedBackupAt;
+  }
+  const backupIds = new Set(listEntries(backupJournal).map(({ id }) => id));
+  const isComplete = listEntries(mergedJournal).every(
+    ({ id, updatedAt }) => backupIds.has(id) || toEpochMs(updatedAt) > toEpochMs(backupAt),
+  );
+  return isComplete ? backupAt : storedBackupAt;
+}
+
+function mergeCollections(
   storedJournal: Journal,
   backupJournal: Journal,
   context: WriteContext,
@@ -74,5 +109,24 @@ export function mergeJournals(
     alertStates: mergeCollection('alertStates'),
     heartRateSamples: mergeCollection('heartRateSamples'),
     healthSyncStates: mergeCollection('healthSyncStates', { mergePair: mergeHealthSyncStatePair }),
+  };
+}
+
+/** docs/backup-format.md states the rules. Merging `backupJournal` again changes nothing. */
+export function mergeJournals(
+  storedJournal: Journal,
+  backupJournal: Journal,
+  context: WriteContext,
+): Journal {
+  const journal = mergeCollections(
+    removeDeletedSamples(storedJournal, backupJournal),
+    backupJournal,
+    context,
+  );
+  const storedBackupAt = storedJournal.profiles[0]?.lastBackupAt;
+  const lastBackupAt = selectLastBackupTime(storedBackupAt, backupJournal, journal);
+  return {
+    ...journal,
+    profiles: journal.profiles.map((profile) => ({ ...profile, lastBackupAt })),
   };
 }

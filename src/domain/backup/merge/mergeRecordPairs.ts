@@ -6,11 +6,11 @@ import type { Injection } from '../../records/injection';
 import type { Profile } from '../../records/profile';
 import type { SideEffectLog } from '../../records/sideEffectLog';
 import type { TaperCheckIn } from '../../records/taperCheckIn';
-import type { PhotoReference, WeighIn } from '../../records/weighIn';
+import { isManagedBySync, type PhotoReference, type WeighIn } from '../../records/weighIn';
 import { orderByRecency, selectLaterRecord } from './mergeRecords';
 import { mergeTexts } from './mergeTexts';
 
-function mergeIds(firstIds: readonly string[], secondIds: readonly string[] = []): string[] {
+function mergeIds(firstIds: readonly string[], secondIds: readonly string[]): string[] {
   return [...new Set([...firstIds, ...secondIds])];
 }
 
@@ -36,11 +36,28 @@ function mergePhotos(
   return photos;
 }
 
-/** A new phone syncs a sample later than the user corrected it, and must not undo the correction. */
+/** A new phone syncs a sample later than the user entered or corrected it, and must not undo that. */
 function orderWeighInsByPrecedence(stored: WeighIn, incoming: WeighIn): [WeighIn, WeighIn] {
   const [later, earlier] = orderByRecency(stored, incoming);
-  const isLaterUneditedSample = later.source === 'health' && !later.isEdited;
-  return isLaterUneditedSample && earlier.isEdited ? [earlier, later] : [later, earlier];
+  return isManagedBySync(later) && !isManagedBySync(earlier) ? [earlier, later] : [later, earlier];
+}
+
+/** Of two duplicates, a date-only one has no time to keep. */
+function selectTimedRecord<Item extends WeighIn | Injection>(primary: Item, secondary: Item): Item {
+  return primary.isDateOnly && !secondary.isDateOnly ? secondary : primary;
+}
+
+/** A sample that is synced again in another time zone keeps the local date of its first sync. */
+function selectWeighInTime(
+  primary: WeighIn,
+  secondary: WeighIn,
+): Pick<WeighIn, 'measuredAt' | 'isDateOnly'> {
+  const isSyncedAgain =
+    toEpochMs(primary.measuredAt) === toEpochMs(secondary.measuredAt) && isManagedBySync(primary);
+  const { measuredAt, isDateOnly } = isSyncedAgain
+    ? secondary
+    : selectTimedRecord(primary, secondary);
+  return { measuredAt, isDateOnly };
 }
 
 export function mergeWeighInPair(stored: WeighIn, incoming: WeighIn): WeighIn {
@@ -56,19 +73,22 @@ export function mergeWeighInPair(stored: WeighIn, incoming: WeighIn): WeighIn {
   }
   return {
     ...weighIn,
+    ...selectWeighInTime(primary, secondary),
     bodyFatPct: primary.bodyFatPct ?? secondary.bodyFatPct,
     leanKg: primary.leanKg ?? secondary.leanKg,
     externalId: primary.externalId ?? secondary.externalId,
-    // Health sync may overwrite or delete an unedited weigh-in, with the text that it gains here.
-    isEdited: secondary.source === 'health' ? (primary.isEdited ?? secondary.isEdited) : true,
     tagIds: mergeIds(primary.tagIds, secondary.tagIds),
   };
 }
 
 export function mergeInjectionPair(stored: Injection, incoming: Injection): Injection {
   const [later, earlier] = orderByRecency(stored, incoming);
-  const site = stored.id === incoming.id ? later.site : (later.site ?? earlier.site);
-  return { ...later, site, note: mergeTexts(later.note, earlier.note) };
+  const injection = { ...later, note: mergeTexts(later.note, earlier.note) };
+  if (stored.id === incoming.id) {
+    return injection;
+  }
+  const { injectedAt, isDateOnly } = selectTimedRecord(later, earlier);
+  return { ...injection, injectedAt, isDateOnly, site: later.site ?? earlier.site };
 }
 
 export function mergeSideEffectLogPair(
@@ -92,19 +112,12 @@ export function mergeCheckInPair(stored: TaperCheckIn, incoming: TaperCheckIn): 
   return { ...later, note: mergeTexts(later.note, earlier.note) };
 }
 
-function selectOriginalProfile(stored: Profile, incoming: Profile): Profile {
+/** The profile that was created first wins, so a freshly onboarded phone replaces no setting. */
+export function mergeProfilePair(stored: Profile, incoming: Profile): Profile {
   if (stored.createdAt === incoming.createdAt) {
     return selectLaterRecord(stored, incoming);
   }
   return toEpochMs(stored.createdAt) < toEpochMs(incoming.createdAt) ? stored : incoming;
-}
-
-/** The profile that was created first wins, so a freshly onboarded phone replaces no setting. */
-export function mergeProfilePair(stored: Profile, incoming: Profile): Profile {
-  const [lastBackupAt] = [stored.lastBackupAt, incoming.lastBackupAt]
-    .filter((timestamp) => timestamp !== undefined)
-    .sort((first, second) => toEpochMs(second) - toEpochMs(first));
-  return { ...selectOriginalProfile(stored, incoming), lastBackupAt };
 }
 
 export function mergeHealthSyncStatePair(
@@ -114,8 +127,6 @@ export function mergeHealthSyncStatePair(
   return {
     ...stored,
     deletedExternalIds: mergeIds(stored.deletedExternalIds, incoming.deletedExternalIds),
-    duplicateExternalIds: stored.duplicateExternalIds
-      ? mergeIds(stored.duplicateExternalIds, incoming.duplicateExternalIds)
-      : incoming.duplicateExternalIds,
+    duplicateExternalIds: mergeIds(stored.duplicateExternalIds, incoming.duplicateExternalIds),
   };
 }

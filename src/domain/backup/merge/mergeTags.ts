@@ -17,11 +17,19 @@ function updateStoredTags(storedTags: readonly Tag[], incomingTags: readonly Tag
   }
 
   const laterTags = storedTags.map(getLaterVersion);
-  return storedTags.map((storedTag) => {
-    const laterTag = getLaterVersion(storedTag);
-    const otherTags = laterTags.filter(({ id }) => id !== storedTag.id);
-    return findTagByLabel(otherTags, laterTag) ? storedTag : laterTag;
-  });
+  const hasConflict = (tag: Tag): boolean =>
+    laterTags.includes(tag) &&
+    findTagByLabel(
+      laterTags.filter(({ id }) => id !== tag.id),
+      tag,
+    ) !== undefined;
+  // A tag that keeps its stored label can conflict with another renamed tag in turn.
+  return incomingTags.some(hasConflict)
+    ? updateStoredTags(
+        storedTags,
+        incomingTags.filter((tag) => !hasConflict(tag)),
+      )
+    : laterTags;
 }
 
 /** Every stored id is kept, so only the incoming records need replaceTagIds. */

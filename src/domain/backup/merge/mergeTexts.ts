@@ -1,8 +1,15 @@
 const PARAGRAPH_SEPARATOR = '\n\n';
 
-/** `part` must begin a paragraph, so that "not hungry" does not count as holding "hungry". */
+/**
+ * `part` must begin a paragraph and end before whitespace, so that "not hungry" does not count as
+ * including "hungry", nor "Ran 10" as including "Ran 1".
+ */
 function includesText(text: string, part: string): boolean {
-  return (PARAGRAPH_SEPARATOR + text).includes(PARAGRAPH_SEPARATOR + part);
+  const paddedText = PARAGRAPH_SEPARATOR + text + PARAGRAPH_SEPARATOR;
+  return (
+    part === '' ||
+    [' ', '\n'].some((delimiter) => paddedText.includes(PARAGRAPH_SEPARATOR + part + delimiter))
+  );
 }
 
 /** Returns a text that holds both arguments. Merging the result with either one changes nothing. */

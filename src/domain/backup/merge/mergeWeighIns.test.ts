@@ -1,5 +1,6 @@
 import { EARLIER, mergeSeeds } from '../../../../test/backup/backupBuilders';
 import { buildPhoto, buildWeighIn } from '../../../../test/builders';
+import { createHealthSyncState } from '../../records/healthSyncState';
 import type { WeighIn } from '../../records/weighIn';
 
 function mergeWeighIns(stored: Partial<WeighIn>, ...incoming: Partial<WeighIn>[]) {
@@ -91,16 +92,60 @@ describe('weigh-ins with different ids', () => {
     ).toMatchObject([{ weightKg: 78 }]);
   });
 
-  it('mark a synced weigh-in as edited when it replaces a manual one', () => {
+  it('keep a manual entry instead of a later sync of the same measurement', () => {
     const weighIns = mergeWeighIns(
-      { source: 'health', externalId: 'sample' },
+      { source: 'health', externalId: 'sample', weightKg: 80.05 },
       { updatedAt: EARLIER },
     );
 
-    expect(weighIns).toMatchObject([{ source: 'health', isEdited: true }]);
+    expect(weighIns).toMatchObject([{ source: 'manual', externalId: 'sample', weightKg: 80 }]);
+  });
+
+  it('keep the local date of a sample that was synced again in another time zone', () => {
+    const sample = { source: 'health', externalId: 'sample' } as const;
+    const weighIns = mergeWeighIns(
+      { ...sample, measuredAt: '2027-01-07T23:00:00-08:00' },
+      { ...sample, updatedAt: EARLIER },
+    );
+
+    expect(weighIns).toMatchObject([{ measuredAt: '2027-01-08T07:00:00+00:00' }]);
+  });
+
+  it('keep the time when the later duplicate is date-only', () => {
+    const weighIns = mergeWeighIns(
+      { measuredAt: '2027-01-08T12:00:00+00:00', isDateOnly: true },
+      { updatedAt: EARLIER },
+    );
+
+    expect(weighIns).toMatchObject([
+      { measuredAt: '2027-01-08T07:00:00+00:00', isDateOnly: undefined },
+    ]);
   });
 
   it('stay separate if the backup holds them separately', () => {
     expect(mergeWeighIns({}, {}, {})).toHaveLength(2);
+  });
+});
+
+describe('a synced weigh-in that the backup lists as deleted', () => {
+  const sample = buildWeighIn({ source: 'health', externalId: 'sample' });
+  const backupSeed = {
+    healthSyncStates: [{ ...createHealthSyncState(EARLIER), deletedExternalIds: ['sample'] }],
+  };
+
+  it('is removed', () => {
+    expect(mergeSeeds({ weighIns: [sample] }, backupSeed).weighIns).toEqual([]);
+  });
+
+  it('is kept if the user edited it on this phone', () => {
+    const weighIns = [{ ...sample, isEdited: true }];
+
+    expect(mergeSeeds({ weighIns }, backupSeed).weighIns).toEqual(weighIns);
+  });
+
+  it('is kept if an earlier merge restored it', () => {
+    expect(mergeSeeds({ ...backupSeed, weighIns: [sample] }, backupSeed).weighIns).toEqual([
+      sample,
+    ]);
   });
 });
