@@ -1,11 +1,10 @@
-import { buildScenarioJournal, SCENARIOS } from '../../../dev/scenarios/scenarios';
 import { buildBackup } from '../../../test/backup/backupBuilders';
 import {
   buildInjection,
-  buildProfile,
   buildTag,
   buildTaperPlan,
   buildWeighIn,
+  buildWeighInSequence,
   getTimestampDaysAgo,
   NOW,
 } from '../../../test/builders';
@@ -18,8 +17,11 @@ import { importRecords } from './importOperations';
 type Operation = (transaction: Transaction) => Promise<unknown>;
 
 const STORED_JOURNAL = {
-  ...buildScenarioJournal(SCENARIOS['one-month'], NOW),
-  profiles: [buildProfile()],
+  ...buildBackup({
+    weighIns: buildWeighInSequence([81, 80]),
+    injections: [buildInjection()],
+    tags: [buildTag({ label: 'Cycling' })],
+  }).journal,
   healthSyncStates: [{ ...createHealthSyncState(NOW), anchors: { weight: '0:12' } }],
 };
 const NEW_RECORDS = {
@@ -28,33 +30,29 @@ const NEW_RECORDS = {
 };
 const BACKUP = buildBackup({
   ...NEW_RECORDS,
-  weighIns: [
-    ...NEW_RECORDS.weighIns,
-    ...STORED_JOURNAL.weighIns.slice(0, 3).map((weighIn) => ({ ...weighIn, note: 'Changed' })),
-  ],
+  weighIns: [...NEW_RECORDS.weighIns, { ...STORED_JOURNAL.weighIns[0], note: 'Changed' }],
   tags: [buildTag()],
   taperPlans: [buildTaperPlan()],
 });
 
 /** Fails the first statement of `operation`, then the second, and so on through COMMIT. */
 async function failEachStatement(operation: Operation) {
-  const { openDatabase, readStoredJournal, sqlFaults } = await openTestDatabase(STORED_JOURNAL);
-  const initialJournal = await readStoredJournal();
+  const { database, sqlFaults } = await openTestDatabase(STORED_JOURNAL);
   const failures = [];
 
   while (failures.at(-1)?.sql !== 'COMMIT') {
-    const database = await openDatabase();
     const statements: string[] = [];
     sqlFaults.failStatementOnce((sql) => statements.push(sql) > failures.length);
     await expect(database.runTransaction(operation)).rejects.toThrow('Injected SQLITE_IOERR');
-    await database.closeDatabase();
+    // Without an open connection, the next transaction loads the journal from the file.
+    expect(sqlFaults.hasOpenConnection()).toBe(false);
     failures.push({
       sql: statements.at(-1),
       publishedJournal: database.getJournal(),
-      storedJournal: await readStoredJournal(),
+      storedJournal: await database.runTransaction(async ({ getJournal }) => getJournal()),
     });
   }
-  return { failures, initialJournal };
+  return failures;
 }
 
 it.each<[string, Operation]>([
@@ -63,14 +61,14 @@ it.each<[string, Operation]>([
   ['an import', (transaction) => importRecords(transaction, NEW_RECORDS)],
   ['an erase', eraseJournal],
 ])('leaves the journal unchanged whichever statement of %s fails', async (_, operation) => {
-  const { failures, initialJournal } = await failEachStatement(operation);
+  const failures = await failEachStatement(operation);
 
   expect(failures.filter(({ sql }) => sql.startsWith('INSERT')).length).toBeGreaterThanOrEqual(4);
   for (const failure of failures) {
     expect(failure).toEqual({
       sql: failure.sql,
-      publishedJournal: initialJournal,
-      storedJournal: initialJournal,
+      publishedJournal: STORED_JOURNAL,
+      storedJournal: STORED_JOURNAL,
     });
   }
 });
