@@ -55,6 +55,7 @@ export function assertBackupSize(sizeBytes: number): void {
 
 /** Throws a BackupError unless `bytes` starts with a header that this release can read. */
 export function parseBackupEnvelope(bytes: Uint8Array<ArrayBuffer>): BackupEnvelope {
+  assertBackupSize(bytes.length);
   if (bytes.length === 0) {
     throw new BackupError('emptyFile', 'bytes must not be empty');
   }

@@ -28,6 +28,7 @@ interface BackupExportStepProps {
 
 export function BackupExportStep({ backup, file }: BackupExportStepProps): ReactNode {
   const writeAndClose = useEditorWrite();
+  const hasPhotos = backup.journal.weighIns.some(({ photos }) => photos.length > 0);
   useDiscardConfirmation(true, DISCARD_TEXT);
 
   function completeBackup(): Promise<void> {
@@ -54,11 +55,13 @@ export function BackupExportStep({ backup, file }: BackupExportStepProps): React
           title="Encrypted and tested"
           subtitle="It opens only with your passphrase"
         />
-        <ListRow
-          icon={Images}
-          title="Photos aren’t inside"
-          subtitle="It links to the ones in your library"
-        />
+        {hasPhotos && (
+          <ListRow
+            icon={Images}
+            title="Photos aren’t inside"
+            subtitle="It links to the ones in your library"
+          />
+        )}
       </ListGroup>
     </Screen>
   );

@@ -16,7 +16,7 @@ import { RestoreRow } from './RestoreRow';
 import { useLastBackupText } from './useLastBackupText';
 
 const FAILURE_MESSAGE =
-  'Couldn’t create the backup. Your journal is safe. Check your phone’s free storage and try again.';
+  'Couldn’t create the backup. Your journal is safe. Free up storage and try again.';
 
 interface BackupPassphraseStepProps {
   /** A rejection is reported to the user, and the input is kept. */

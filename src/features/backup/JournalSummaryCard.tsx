@@ -36,6 +36,7 @@ export const JournalSummaryCard = memo(function JournalSummary({
   // A backup is shown in its own unit, which a new phone does not know yet.
   const formatter = createFormatter(region, profiles[0]?.unit ?? region.defaultUnit, useToday());
   const rangeText = formatRecordRange({ weighIns, injections: [] }, formatter);
+  const photoCount = listWeighInPhotos(weighIns).length;
 
   return (
     <Card>
@@ -46,7 +47,7 @@ export const JournalSummaryCard = memo(function JournalSummary({
       <View style={styles.grid}>
         <CountCell label="Weigh-ins" count={weighIns.length} />
         <CountCell label="Chapters" count={chapters.length} />
-        <CountCell label="Photo links" count={listWeighInPhotos(weighIns).length} />
+        {photoCount > 0 && <CountCell label="Photo links" count={photoCount} />}
         {profiles[0]?.glp1Mode && (
           <>
             <CountCell label="Shots" count={injections.length} />

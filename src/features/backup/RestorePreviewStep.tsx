@@ -19,6 +19,7 @@ import type { RestoreMode } from '../../domain/backup/computeRestoredJournal';
 import { toEpochDay } from '../../domain/dates/epochDay';
 import { getLocalTime } from '../../domain/dates/timestamp';
 import { useFormatter } from '../../services/useFormatter';
+import { useServices } from '../../services/useServices';
 import { JournalSummaryCard } from './JournalSummaryCard';
 
 const SUBMIT_LABELS: Record<RestoreMode, string> = {
@@ -61,6 +62,7 @@ interface RestorePreviewStepProps {
 
 /** During onboarding there is no journal to merge with or to lose, so it asks no question. */
 export function RestorePreviewStep({ backup, onRestored }: RestorePreviewStepProps): ReactNode {
+  const { screenReader } = useServices();
   const { isOnboarded } = useProfile();
   const storedWeighInCount = useRecords('weighIns').length;
   const { formatCount, formatDateWithYear, formatTime } = useFormatter();
@@ -83,9 +85,8 @@ export function RestorePreviewStep({ backup, onRestored }: RestorePreviewStepPro
     if (isOnboarded && mode === 'replace' && !(await confirmReplacement())) {
       return;
     }
-    if (
-      await runWrite((transaction) => restoreBackup(transaction, backup, mode), 'Backup restored')
-    ) {
+    if (await runWrite((transaction) => restoreBackup(transaction, backup, mode))) {
+      screenReader.announceText('Backup restored');
       onRestored();
     }
   }
@@ -112,7 +113,7 @@ export function RestorePreviewStep({ backup, onRestored }: RestorePreviewStepPro
         <Notice
           icon={Check}
           tone="primary"
-          title="Nothing else to set up"
+          title="Your settings come too"
           message="Your goal, units, tags and reminders come back with your entries."
         />
       )}

@@ -16,6 +16,12 @@ import { pickBackupFile, writeBackupFile } from './backupFiles';
 
 const BACKUP = buildBackup({ weighIns: [buildWeighIn({ note: 'A private note' })] });
 
+// Key derivation is slow, so the tests that need any valid file share this one.
+let backupBytes: Uint8Array;
+beforeAll(async () => {
+  backupBytes = await buildBackupBytes();
+});
+
 /** Follows docs/backup-format.md, and uses none of the app's code. */
 function decryptFromSpecification(file: Buffer, passphrase: string) {
   const key = pbkdf2Sync(
@@ -38,8 +44,8 @@ function pickFile(bytes: Uint8Array, overrides: Partial<PickedFile> = {}) {
   return pickBackupFile(fileStore);
 }
 
-async function buildBytesWithHeaderValue(offset: number, value: number) {
-  const bytes = Buffer.from(await buildBackupBytes());
+function buildBytesWithHeaderValue(offset: number, value: number) {
+  const bytes = Buffer.from(backupBytes);
   bytes.writeUInt32BE(value, offset);
   return bytes;
 }
@@ -52,8 +58,8 @@ describe('encryptBackup', () => {
     expect(decryptFromSpecification(Buffer.from(bytes), passphrase)).toEqual(BACKUP);
   });
 
-  it('writes the signature, format 1 and 200,000 iterations', async () => {
-    const file = Buffer.from(await buildBackupBytes());
+  it('writes the signature, format 1 and 200,000 iterations', () => {
+    const file = Buffer.from(backupBytes);
 
     expect([file.toString('ascii', 0, 8), file.readUInt32BE(8), file.readUInt32BE(12)]).toEqual([
       'WJBACKUP',
@@ -66,9 +72,11 @@ describe('encryptBackup', () => {
     ['salt', 16, 32],
     ['nonce', 32, 44],
   ])('uses a new %s for each file', async (_, startOffset, endOffset) => {
-    const [first, second] = await Promise.all([buildBackupBytes(), buildBackupBytes()]);
+    const bytes = await buildBackupBytes();
 
-    expect(first.slice(startOffset, endOffset)).not.toEqual(second.slice(startOffset, endOffset));
+    expect(bytes.slice(startOffset, endOffset)).not.toEqual(
+      backupBytes.slice(startOffset, endOffset),
+    );
   });
 });
 
@@ -80,9 +88,9 @@ describe('decryptBackup', () => {
   });
 
   it('rejects a wrong passphrase', async () => {
-    await expect(decryptBackupBytes(await buildBackupBytes(), 'another one')).rejects.toMatchObject(
-      { code: 'decryptionFailed' },
-    );
+    await expect(decryptBackupBytes(backupBytes, 'another one')).rejects.toMatchObject({
+      code: 'decryptionFailed',
+    });
   });
 
   it.each([
@@ -92,7 +100,7 @@ describe('decryptBackup', () => {
     ['ciphertext', 100],
     ['tag', -1],
   ])('rejects an altered byte in the %s', async (_, offset) => {
-    const bytes = await buildBackupBytes();
+    const bytes = backupBytes.slice();
     bytes.subarray(offset)[0] += 1;
 
     await expect(decryptBackupBytes(bytes)).rejects.toMatchObject({ code: 'decryptionFailed' });
@@ -123,6 +131,15 @@ describe('writeBackupFile', () => {
       ),
     ).rejects.toMatchObject({ code: 'decryptionFailed' });
   });
+
+  it('rejects a file that is too large to restore', async () => {
+    const readCacheFile = async () => new Uint8Array(200_000_001);
+    const fileStore = { ...createFakeFileServices().fileStore, readCacheFile };
+
+    await expect(
+      writeBackupFile({ crypto: webcrypto, fileStore }, BACKUP, PASSPHRASE),
+    ).rejects.toMatchObject({ code: 'oversizedFile' });
+  });
 });
 
 describe('pickBackupFile', () => {
@@ -135,19 +152,19 @@ describe('pickBackupFile', () => {
   });
 
   it('rejects format 2', async () => {
-    await expect(pickFile(await buildBytesWithHeaderValue(8, 2))).rejects.toMatchObject({
+    await expect(pickFile(buildBytesWithHeaderValue(8, 2))).rejects.toMatchObject({
       code: 'newerFormat',
     });
   });
 
   it.each([0, 5_000_001, 4_294_967_295])('rejects %d iterations', async (iterationCount) => {
-    await expect(
-      pickFile(await buildBytesWithHeaderValue(12, iterationCount)),
-    ).rejects.toMatchObject({ code: 'invalidIterationCount' });
+    await expect(pickFile(buildBytesWithHeaderValue(12, iterationCount))).rejects.toMatchObject({
+      code: 'invalidIterationCount',
+    });
   });
 
   it('accepts 5,000,000 iterations', async () => {
-    const { envelope } = await pickFile(await buildBytesWithHeaderValue(12, 5_000_000));
+    const { envelope } = await pickFile(buildBytesWithHeaderValue(12, 5_000_000));
 
     expect(envelope.iterationCount).toBe(5_000_000);
   });
@@ -161,7 +178,7 @@ describe('pickBackupFile', () => {
   });
 
   it('accepts a file of 200 MB', async () => {
-    expect(await pickFile(await buildBackupBytes(), { sizeBytes: 200_000_000 })).toMatchObject({
+    expect(await pickFile(backupBytes, { sizeBytes: 200_000_000 })).toMatchObject({
       name: 'backup',
     });
   });
