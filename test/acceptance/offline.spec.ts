@@ -116,9 +116,9 @@ test.describe('Acceptance check 11: airplane mode', () => {
     ]);
     await fileChooser.setFiles('test/fixtures/import/withings-en.csv');
 
-    await pressButtons(page, /^Import 8/);
+    await pressButtons(page, /^Import 9/);
 
-    await expect(page.getByRole('heading', { name: '8 weigh-ins imported' })).toBeVisible();
+    await expect(page.getByRole('heading', { name: '9 weigh-ins imported' })).toBeVisible();
   });
 
   test('a backup that was just created is restored', async () => {
