@@ -9,8 +9,6 @@ import type { Comparison, ValuePair } from '../../domain/compare/computeComparis
 import type { QuantityPart } from '../../domain/format/createWeightFormatter';
 import { useFormatter } from '../../services/useFormatter';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 interface CompositionRowProps {
   title: string;
   values: ValuePair;
@@ -27,9 +25,7 @@ function CompositionRow({
   return (
     <ListRow
       title={title}
-      subtitle={[before, after]
-        .map((value) => formatValue(value).replaceAll(' ', NO_BREAK_SPACE))
-        .join(' to ')}
+      subtitle={`${formatValue(before)} to ${formatValue(after)}`}
       accessory={<Quantity parts={getChangeParts(after - before)} />}
     />
   );
