@@ -4,7 +4,12 @@ import { compareTimestamps, createTimestampAtInstant } from '../src/domain/dates
 import { buildImportPreview, type ImportPreview } from '../src/domain/import/buildImportPreview';
 import { DATE_ORDERS } from '../src/domain/import/cells/parseDate';
 import { STONE_NOTATIONS } from '../src/domain/import/cells/parseDottedStones';
-import { listProfileNames, validateMapping } from '../src/domain/import/mapping/validateMapping';
+import type { Mapping } from '../src/domain/import/mapping/mapping';
+import {
+  findAmbiguousStones,
+  listProfileNames,
+  validateMapping,
+} from '../src/domain/import/mapping/validateMapping';
 import { readImportFile } from '../src/domain/import/readImportFile';
 import { WEIGHT_UNITS } from '../src/domain/weight/units';
 import { HOST_TIME_ZONE } from './hostTimeZone';
@@ -40,6 +45,7 @@ async function inspectFile(): Promise<ImportPreview> {
     throw new Error(USAGE);
   }
   const unit = parseChoice('unit', flags.unit, WEIGHT_UNITS);
+  const stoneNotation = parseChoice('stones', flags.stones, STONE_NOTATIONS);
   const dateOrder = parseChoice('date-order', flags['date-order'], DATE_ORDERS);
 
   const { size } = await stat(filePath);
@@ -49,13 +55,16 @@ async function inspectFile(): Promise<ImportPreview> {
   }
   const { table, mapping: inferred } = result;
   const profileNames = listProfileNames(table, inferred.columns);
-  const mapping = {
+  const mapping: Mapping = {
     columns: inferred.columns,
     unit: inferred.unit ?? unit,
-    stoneNotation: parseChoice('stones', flags.stones, STONE_NOTATIONS),
+    stoneNotation: undefined,
     dateOrder: inferred.dateOrder ?? dateOrder,
     profileName: parseChoice('profile', flags.profile, profileNames),
   };
+  if (findAmbiguousStones(table, mapping)) {
+    mapping.stoneNotation = stoneNotation;
+  }
   const questions = Object.values(validateMapping(table, mapping));
   if (questions.length > 0) {
     const profileLines =

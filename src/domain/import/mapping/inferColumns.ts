@@ -88,7 +88,9 @@ function inferInjectionColumns(table: Table, date: Column | undefined): MappedCo
     dose,
     doseUnit: findColumn(table, 'doseUnit', (cell) => !isBareNumber(cell) && !isMassUnitName(cell)),
     site: listColumns(table, 'site')[0],
-    injectionDate: listColumns(table, 'injectionDate').find((column) => column !== date),
+    injectionDate: listColumns(table, 'injectionDate').find(
+      (column) => column !== date && sampleColumn(table, column).length > 0,
+    ),
     injectionTime: findColumn(table, 'injectionTime', parseTime),
     injectionNote: listColumns(table, 'injectionNote')[0],
     isTaken: findColumn(table, 'isTaken', (cell) => parseFlag(cell) === true),

@@ -12,6 +12,7 @@ it.each([
   ['Wegovy dose (mg)', '0.25'],
   ['Wegovy', '0.25 mg'],
   ['Shot,Wegovy dose', '1,0.25'],
+  ['Drug,Dose,Shot date', 'Wegovy,0.25,'],
   ['Präparat,Dosis', 'Wegovy,0.25'],
 ])('reads %s with %s as 0.25 mg of Wegovy', async (titles, cells) => {
   const { injections } = await previewFile([`Date,${titles}`, `2026-03-14,${cells}`]);
