@@ -8,8 +8,7 @@ export interface WeighInEntry {
   key: string;
   day: EpochDay;
   weighIn: WeighIn;
-  /** The difference from the previous weigh-in. */
-  changeKg: number | undefined;
+  previousWeightKg: number | undefined;
   /** The day's injections, on its last weigh-in only. */
   injections: readonly Injection[];
 }
@@ -30,17 +29,14 @@ export function buildTimelineEntries(
   weighIns: readonly WeighIn[],
   injections: readonly Injection[],
 ): TimelineEntry[] {
-  const weighInEntries = weighIns.map((weighIn, index): WeighInEntry => {
-    const previousWeighIn = weighIns[index - 1];
-    return {
-      kind: 'weighIn',
-      key: weighIn.id,
-      day: getWeighInDay(weighIn),
-      weighIn,
-      changeKg: previousWeighIn && weighIn.weightKg - previousWeighIn.weightKg,
-      injections: NO_INJECTIONS,
-    };
-  });
+  const weighInEntries = weighIns.map((weighIn, index): WeighInEntry => ({
+    kind: 'weighIn',
+    key: weighIn.id,
+    day: getWeighInDay(weighIn),
+    weighIn,
+    previousWeightKg: weighIns[index - 1]?.weightKg,
+    injections: NO_INJECTIONS,
+  }));
 
   const lastEntryByDay = new Map(weighInEntries.map((entry) => [entry.day, entry]));
   const injectionEntries: InjectionEntry[] = [];

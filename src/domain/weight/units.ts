@@ -30,6 +30,11 @@ export function roundToDisplayedValue(weightKg: number, unit: WeightUnit): numbe
   return roundToDecimals(convertFromKg(weightKg, getDecimalUnit(unit)), 1);
 }
 
+/** Returns the difference of two weights as they are displayed, in the decimal unit of `unit`. */
+export function computeDisplayedChange(startKg: number, endKg: number, unit: WeightUnit): number {
+  return roundToDisplayedValue(endKg, unit) - roundToDisplayedValue(startKg, unit);
+}
+
 /** Rounds to 0.1 lb before splitting, so `pounds` is always below 14. */
 export function splitIntoStones(weightKg: number): { stones: number; pounds: number } {
   const totalPounds = roundToDisplayedValue(weightKg, 'lb');

@@ -9,6 +9,7 @@ import { useVisibleTags } from '../../database/useVisibleRecords';
 import { findChapter } from '../../domain/chapters/findChapter';
 import { selectTagsByIds } from '../../domain/tags/tagRules';
 import type { WeighInEntry } from '../../domain/timeline/buildTimelineEntries';
+import { computeDisplayedChange } from '../../domain/weight/units';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useFormatter } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
@@ -23,14 +24,17 @@ interface WeighInRowProps {
 }
 
 export function WeighInRow({ entry, needsMonth, opensChapter }: WeighInRowProps): ReactNode {
-  const { day, weighIn, changeKg, injections } = entry;
+  const { day, weighIn, previousWeightKg, injections } = entry;
   const { openModal } = useNavigation();
-  const { formatDose, formatWeight, getWeightChangeParts } = useFormatter();
+  const { formatDose, formatSignedDecimal, formatWeight, unit } = useFormatter();
   const chapters = useRecords('chapters');
   const tags = selectTagsByIds(useVisibleTags(), weighIn.tagIds);
   const hiddenTagCount = tags.length - MAX_VISIBLE_TAG_COUNT;
   const weightText = formatWeight(weighIn.weightKg);
-  const changeText = changeKg === undefined ? undefined : getWeightChangeParts(changeKg)[0]?.value;
+  const changeText =
+    previousWeightKg === undefined
+      ? undefined
+      : formatSignedDecimal(computeDisplayedChange(previousWeightKg, weighIn.weightKg, unit), 1);
   const descriptionParts = [
     weightText,
     changeText,
