@@ -8,7 +8,12 @@ export type TabKey = 'home' | 'timeline' | 'charts' | 'doses' | 'settings';
 export type ModalRoute =
   | { name: 'weighInEditor'; weighInId?: string }
   | { name: 'chapter'; chapterId: string }
-  | { name: 'chapterEditor'; chapterId?: string; initialRange?: DayRange }
+  | {
+      name: 'chapterEditor';
+      chapterId?: string;
+      initialRange?: DayRange;
+      focusesReflection?: boolean;
+    }
   | { name: 'photoViewer'; photoKey: string }
   | { name: 'goalEditor'; isStartingMaintenance?: boolean }
   | { name: 'heightEditor' }

@@ -56,6 +56,7 @@ export function ChapterEditor(route: ModalProps<'chapterEditor'>): ReactNode {
         label="Reflection"
         preset="reflection"
         placeholder="What would you like to remember about this chapter?"
+        autoFocus={route.focusesReflection}
         style={styles.reflection}
         {...form.getFieldProps('reflection')}
       />

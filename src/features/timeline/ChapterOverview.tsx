@@ -22,7 +22,6 @@ const PHOTO_HEIGHT = 132;
 interface ChapterOverviewProps {
   chapter: Chapter;
   summary: ChapterSummary;
-  onEdit: () => void;
 }
 
 function ChapterStats({ chapter, summary }: ChapterOverviewProps): ReactNode {
@@ -49,13 +48,16 @@ function ChapterStats({ chapter, summary }: ChapterOverviewProps): ReactNode {
   );
 }
 
-function ReflectionCard({ chapter: { reflection }, onEdit }: ChapterOverviewProps): ReactNode {
+function ReflectionCard({ chapter: { id, reflection } }: ChapterOverviewProps): ReactNode {
+  const { openModal } = useNavigation();
+  const openEditor = (): void =>
+    openModal({ name: 'chapterEditor', chapterId: id, focusesReflection: true });
   const label = reflection === '' ? 'Add' : 'Edit';
   return (
     <Card style={styles.reflectionCard}>
       <Section
         title="Reflection"
-        action={{ label, accessibilityLabel: `${label} reflection`, onPress: onEdit }}
+        action={{ label, accessibilityLabel: `${label} reflection`, onPress: openEditor }}
       >
         <Text preset="reflection" color={reflection === '' ? 'textMuted' : 'text'}>
           {reflection || 'What would you like to remember about this chapter?'}

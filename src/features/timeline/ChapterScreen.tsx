@@ -65,7 +65,7 @@ function ChapterDetail({ chapter }: { chapter: Chapter }): ReactNode {
         ListHeaderComponent={
           <>
             <ChapterHero title={chapter.title} summary={summary} />
-            <ChapterOverview chapter={chapter} summary={summary} onEdit={openEditor} />
+            <ChapterOverview chapter={chapter} summary={summary} />
           </>
         }
         maintainVisibleContentPosition={{ disabled: true }}
