@@ -45,7 +45,7 @@ const CHAPTER_OUTLINES = [
     imageNames: ['dusk'],
     reflection: 'First holiday in years when I thought more about the people than the table.',
   },
-  { daysAgo: 7, title: 'Finding my pace', imageNames: ['beach'], reflection: '' },
+  { daysAgo: 7, title: 'Finding my pace', imageNames: ['progress-7'], reflection: '' },
 ];
 
 function buildChapters(context: ScenarioContext): Chapter[] {

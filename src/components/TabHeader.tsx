@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 import { Text } from './Text';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface TabHeaderProps {
   title: string;
@@ -11,6 +12,7 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactNode {
+  const gap = useIsCompactLayout() ? SPACING.xs : SPACING.sm;
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
@@ -19,11 +21,11 @@ export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactNo
             {overline}
           </Text>
         )}
-        <Text role="heading" preset="title">
+        <Text role="heading" preset="title" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
       </View>
-      <View style={styles.actions}>{actions}</View>
+      <View style={[styles.actions, { gap }]}>{actions}</View>
     </View>
   );
 }
@@ -37,5 +39,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  actions: { flexDirection: 'row', gap: SPACING.sm },
+  actions: { flexDirection: 'row' },
 });

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { SCENARIOS } from '../../../dev/scenarios/scenarios';
+import { SCENARIOS, type Scenario } from '../../../dev/scenarios/scenarios';
 import { openTab, pressButtons } from '../../browser/openPreview';
 import { buildCrowdedScenario } from '../sampleJournals';
 import type { ScreenState } from '../ScreenState';
@@ -26,6 +26,11 @@ async function showMissingPhoto(page: Page): Promise<void> {
   await openTab(page, 'Timeline');
 }
 
+const buildBlurredScenario: Scenario = (context) => ({
+  ...SCENARIOS.glp1(context),
+  profile: { blurPhotos: true },
+});
+
 export const SCREEN_STATES: ScreenState[] = [
   defineState('empty', 'empty'),
   defineState('chapters', 'glp1'),
@@ -33,10 +38,8 @@ export const SCREEN_STATES: ScreenState[] = [
   defineState('ten-years', 'ten-years'),
   defineState('crowded', buildCrowdedScenario),
   defineState('no-chapter', (context) => ({ ...SCENARIOS.weekly(context), chapters: [] })),
-  defineState('blurred', (context) => ({
-    ...SCENARIOS.glp1(context),
-    profile: { blurPhotos: true },
-  })),
+  defineState('blurred', buildBlurredScenario),
+  defineState('blurred-chapter', buildBlurredScenario, /^Finding my pace/),
   defineState('add-menu', 'glp1', 'Add'),
   defineState('grid', 'glp1', 'Show photo grid'),
   defineState('grid-empty', 'weekly', 'Show photo grid'),

@@ -55,7 +55,7 @@ export function EditorScreen({
       footer={
         <>
           {form.hasErrors && (
-            <Text preset="caption" color="danger" align="center">
+            <Text preset="caption" color="danger" align="center" maxScale={1.4}>
               Check what’s marked above, then save.
             </Text>
           )}

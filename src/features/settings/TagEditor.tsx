@@ -41,7 +41,7 @@ export function TagEditor({ category, tagId }: ModalProps<'tagEditor'>): ReactNo
   });
   const deletion = storedRecord && {
     noun,
-    message: 'It leaves your choices. Entries that already have it keep it.',
+    message: 'It won’t be offered again. Entries that already have it keep it.',
     onConfirm: () =>
       writeAndClose(
         (transaction) => deleteTag(transaction, storedRecord),

@@ -21,15 +21,31 @@ export function ChapterCover({ chapter }: { chapter: Chapter }): ReactNode {
   const { overline, changeKg, coverPhoto, dailyMeans } = useChapterSummary(chapter);
   const changeText = changeKg === undefined ? undefined : formatWeightChange(changeKg);
 
-  const titles = (
-    <View style={styles.titles}>
+  const caption = (
+    <>
       <Text preset="caption" color={coverPhoto ? 'onScrim' : 'primary'}>
         {overline}
       </Text>
-      <Text preset="heading" color={coverPhoto ? 'onScrim' : 'text'} numberOfLines={2}>
-        {chapter.title}
-      </Text>
-    </View>
+      <View style={styles.titleLine}>
+        <Text
+          preset="heading"
+          color={coverPhoto ? 'onScrim' : 'text'}
+          numberOfLines={2}
+          maxScale={1.2}
+          style={styles.title}
+        >
+          {chapter.title}
+        </Text>
+        {changeText !== undefined &&
+          (coverPhoto ? (
+            <ScrimPill label={changeText} />
+          ) : (
+            <Text preset="label" color="primary">
+              {changeText}
+            </Text>
+          ))}
+      </View>
+    </>
   );
 
   return (
@@ -42,8 +58,7 @@ export function ChapterCover({ chapter }: { chapter: Chapter }): ReactNode {
         <>
           <Photo photo={coverPhoto} fit="banner" style={StyleSheet.absoluteFill} />
           <Scrim fadeHeight={56} style={styles.caption}>
-            {titles}
-            {changeText !== undefined && <ScrimPill label={changeText} />}
+            {caption}
           </Scrim>
         </>
       ) : (
@@ -53,12 +68,7 @@ export function ChapterCover({ chapter }: { chapter: Chapter }): ReactNode {
               <TrendLine weights={dailyMeans} height={44} />
             </View>
           )}
-          <View style={styles.caption}>
-            {titles}
-            <Text preset="label" color="primary">
-              {changeText}
-            </Text>
-          </View>
+          <View style={styles.caption}>{caption}</View>
         </>
       )}
     </Touchable>
@@ -76,12 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   photoCover: { minHeight: 200 },
   trend: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
-  caption: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.lg,
-  },
-  titles: { flex: 1 },
+  caption: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  title: { flex: 1 },
 }));
