@@ -20,7 +20,7 @@ function getSummaryContent(status: DoseStatus, formatter: Formatter): SummaryCon
   const { lastInjection, counterText, nextInjectionText } = status;
   if (status.isOffGlp1 || !lastInjection) {
     const detail = lastInjection
-      ? `Last shot on ${formatter.formatLongDate(getInjectionDay(lastInjection))}`
+      ? `Last shot on ${formatter.formatDate(getInjectionDay(lastInjection))}`
       : 'Your taper is complete';
     return { icon: Sunrise, fraction: 1, title: counterText, detail };
   }
