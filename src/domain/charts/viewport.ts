@@ -6,8 +6,9 @@ export const MIN_VIEWPORT_DAYS = DAYS_PER_WEEK;
 /** The days of projection that a preset shows, relative to its days of history. */
 const PROJECTION_TO_HISTORY_RATIO = 0.25;
 
-export const RANGE_PRESETS = ['1M', '3M', '6M', '1Y', 'All'] as const;
+const RANGE_PRESETS = ['1M', '3M', '6M', '1Y', 'All'] as const;
 export type RangePreset = (typeof RANGE_PRESETS)[number];
+export const PRESET_OPTIONS = RANGE_PRESETS.map((preset) => ({ value: preset, label: preset }));
 
 const PRESET_MONTH_COUNTS = { '1M': 1, '3M': 3, '6M': 6, '1Y': 12 };
 

@@ -29,7 +29,7 @@ export function LineChartCard({
   model,
   viewport,
   view,
-  liveView$,
+  viewStore,
   dispatch,
 }: LineChartCardProps): ReactNode {
   const formatter = useFormatter();
@@ -76,7 +76,7 @@ export function LineChartCard({
             })
           }
         >
-          <LineChartCanvas model={model} layout={layout} liveView$={liveView$} />
+          <LineChartCanvas model={model} layout={layout} viewStore={viewStore} />
           <ChartGestures
             layout={layout}
             isMomentumAllowed={typeof view.range === 'object'}

@@ -3,13 +3,11 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import type { ChartModel } from '../../domain/charts/chartModel';
 import { getActivePreset, getViewport } from '../../domain/charts/chartView';
 import { getTrendBarRange } from '../../domain/charts/trendBars';
-import { RANGE_PRESETS } from '../../domain/charts/viewport';
+import { PRESET_OPTIONS } from '../../domain/charts/viewport';
 import { useRegion } from '../../services/useFormatter';
 import { LineChartCard } from './LineChartCard';
 import { useChartView } from './useChartView';
 import { WeeklyTrendCard } from './WeeklyTrendCard';
-
-const PRESET_OPTIONS = RANGE_PRESETS.map((preset) => ({ value: preset, label: preset }));
 
 export function RangeCharts({ model }: { model: ChartModel }): ReactNode {
   const { firstWeekday } = useRegion();

@@ -3,12 +3,10 @@ import type { ReactNode } from 'react';
 import { ChipButton, ChipRow } from '../../components/Chip';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useDatePicker } from '../../components/sheets/useDatePicker';
-import { RANGE_PRESETS } from '../../domain/charts/viewport';
+import { PRESET_OPTIONS } from '../../domain/charts/viewport';
 import type { DayRange } from '../../domain/dates/epochDay';
 import { useFormatter } from '../../services/useFormatter';
 import type { RangeChoice } from './useCoachSummary';
-
-const PRESET_OPTIONS = RANGE_PRESETS.map((preset) => ({ value: preset, label: preset }));
 
 interface RangeControlsProps {
   choice: RangeChoice;

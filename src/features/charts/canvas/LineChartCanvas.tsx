@@ -4,7 +4,7 @@ import { useFormatter, useRegion } from '../../../services/useFormatter';
 import { LinePlot, type LinePlotProps } from './LinePlot';
 import { useCanvasStyle } from './useCanvasStyle';
 
-type LineChartCanvasProps = Pick<LinePlotProps, 'model' | 'layout' | 'liveView$'>;
+type LineChartCanvasProps = Pick<LinePlotProps, 'model' | 'layout' | 'viewStore'>;
 
 /** Skia records its scene twice when a Canvas renders, and once when only a child of it does. */
 export const LineChartCanvas = memo((props: LineChartCanvasProps): ReactNode => {

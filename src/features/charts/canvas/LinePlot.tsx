@@ -26,13 +26,13 @@ const SCALE_DATA = VALUE_DOMAIN.map((value, day) => ({ day, value }));
 const HIDDEN_Y_AXES = [{ tickCount: 0, lineWidth: 0 }];
 
 export type LinePlotProps = Omit<PlotContext, 'frame' | keyof PlotScales> &
-  Pick<ChartViewState, 'liveView$'>;
+  Pick<ChartViewState, 'viewStore'>;
 
 /** The only component that renders on each gesture step. */
-export function LinePlot({ liveView$, ...props }: LinePlotProps): ReactNode {
+export function LinePlot({ viewStore, ...props }: LinePlotProps): ReactNode {
   const { model, layout, formatter } = props;
   const { width, height, plot } = layout;
-  const { range, enabledLayers, selectedWeighInId } = useLiveView(liveView$);
+  const { range, enabledLayers, selectedWeighInId } = useLiveView(viewStore);
   const viewport = getViewport(range, model);
   const frame = buildChartFrame(model, {
     viewport,
