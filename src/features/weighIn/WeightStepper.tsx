@@ -15,8 +15,8 @@ import { useServices } from '../../services/useServices';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 
 const MAX_INPUT_LENGTH = 6;
-/** Below this screen width, stones and pounds in display type do not fit between the buttons. */
-const MIN_WIDTH_FOR_TWO_PARTS = 390;
+/** Below these screen widths, a weight in display type does not fit between the buttons. */
+const MIN_DISPLAY_WIDTHS = { kg: 360, lb: 360, st: 390 };
 
 type WeightFieldProps = FieldProps<MeasurementInput>;
 
@@ -47,7 +47,7 @@ export function WeightStepper({
   const { unit: weightUnit, formatDecimal } = useFormatter();
   const { width } = useSafeAreaFrame();
   const units = getWeightInputUnits(weightUnit);
-  const preset = units.length > 1 && width < MIN_WIDTH_FOR_TWO_PARTS ? 'title' : 'display';
+  const preset = width < MIN_DISPLAY_WIDTHS[weightUnit] ? 'title' : 'display';
   // With stones filled in, usually only the pounds change.
   const [focusedUnit] = useState(field.value.st ? 'lb' : weightUnit);
 
