@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { PhotoPermission } from '../../../src/services/PhotoLibrary';
+import type { FakePhotoLibrary } from '../../../dev/fakes/createFakePhotoLibrary';
 import { pressButtons } from '../../browser/openPreview';
 import { buildCrowdedScenario } from '../sampleJournals';
 import type { ScreenState } from '../ScreenState';
@@ -12,15 +12,15 @@ function defineEditorState(name: string, ...buttonNames: (string | RegExp)[]): S
   };
 }
 
-function definePermissionState(permission: PhotoPermission): ScreenState {
+function defineLibraryState(name: string, state: Partial<FakePhotoLibrary['state']>): ScreenState {
   return {
-    name: `photos-${permission}`,
+    name: `photos-${name}`,
     scenario: 'empty',
     reachState: async (page) => {
-      await page.evaluate(
-        (changes) => Object.assign(window.previewServices.photoLibrary.state, changes),
-        { permission },
-      );
+      await page.evaluate((changes) => {
+        Object.assign(window.previewServices.photoLibrary.state, changes);
+        window.previewServices.appLifecycle.emitForeground();
+      }, state);
       await pressButtons(page, 'Add weigh-in');
     },
   };
@@ -57,12 +57,13 @@ export const SCREEN_STATES: ScreenState[] = [
   defineEditorState('date', /^Date/),
   defineEditorState('month-jump', /^Date/, /choose month and year/, 'Previous year'),
   defineEditorState('time', /^Time,/),
-  defineEditorState('no-suggestions', /^Date/, /January 2$/),
   defineEditorState('discard', 'Increase weight', 'Close'),
-  definePermissionState('undetermined'),
-  definePermissionState('limited'),
-  definePermissionState('denied'),
-  { name: 'invalid', scenario: 'glp1', reachState: (page) => submitWeight(page, '18') },
+  defineLibraryState('none', { photos: [] }),
+  defineLibraryState('failed', { isListingFailing: true }),
+  defineLibraryState('undetermined', { permission: 'undetermined' }),
+  defineLibraryState('limited', { permission: 'limited' }),
+  defineLibraryState('denied', { permission: 'denied' }),
+  { name: 'invalid', scenario: 'glp1', reachState: (page) => submitWeight(page, '900.0') },
   { name: 'implausible', scenario: 'glp1', reachState: (page) => submitWeight(page, '287') },
   {
     name: 'write-failure',
