@@ -120,8 +120,8 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '40%',
+    alignItems: 'center',
     gap: 2,
-    paddingLeft: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADII.card,
     backgroundColor: RECAP_COLORS.surface,

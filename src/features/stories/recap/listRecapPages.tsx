@@ -47,7 +47,7 @@ function ChangePage({ recap, change }: PageProps & { change: YearChange }): Reac
         <TrendLine
           hasEndDot
           weights={recap.dailyMeans}
-          height={change.trend === 'towardGoal' ? 260 : 120}
+          height={change.trend === 'towardGoal' ? 228 : 120}
           strokeColor={RECAP_COLORS.highlight}
         />
         <View style={styles.endpoints}>
@@ -98,7 +98,7 @@ function TagsPage({ recap }: PageProps): ReactNode {
   return (
     <RecapPage title="What your days were made of" message="The tags you reached for most.">
       {recap.topTags.map(({ id, label }, index) => (
-        <View key={id} style={[styles.panel, index === 0 && styles.firstTag]}>
+        <View key={id} style={[styles.panel, index === 0 ? styles.firstTag : styles.otherTag]}>
           <Text preset="reflection" color={index === 0 ? 'onPrimary' : 'text'}>
             No. {index + 1}
           </Text>
@@ -134,5 +134,6 @@ const styles = StyleSheet.create({
   endpoints: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
   endpoint: { flexShrink: 1 },
   lastEndpoint: { alignItems: 'flex-end' },
-  firstTag: { gap: 72, backgroundColor: RECAP_COLORS.highlight },
+  firstTag: { gap: 48, backgroundColor: RECAP_COLORS.highlight },
+  otherTag: { gap: SPACING.xs },
 });
