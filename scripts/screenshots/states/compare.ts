@@ -39,4 +39,13 @@ export const SCREEN_STATES: ScreenState[] = [
       await openCompare(page);
     },
   },
+  {
+    name: 'access-denied',
+    scenario: 'glp1',
+    reachState: async (page) => {
+      await denyPhotoAccess(page);
+      await openCompare(page);
+      await page.evaluate(() => window.previewServices.appLifecycle.emitForeground());
+    },
+  },
 ];
