@@ -39,7 +39,17 @@ it.each([
   [1.1, '1.1 kg above your stop weight'],
   [-1.1, '1.1 kg below your stop weight'],
 ])('formats a change of %d kg as "%s"', (changeKg, expectedText) => {
-  expect(formatStopWeightChange(changeKg, buildFormatter())).toBe(expectedText);
+  const { change } = compareWeights({ 0: 80, 10: 80 + changeKg });
+
+  expect(formatStopWeightChange(change, buildFormatter())).toBe(expectedText);
+});
+
+it('formats the difference of the displayed weights, 172.6 and 170.9 lb', () => {
+  const { change } = compareWeights({ 0: 78.31, 10: 77.5 });
+
+  expect(formatStopWeightChange(change, buildFormatter('lb'))).toBe(
+    'Within 1.7 lb of your stop weight',
+  );
 });
 
 it.each([

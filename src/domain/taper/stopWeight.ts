@@ -2,6 +2,7 @@ import type { EpochDay } from '../dates/epochDay';
 import type { Formatter } from '../format/createFormatter';
 import { EPSILON } from '../math';
 import { computePeriodChange, type PeriodChange } from '../weight/computePeriodChange';
+import { computeDisplayedChange, convertToKg, getDecimalUnit } from '../weight/units';
 import { getDailyMeans, type DailyWeight, type WeightSeries } from '../weight/weightSeries';
 
 const MAX_STOP_WEIGHT_DISTANCE_DAYS = 14;
@@ -42,11 +43,15 @@ export function isRegain(changeKg: number): boolean {
 }
 
 /** `Within 1.0 lb of your stop weight` or `4.2 lb above your stop weight`. */
-export function formatStopWeightChange(changeKg: number, formatter: Formatter): string {
-  const differenceText = formatter.formatWeightDifference(changeKg);
-  if (differenceText === formatter.formatWeightDifference(0)) {
+export function formatStopWeightChange(
+  { first, last, changeKg }: PeriodChange,
+  { formatWeightDifference, unit }: Formatter,
+): string {
+  const displayedChange = computeDisplayedChange(first.weightKg, last.weightKg, unit);
+  if (displayedChange === 0) {
     return 'Right at your stop weight';
   }
+  const differenceText = formatWeightDifference(convertToKg(displayedChange, getDecimalUnit(unit)));
   if (isSteady(changeKg)) {
     return `Within ${differenceText} of your stop weight`;
   }

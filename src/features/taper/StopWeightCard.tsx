@@ -41,7 +41,7 @@ export function StopWeightCard({ stopDay }: { stopDay: EpochDay }): ReactNode {
   return (
     <Card>
       <Text role="heading" preset="bodyStrong">
-        {change ? formatStopWeightChange(change.changeKg, formatter) : 'Weight since stopping'}
+        {change ? formatStopWeightChange(change, formatter) : 'Weight since stopping'}
       </Text>
       {comparison && (
         <StatRow>

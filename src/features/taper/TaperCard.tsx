@@ -40,7 +40,7 @@ export function TaperCard(): ReactNode {
       {...cardProps}
       icon={Sunrise}
       titlePreset="heading"
-      detail={change ? formatStopWeightChange(change.changeKg, formatter) : detail}
+      detail={change ? formatStopWeightChange(change, formatter) : detail}
     />
   );
 }
