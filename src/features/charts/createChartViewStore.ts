@@ -1,26 +1,20 @@
 import { INITIAL_CHART_VIEW, type ChartView } from '../../domain/charts/chartView';
+import { createEmitter, type Emitter } from '../../services/createEmitter';
 
-type Listener = (view: ChartView) => void;
-
-export interface ChartViewStore {
+export interface ChartViewStore extends Pick<Emitter<ChartView>, 'addListener'> {
   getView: () => ChartView;
   setView: (view: ChartView) => void;
-  /** Returns a function that removes `listener`. */
-  addListener: (listener: Listener) => () => void;
 }
 
 export function createChartViewStore(): ChartViewStore {
-  const listeners = new Set<Listener>();
+  const { addListener, emitEvent } = createEmitter<ChartView>();
   let currentView = INITIAL_CHART_VIEW;
   return {
+    addListener,
     getView: () => currentView,
     setView: (view) => {
       currentView = view;
-      listeners.forEach((listener) => listener(view));
-    },
-    addListener: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      emitEvent(view);
     },
   };
 }
