@@ -1,3 +1,6 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 4;
 const ES_MODULE_PACKAGE_PREFIXES = [
   '@react-native',
   '@shopify',
@@ -20,6 +23,7 @@ const sharedConfig = {
 };
 
 module.exports = {
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 60_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [

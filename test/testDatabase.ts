@@ -31,7 +31,8 @@ export function createDatabaseFile() {
 
   async function openSqlDriver() {
     const driver = await openNodeSqlDriver(filePath);
-    // No test simulates power loss, and fsync dominates the run time.
+    // No test simulates power loss or a second process, and syncing and locking are slow.
+    await driver.executeStatement('PRAGMA locking_mode = EXCLUSIVE');
     await driver.executeStatement('PRAGMA synchronous = OFF');
     return driver;
   }
