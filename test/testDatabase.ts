@@ -6,7 +6,7 @@ import { createFakeClock } from '../dev/fakes/createFakeClock';
 import { createSqlFaultInjector } from '../dev/fakes/createSqlFaultInjector';
 import { openNodeSqlDriver } from '../dev/node/openNodeSqlDriver';
 import { openJournalDatabase } from '../src/database/openJournalDatabase';
-import { upsertJournal } from '../src/database/operations/upsertJournal';
+import { upsertJournal } from '../dev/scenarios/upsertJournal';
 import { EMPTY_JOURNAL, type Journal } from '../src/domain/records/journal';
 import { NOW } from './builders';
 

@@ -1,5 +1,5 @@
 import { openJournalDatabase, type DatabaseServices } from '../../src/database/openJournalDatabase';
-import { upsertJournal } from '../../src/database/operations/upsertJournal';
+import { upsertJournal } from './upsertJournal';
 import type { Journal } from '../../src/domain/records/journal';
 
 /** Writes `journal` and closes the database, so that the app then starts as it does on a phone. */

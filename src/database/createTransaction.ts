@@ -1,4 +1,9 @@
-import type { BulkWriteRow, RxDocumentData, RxStorageWriteError } from 'rxdb/plugins/core';
+import type {
+  BulkWriteRow,
+  RxCollection,
+  RxDocumentData,
+  RxStorageWriteError,
+} from 'rxdb/plugins/core';
 import {
   RECORD_SCHEMAS,
   type CollectionName,
@@ -8,6 +13,8 @@ import {
 import type { WriteContext } from '../domain/records/writeContext';
 import type { JournalCache } from './createJournalCache';
 import type { Collections, StoredRecord } from './openConnection';
+
+const CONFLICT_STATUS = 409;
 
 export interface Transaction extends WriteContext {
   /** Returns the journal with this transaction's writes so far. */
@@ -21,15 +28,25 @@ export interface Transaction extends WriteContext {
   deleteRecords: (collectionName: CollectionName, ids: readonly string[]) => Promise<void>;
 }
 
-/** rxdb's bulk operations resolve even when rows fail. */
-function assertNoWriteErrors(
-  collectionName: CollectionName,
-  [firstError]: RxStorageWriteError<StoredRecord>[],
-): void {
+async function writeRows(
+  collection: RxCollection<StoredRecord>,
+  rows: BulkWriteRow<StoredRecord>[],
+): Promise<void> {
+  if (rows.length === 0) {
+    return;
+  }
+  // bulkWrite resolves even when rows fail.
+  const [firstError] = (await collection.storageInstance.bulkWrite(rows, 'transaction')).error;
   if (firstError) {
     const { documentId, status } = firstError;
-    throw new Error(`Write to ${collectionName} failed for id ${documentId}, status ${status}`);
+    throw new Error(`Write to ${collection.name} failed for id ${documentId}, status ${status}`);
   }
+}
+
+/** Turns an insert that conflicts with a stored document into an update of that document. */
+function toReplacementRow(error: RxStorageWriteError<StoredRecord>): BulkWriteRow<StoredRecord> {
+  const previous = error.status === CONFLICT_STATUS ? error.documentInDb : undefined;
+  return { previous, document: error.writeRow.document };
 }
 
 function toDeletionRow(previous: RxDocumentData<StoredRecord>): BulkWriteRow<StoredRecord> {
@@ -48,22 +65,18 @@ export function createTransaction(
 
     upsertRecords: async (collectionName, records) => {
       const validRecords = records.map((record) => RECORD_SCHEMAS[collectionName].parse(record));
-      const { error } = await collections[collectionName].bulkUpsert(validRecords);
-      assertNoWriteErrors(collectionName, error);
+      // RxCollection.bulkUpsert and bulkRemove would create an RxDocument for every record.
+      const { error: insertErrors } = await collections[collectionName].bulkInsert(validRecords);
+      await writeRows(collections[collectionName], insertErrors.map(toReplacementRow));
     },
 
     deleteRecords: async (collectionName, ids) => {
       if (ids.length === 0) {
         return;
       }
-      // RxCollection.bulkRemove would create and deep-clone an RxDocument for every record.
       const { storageInstance } = collections[collectionName];
       const documents = await storageInstance.findDocumentsById([...ids], false);
-      const { error } = await storageInstance.bulkWrite(
-        documents.map(toDeletionRow),
-        'deleteRecords',
-      );
-      assertNoWriteErrors(collectionName, error);
+      await writeRows(collections[collectionName], documents.map(toDeletionRow));
       await storageInstance.cleanup(0);
     },
   };

@@ -11,6 +11,9 @@ import type { SqlDriver } from '../services/SqlDriver';
 import { ensureFormatVersion } from './formatVersion';
 import { createSqliteStorage } from './storage/createSqliteStorage';
 
+/** With the default of 2 MB, a large import or restore spills pages to disk repeatedly. */
+const PAGE_CACHE_KIB = 32_768;
+
 export interface StoredRecord {
   id: string;
 }
@@ -56,6 +59,7 @@ export async function openConnection({
     // Deleted text is overwritten only with secure_delete on and without a write-ahead log.
     await driver.executeStatement('PRAGMA secure_delete = ON');
     await driver.executeStatement('PRAGMA journal_mode = DELETE');
+    await driver.executeStatement(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     await driver.executeStatement('BEGIN');
     await ensureFormatVersion(driver);
     rxDatabase = await createRxDatabase<Collections>({

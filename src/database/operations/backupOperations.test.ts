@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { createFixedKeyCrypto } from '../../../dev/node/createFixedKeyCrypto';
 import { buildScenarioJournal, SCENARIOS } from '../../../dev/scenarios/scenarios';
+import { upsertJournal } from '../../../dev/scenarios/upsertJournal';
 import { buildBackup, PASSPHRASE } from '../../../test/backup/backupBuilders';
 import { journalArbitrary } from '../../../test/backup/journalArbitrary';
 import { buildWeighIn, NOW } from '../../../test/builders';
@@ -12,7 +13,6 @@ import { createHealthSyncState } from '../../domain/records/healthSyncState';
 import { EMPTY_JOURNAL } from '../../domain/records/journal';
 import { decryptBackup, encryptBackup } from '../../features/backup/backupCipher';
 import { eraseJournal, restoreBackup, saveLastBackupTime } from './backupOperations';
-import { upsertJournal } from './upsertJournal';
 
 describe('restoreBackup', () => {
   it('returns identical records after backup and erase', async () => {

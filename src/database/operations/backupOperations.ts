@@ -22,11 +22,11 @@ async function replaceCollection<Name extends CollectionName>(
 ): Promise<void> {
   const storedRecords = transaction.getJournal()[collectionName];
   const storedRecordsById = new Map(storedRecords.map((record) => [record.id, record]));
-  const keptIds = new Set(records.map(({ id }) => id));
+  const retainedIds = new Set(records.map(({ id }) => id));
 
   await transaction.deleteRecords(
     collectionName,
-    [...storedRecordsById.keys()].filter((id) => !keptIds.has(id)),
+    [...storedRecordsById.keys()].filter((id) => !retainedIds.has(id)),
   );
   await transaction.upsertRecords(
     collectionName,

@@ -5,7 +5,7 @@ import type { SqlDriver, SqlValue } from '../../services/SqlDriver';
 const WRITE_BATCH_SIZE = 5000;
 
 /** The SQL for one collection. Documents reach SQLite only as bound parameters. */
-export interface DocumentTable<Document> {
+interface DocumentTable<Document> {
   selectByIds: (ids: readonly string[]) => Promise<RxDocumentData<Document>[]>;
   /** Returns every document, including tombstones, ordered by id. */
   selectAll: () => Promise<RxDocumentData<Document>[]>;
