@@ -6,11 +6,18 @@ import { createBufferedEmitter, createEmitter } from '../../src/services/createE
 
 export interface FakeAppLifecycle extends AppLifecycle {
   emitForeground: () => void;
+  emitDeactivation: () => void;
 }
 
 export function createFakeAppLifecycle(): FakeAppLifecycle {
-  const { addListener, emitEvent } = createEmitter();
-  return { subscribeToForeground: addListener, emitForeground: emitEvent };
+  const foregrounding = createEmitter();
+  const deactivation = createEmitter();
+  return {
+    subscribeToForeground: foregrounding.addListener,
+    subscribeToDeactivation: deactivation.addListener,
+    emitForeground: foregrounding.emitEvent,
+    emitDeactivation: deactivation.emitEvent,
+  };
 }
 
 export interface FakeBackButton extends BackButton {
@@ -33,7 +40,7 @@ export function createFakeBackButton(): FakeBackButton {
   };
 }
 
-export interface DisplaySettings {
+interface DisplaySettings {
   colorScheme: ColorScheme;
   fontScale: number;
 }

@@ -19,6 +19,14 @@ export function createNativeAppLifecycle(): AppLifecycle {
       });
       return () => subscription.remove();
     },
+    subscribeToDeactivation: (listener) => {
+      const subscription = AppState.addEventListener('change', (state) => {
+        if (state !== 'active') {
+          listener();
+        }
+      });
+      return () => subscription.remove();
+    },
   };
 }
 

@@ -35,7 +35,7 @@ export function usePhotoState(): PhotoState {
   return useRequiredContext(PhotoStateContext, 'PhotoStateContext');
 }
 
-/** Each return to the foreground retries missing photos and blurs revealed ones again. */
+/** Leaving the app blurs revealed photos again, and returning to it retries missing ones. */
 export function PhotoStateProvider({ children }: PropsWithChildren): ReactNode {
   const { appLifecycle, photoLibrary } = useServices();
   const { blurPhotos } = useProfile();
@@ -45,11 +45,11 @@ export function PhotoStateProvider({ children }: PropsWithChildren): ReactNode {
   const [revealedIds, setRevealedIds] = useState(NO_ASSET_IDS);
 
   useEffect(
-    () =>
-      appLifecycle.subscribeToForeground(() => {
-        setMissingIds(NO_ASSET_IDS);
-        setRevealedIds(NO_ASSET_IDS);
-      }),
+    () => appLifecycle.subscribeToForeground(() => setMissingIds(NO_ASSET_IDS)),
+    [appLifecycle],
+  );
+  useEffect(
+    () => appLifecycle.subscribeToDeactivation(() => setRevealedIds(NO_ASSET_IDS)),
     [appLifecycle],
   );
 

@@ -12,6 +12,7 @@ import {
   openTab,
   pressButtons,
   pressControl,
+  runAndSettle,
 } from '../../../test/screenActions';
 
 async function openTimeline(options = {}) {
@@ -142,6 +143,15 @@ describe('photos', () => {
     await pressButtons('Photo from Jan 8, blurred');
 
     expect(screen.getByRole('button', { name: 'Photo from Jan 8' })).toBeOnTheScreen();
+  });
+
+  it('blurs a revealed photo again when the app is deactivated', async () => {
+    const { services } = await openTimeline({ weighIns, profile: { blurPhotos: true } });
+    await pressButtons('Photo from Jan 8, blurred');
+
+    await runAndSettle(services.appLifecycle.emitDeactivation);
+
+    expect(screen.getByRole('button', { name: 'Photo from Jan 8, blurred' })).toBeOnTheScreen();
   });
 
   it('keeps the reference of a photo that fails to load', async () => {
