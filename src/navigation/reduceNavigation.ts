@@ -5,7 +5,7 @@ export interface ModalEntry {
   route: ModalRoute;
 }
 
-export interface NavigationState {
+interface NavigationState {
   tabKey: TabKey;
   /** The last entry is on top. */
   modals: readonly ModalEntry[];

@@ -1,6 +1,6 @@
 import type { WidgetSnapshot } from '../domain/widgets/WidgetSnapshot';
 
-export type WidgetPlatform = 'ios' | 'android';
+type WidgetPlatform = 'ios' | 'android';
 
 export interface Widgets {
   /** Determines how widgets are added. Only iOS has lock-screen widgets. */

@@ -10,7 +10,7 @@ export interface Theme {
   fontScale: number;
 }
 
-export interface FontStyle {
+interface FontStyle {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;

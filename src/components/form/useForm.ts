@@ -2,7 +2,7 @@ import { useFormik, type FormikValues } from 'formik';
 import type { FormErrors } from '../../domain/forms/FormErrors';
 import { useExclusiveTask } from '../useExclusiveTask';
 
-export interface FormConfig<Values> {
+interface FormConfig<Values> {
   initialValues: Values;
   validateValues: (values: Values) => FormErrors<Values>;
   onSubmit: (values: Values) => Promise<unknown>;

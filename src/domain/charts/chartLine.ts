@@ -56,18 +56,18 @@ function downsamplePoints(points: readonly LinePoint[], bucketDays: number): Lin
     }
   }
 
-  const keptPoints: LinePoint[] = [];
+  const retainedPoints: LinePoint[] = [];
   let gapDays = 0;
   points.forEach((point, index) => {
     gapDays = Math.max(gapDays, point.gapDays);
     const extremes = extremesByBucket.get(Math.floor(point.day / bucketDays));
     const isEndPoint = index === 0 || index === points.length - 1;
     if (isEndPoint || point === extremes?.lowest || point === extremes?.highest) {
-      keptPoints.push({ day: point.day, value: point.value, gapDays });
+      retainedPoints.push({ day: point.day, value: point.value, gapDays });
       gapDays = 0;
     }
   });
-  return keptPoints;
+  return retainedPoints;
 }
 
 /** Precomputes every level of detail. `sourcePoints` is oldest first. */

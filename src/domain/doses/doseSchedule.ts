@@ -9,7 +9,7 @@ export interface DayCounter {
   dayNumber: number;
 }
 
-export interface DoseSchedule {
+interface DoseSchedule {
   intervalDays: number;
   /** Undefined without an injection, and when it would fall after the stop date. */
   nextInjectionDay: EpochDay | undefined;

@@ -3,7 +3,7 @@ import { getInjectionDay, type Injection } from '../records/injection';
 
 const SITES = ['Left arm', 'Right arm', 'Left belly', 'Right belly', 'Left thigh', 'Right thigh'];
 
-export interface SiteUsage {
+interface SiteUsage {
   site: string;
   lastUsedDay: EpochDay | undefined;
   isLeastRecent: boolean;

@@ -5,7 +5,7 @@ const DAILY_INTERVAL_DAYS = 1;
 const WEEKLY_INTERVAL_DAYS = 7;
 const MAX_CUSTOM_DRUG_COUNT = 5;
 
-export interface Product {
+interface Product {
   name: string;
   intervalDays: number;
   /** In ascending order. */

@@ -6,7 +6,7 @@ import { sliceByDayRange } from '../sortedArrays';
 
 export const HUNGER_BUCKET_COUNT = 14;
 
-export interface HungerPeriod extends DayRange {
+interface HungerPeriod extends DayRange {
   /** Undefined for a period without a check-in. */
   meanHunger: number | undefined;
 }

@@ -6,7 +6,7 @@ import { preventLineBreaks } from '../format/preventLineBreaks';
 import type { TaperPlan, TaperStep } from '../records/taperPlan';
 import type { CurrentTaper } from './taperStatus';
 
-export interface TaperDescription {
+interface TaperDescription {
   /** `Planned` or `Step 2 of 3`. */
   statusLabel: string;
   headline: string;

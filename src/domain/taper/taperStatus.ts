@@ -4,7 +4,7 @@ import type { Journal } from '../records/journal';
 import type { TaperPlan, TaperStep } from '../records/taperPlan';
 
 /** `resumed` is a completed plan with an injection after its stop date. */
-export type TaperStatus = 'planned' | 'active' | 'completed' | 'resumed' | 'cancelled';
+type TaperStatus = 'planned' | 'active' | 'completed' | 'resumed' | 'cancelled';
 
 export type DoseHistory = Pick<Journal, 'injections' | 'taperPlans'>;
 

@@ -15,7 +15,7 @@ export interface TrendCurve {
   end: Point;
 }
 
-export interface TrendPath {
+interface TrendPath {
   /** Quadratic curves. The line starts at the first control point. */
   curves: TrendCurve[];
   /** The curves as SVG path data. */

@@ -14,7 +14,7 @@ const ENDPOINT_DAY_COUNT = 3;
 const OUTLIER_FRACTION = 0.1;
 const MAX_WEEKLY_LOSS_FRACTION = 0.01;
 
-export interface RecentLoss {
+interface RecentLoss {
   lossKgPerWeek: number;
   currentKg: number;
 }

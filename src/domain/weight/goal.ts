@@ -10,7 +10,7 @@ const MIN_HEALTHY_BMI = 18.5;
 /** -1 when progress means losing weight, 1 when it means gaining. */
 export type GoalDirection = -1 | 1;
 
-export type MaintenancePosition = 'below' | 'within' | 'above';
+type MaintenancePosition = 'below' | 'within' | 'above';
 
 export function isGoalBelowHealthyBmi({
   goalKg,

@@ -9,7 +9,7 @@ import {
   type WeightSeries,
 } from './weightSeries';
 
-export const PROJECTION_WINDOW_DAYS = 28;
+const PROJECTION_WINDOW_DAYS = 28;
 export const MIN_PROJECTION_DAY_COUNT = 10;
 const MIN_SLOPE_KG_PER_DAY = 0.001;
 const MAX_GOAL_DISTANCE_DAYS = 730;

@@ -3,7 +3,7 @@ import { DAYS_PER_WEEK, type EpochDay } from '../dates/epochDay';
 import { computeMean } from '../math';
 import { getDailyMeans, type WeightSeries } from './weightSeries';
 
-export interface RecentWeeklyTrend {
+interface RecentWeeklyTrend {
   weekStartDay: EpochDay;
   isCurrentWeek: boolean;
   changeKg: number;

@@ -3,7 +3,7 @@ import { computeMean } from '../math';
 import type { WeighIn } from '../records/weighIn';
 import { sliceByDayRange } from '../sortedArrays';
 
-export const MIN_AVERAGE_DAY_COUNT = 3;
+const MIN_AVERAGE_DAY_COUNT = 3;
 
 export interface DailyWeight {
   day: EpochDay;

@@ -32,7 +32,7 @@ export interface InjectionValues extends Pick<Injection, 'drug' | 'note'> {
   typedInterval?: string;
 }
 
-export interface InjectionFormContext {
+interface InjectionFormContext {
   initialInjection: InitialInjection;
   injections: readonly Injection[];
   /** Undefined while a taper step sets the interval. */

@@ -20,7 +20,7 @@ export type GoalSettings = Pick<
   'goalKg' | 'goalMode' | 'maintenanceRangeKg' | 'startDate'
 >;
 
-export interface GoalValues extends Pick<Profile, 'goalMode' | 'startDate'> {
+interface GoalValues extends Pick<Profile, 'goalMode' | 'startDate'> {
   goal: MeasurementInput;
   range: string;
 }

@@ -1,15 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Text } from '../../components/Text';
 import { useMedicationRecords } from '../../database/useVisibleRecords';
 import { DAYS_PER_WEEK } from '../../domain/dates/epochDay';
 import { getDailyLogDay } from '../../domain/doses/dayRecords';
 import { computeHungerTrend, HUNGER_BUCKET_COUNT } from '../../domain/taper/computeHungerTrend';
 import { useFormatter } from '../../services/useFormatter';
 import { useToday } from '../../services/useToday';
-import { SPACING } from '../../theme/tokens';
 import { HungerBars } from './HungerBars';
 
 const DAILY_PERIOD = { daysPerBucket: 1, label: `${HUNGER_BUCKET_COUNT} days` };
@@ -34,16 +32,14 @@ export function HungerCard(): ReactNode {
 
   return (
     <Card>
-      <View style={styles.header}>
-        <Text role="heading" preset="bodyStrong">
-          Hunger, last {period.label}
-        </Text>
-        <Text preset="label" color="textMuted">
-          {trend.meanHunger === undefined
+      <CardHeader
+        title={`Hunger, last ${period.label}`}
+        value={
+          trend.meanHunger === undefined
             ? 'No check-ins'
-            : `Average ${formatDecimal(trend.meanHunger, 1)}`}
-        </Text>
-      </View>
+            : `Average ${formatDecimal(trend.meanHunger, 1)}`
+        }
+      />
       <HungerBars trend={trend} />
       {hasOlderCheckIns && (
         <SegmentedControl
@@ -56,13 +52,3 @@ export function HungerCard(): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-});

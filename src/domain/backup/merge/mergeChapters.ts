@@ -105,9 +105,9 @@ export function mergeChapters(
       selectOverlappingChapters(editedChapters, getChapterRange(chapter)).length === 0,
   );
 
-  const keptChapters = sortRecords('chapters', [...editedChapters, ...automaticChapters]);
+  const retainedChapters = sortRecords('chapters', [...editedChapters, ...automaticChapters]);
   const coveredDays = weighIns
     .map(getWeighInDay)
     .filter((day) => findChapter(storedChapters, day) ?? findChapter(incomingChapters, day));
-  return [...keptChapters, ...createMissingChapters(keptChapters, coveredDays, context)];
+  return [...retainedChapters, ...createMissingChapters(retainedChapters, coveredDays, context)];
 }

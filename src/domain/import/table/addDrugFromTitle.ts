@@ -39,7 +39,7 @@ export function addDrugFromTitle(table: Table): Table {
   if (productColumns.length === 0 || findColumn(table, 'drug', isDrugCell)) {
     return table;
   }
-  const isKept = (_: unknown, index: number): boolean =>
+  const isRetained = (_: unknown, index: number): boolean =>
     productColumns.every((column) => column.index !== index);
   const doseTitle = productColumns.map(({ title }) => title).join(' + ');
   return {
@@ -47,11 +47,11 @@ export function addDrugFromTitle(table: Table): Table {
     columns: [
       createColumn('Medication', 0),
       { ...createColumn('Dose', 1), title: doseTitle },
-      ...table.columns.filter(isKept).map((column, index) => ({ ...column, index: index + 2 })),
+      ...table.columns.filter(isRetained).map((column, index) => ({ ...column, index: index + 2 })),
     ],
     rows: table.rows.map((row) => ({
       rowNumber: row.rowNumber,
-      cells: createInjectionCells(row, productColumns).concat(row.cells.filter(isKept)),
+      cells: createInjectionCells(row, productColumns).concat(row.cells.filter(isRetained)),
     })),
   };
 }

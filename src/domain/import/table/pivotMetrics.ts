@@ -98,18 +98,18 @@ export function pivotMetrics(table: Table): Table {
   );
 
   const replacedIndexes = [metricColumn, valueColumn, unitColumn].map((column) => column?.index);
-  const isKept = (_: unknown, index: number): boolean => !replacedIndexes.includes(index);
-  const keptTitles = table.columns.filter(isKept).map(({ title }) => title);
+  const isRetained = (_: unknown, index: number): boolean => !replacedIndexes.includes(index);
+  const retainedTitles = table.columns.filter(isRetained).map(({ title }) => title);
   return {
     captions: table.captions,
     omittedTitles: omittedNames.concat(table.omittedTitles ?? []),
-    columns: [...METRIC_TITLES, 'Dose', ...keptTitles].map(createColumn),
+    columns: [...METRIC_TITLES, 'Dose', ...retainedTitles].map(createColumn),
     rows: table.rows.map((row) => ({
       rowNumber: row.rowNumber,
       cells: [
         ...(cellsByWeightRow.get(row) ?? EMPTY_METRIC_CELLS),
         doseNames.includes(getCell(row, metricColumn)) ? getValue(row) : '',
-        ...row.cells.filter(isKept),
+        ...row.cells.filter(isRetained),
       ],
     })),
   };
