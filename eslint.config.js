@@ -88,6 +88,7 @@ module.exports = [
   // The project has no Flow code, and the Flow plugin does not support ESLint 9.
   ...reactNativeConfig.filter((config) => !config.plugins?.['ft-flow']),
   { rules: { 'no-void': ['error', { allowAsStatement: true }], 'no-empty': 'error' } },
+  { files: ['scripts/benchmark/hermes/prelude.js'], rules: { 'no-extend-native': 'off' } },
   { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx,mts}'],

@@ -13,6 +13,12 @@ import { createDatabaseFile, registerCleanup } from './testDatabase';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The whole app runs on real timers, and FlashList and victory-native set state from theirs at any
+// moment. Testing Library still enables the act environment for the duration of each act() call.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 export interface RenderOptions extends JournalSeed {
   /** Starts without a profile, at the disclaimer. */
   isFreshInstall?: boolean;

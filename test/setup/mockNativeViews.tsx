@@ -13,10 +13,3 @@ jest.mock('react-native-pager-view', () => ({
     }
   },
 }));
-
-// victory-native sets state from this hook's first run, on a timer that can fire outside act().
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  useAnimatedReaction: () => undefined,
-}));
