@@ -24,6 +24,7 @@ const sharedConfig = {
 
 module.exports = {
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  testSequencer: '<rootDir>/test/setup/TestSequencer.js',
   testTimeout: 60_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
