@@ -25,6 +25,7 @@ export interface ChapterSummary {
 export function useChapterSummary(chapter: Chapter): ChapterSummary {
   const allWeighIns = useRecords('weighIns');
   const series = useWeightSeries();
+  const formatter = useFormatter();
   const { isPhotoMissing } = usePhotoState();
 
   const contents = useMemo(() => {
@@ -33,14 +34,14 @@ export function useChapterSummary(chapter: Chapter): ChapterSummary {
     return {
       weighIns,
       dailyMeans: getDailyMeans(series, range),
-      changeKg: computePeriodChange(series, range)?.changeKg,
+      changeKg: computePeriodChange(series, range, formatter.unit)?.changeKg,
       photos: listWeighInPhotos(weighIns),
     };
-  }, [allWeighIns, chapter, series]);
+  }, [allWeighIns, chapter, formatter.unit, series]);
 
   return {
     ...contents,
-    overline: formatChapterOverline(useRecords('chapters'), chapter, useFormatter(), useToday()),
+    overline: formatChapterOverline(useRecords('chapters'), chapter, formatter, useToday()),
     coverPhoto: contents.photos.find(({ photo }) => !isPhotoMissing(photo))?.photo,
   };
 }

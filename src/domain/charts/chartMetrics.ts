@@ -1,6 +1,6 @@
 import type { Formatter } from '../format/createFormatter';
 import type { QuantityPart } from '../format/createWeightFormatter';
-import { convertFromKg, getDecimalUnit, POUNDS_PER_STONE } from '../weight/units';
+import { convertFromKg, getDecimalUnit, POUNDS_PER_STONE, type WeightUnit } from '../weight/units';
 import type { RatePeriod } from './computePace';
 import { WHOLE_NUMBER_UNIT, type AxisUnit } from './valueAxis';
 
@@ -22,6 +22,8 @@ interface MetricFormat {
   getValueParts: (value: number) => QuantityPart[];
   getChangeParts: (change: number) => QuantityPart[];
   axisUnit: AxisUnit;
+  /** The unit in which values are rounded. A percentage rounds like kilograms, without conversion. */
+  roundingUnit: WeightUnit;
 }
 
 function formatStoneTick(totalPounds: number): string {
@@ -57,12 +59,14 @@ export function getMetricFormat(metric: ChartMetric, formatter: Formatter): Metr
         { value: formatter.formatSignedDecimal(change, 1), unit: 'pts' },
       ],
       axisUnit: { ...WHOLE_NUMBER_UNIT, formatTick: (tick) => `${tick}%`, labelWidthEm: 2.4 },
+      roundingUnit: 'kg',
     };
   }
   return {
     getValueParts: formatter.getWeightParts,
     getChangeParts: formatter.getWeightChangeParts,
     axisUnit: getMassAxisUnit(formatter),
+    roundingUnit: formatter.unit,
   };
 }
 

@@ -91,7 +91,8 @@ export function summarizeChart(
 ): string {
   const { title, detail } = describeViewport(viewport, model, formatter);
   const summary = `${METRIC_LABELS[model.metric]} chart, ${title}. ${detail}.`;
-  const change = computePeriodChange(model.series, viewport);
+  const { roundingUnit } = getMetricFormat(model.metric, formatter);
+  const change = computePeriodChange(model.series, viewport, roundingUnit);
   if (!change) {
     return summary;
   }

@@ -13,7 +13,7 @@ describe('computePace', () => {
   ])('expresses a loss of 10 kg in %d days', (dayCount, expectedRate, expectedPeriod) => {
     const series = computeWeightSeries(buildWeighInSequence([90, 80], dayCount));
 
-    const pace = computePace(computePeriodChange(series, buildViewport(-dayCount, 0)));
+    const pace = computePace(computePeriodChange(series, buildViewport(-dayCount, 0), 'kg'));
 
     expect(pace).toEqual({ rate: expectedRate, period: expectedPeriod });
   });

@@ -37,7 +37,7 @@ export function getGoalOutlook({
     return { goalKg, status: 'maintaining', rangeKg: profile.maintenanceRangeKg };
   }
   const startKg = findStartWeighIn(weighIns, profile)?.weightKg ?? currentKg;
-  if (computeGoalPercent(startKg, currentKg, goalKg) === 100) {
+  if (computeGoalPercent(startKg, currentKg, goalKg, profile.unit) === 100) {
     return { goalKg, status: 'reached' };
   }
   if (isGoalBelowHealthyBmi(profile)) {

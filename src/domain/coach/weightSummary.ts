@@ -4,6 +4,7 @@ import type { EpochDay } from '../dates/epochDay';
 import type { QuantityPart } from '../format/createWeightFormatter';
 import { getWeighInDay, type WeighIn } from '../records/weighIn';
 import { computePeriodChange } from '../weight/computePeriodChange';
+import { computeWeightChange } from '../weight/units';
 import type { DailyWeight } from '../weight/weightSeries';
 import type { CoachRecords } from './coachRecords';
 import type { SummaryFormatter, SummaryRow, SummaryTable } from './summaryTable';
@@ -31,7 +32,7 @@ export function listKeyFigures(
     parts: formatter.getWeightParts(weightKg),
     detail: formatter.formatSummaryDate(day),
   });
-  const change = computePeriodChange(series, range);
+  const change = computePeriodChange(series, range, formatter.unit);
   if (!change) {
     return series.dailyMeans.map((dailyMean) => describeWeight('Weight', dailyMean));
   }
@@ -112,7 +113,11 @@ export function buildRecentWeightTable(
       const previous = dailyMeans[index - 1];
       return {
         label: formatter.formatSummaryDate(day),
-        detail: previous ? formatter.formatWeightChange(weightKg - previous.weightKg) : '',
+        detail: previous
+          ? formatter.formatWeightChange(
+              computeWeightChange(previous.weightKg, weightKg, formatter.unit),
+            )
+          : '',
         value: formatter.formatWeight(weightKg),
       };
     })

@@ -6,7 +6,7 @@ const EARLIER = buildWeighIn({ measuredAt: getTimestampDaysAgo(100), weightKg: 1
 const LATER = buildWeighIn({ weightKg: 92 });
 
 function compareWeighIns(weighIns: WeighIn[]) {
-  return computeComparison(weighIns, [{ weighInId: EARLIER.id }, { weighInId: LATER.id }]);
+  return computeComparison(weighIns, [{ weighInId: EARLIER.id }, { weighInId: LATER.id }], 'kg');
 }
 
 describe('computeComparison', () => {
@@ -18,10 +18,20 @@ describe('computeComparison', () => {
     });
   });
 
+  it('subtracts the weights as they are displayed', () => {
+    const weighIns = [
+      { ...EARLIER, weightKg: 100.04 },
+      { ...LATER, weightKg: 92.06 },
+    ];
+
+    expect(compareWeighIns(weighIns)?.changeKg).toBe(-7.9);
+  });
+
   it('orders selections that are given newest first', () => {
     const comparison = computeComparison(
       [EARLIER, LATER],
       [{ weighInId: LATER.id }, { weighInId: EARLIER.id }],
+      'kg',
     );
 
     expect(comparison?.before.weighIn).toBe(EARLIER);

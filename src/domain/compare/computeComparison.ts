@@ -1,4 +1,5 @@
 import type { WeighIn } from '../records/weighIn';
+import { computeWeightChange, type WeightUnit } from '../weight/units';
 import {
   listWeighInsOnDay,
   resolveSelection,
@@ -30,6 +31,7 @@ export interface Comparison extends Record<ComparisonSide, SelectedWeighIn> {
 export function computeComparison(
   weighIns: readonly WeighIn[],
   selections: SelectionPair,
+  unit: WeightUnit,
 ): Comparison | undefined {
   const sides = selections
     .flatMap((selection) => resolveSelection(weighIns, selection) ?? [])
@@ -50,7 +52,7 @@ export function computeComparison(
       : { before: beforeValue, after: afterValue };
   }
 
-  const changeKg = after.weighIn.weightKg - before.weighIn.weightKg;
+  const changeKg = computeWeightChange(before.weighIn.weightKg, after.weighIn.weightKg, unit);
   return {
     before,
     after,

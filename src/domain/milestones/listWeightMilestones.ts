@@ -8,7 +8,7 @@ import {
   getGoalDirection,
   type GoalDirection,
 } from '../weight/goal';
-import { convertFromKg, getDecimalUnit, type WeightUnit } from '../weight/units';
+import { computeWeightChange, roundToDisplayedValue, type WeightUnit } from '../weight/units';
 import type { WeightMilestone, WeightThreshold } from './milestone';
 
 /** `decimalAmount` is the step in the unit in which changes are shown: half a stone is 7 lb. */
@@ -75,9 +75,11 @@ function listChangeThresholds(
   { unit, goalKg }: MilestoneProfile,
 ): ReachedThreshold[] {
   const { amount, decimalAmount } = CHANGE_STEPS[unit];
-  const goalDistanceKg = goalKg === undefined ? Infinity : Math.abs(goalKg - startKg);
+  const getDistanceKg = (weightKg: number): number =>
+    Math.abs(computeWeightChange(startKg, weightKg, unit));
+  const goalDistanceKg = goalKg === undefined ? Infinity : getDistanceKg(goalKg);
   return listStepWeighIns(bestWeighIns, decimalAmount, (weightKg) =>
-    convertFromKg(Math.min(Math.abs(weightKg - startKg), goalDistanceKg), getDecimalUnit(unit)),
+    roundToDisplayedValue(Math.min(getDistanceKg(weightKg), goalDistanceKg), unit),
   ).map((weighIn, index) => ({
     threshold: { kind: 'change', amount: (index + 1) * amount },
     weighIn,
@@ -101,14 +103,14 @@ function listPercentThresholds(
 function listGoalThresholds(
   bestWeighIns: readonly WeighIn[],
   startKg: number,
-  goalKg: number | undefined,
+  { unit, goalKg }: MilestoneProfile,
 ): ReachedThreshold[] {
   if (goalKg === undefined || goalKg === startKg) {
     return [];
   }
   return GOAL_PERCENTS.flatMap(({ kind, minPercent }) => {
     const weighIn = bestWeighIns.find(
-      ({ weightKg }) => computeGoalPercent(startKg, weightKg, goalKg) >= minPercent,
+      ({ weightKg }) => computeGoalPercent(startKg, weightKg, goalKg, unit) >= minPercent,
     );
     return weighIn ? { threshold: { kind }, weighIn } : [];
   });
@@ -130,7 +132,7 @@ export function listWeightMilestones(
   return [
     ...listChangeThresholds(bestWeighIns, startKg, profile),
     ...listPercentThresholds(bestWeighIns, startKg),
-    ...listGoalThresholds(bestWeighIns, startKg, profile.goalKg),
+    ...listGoalThresholds(bestWeighIns, startKg, profile),
   ].map(({ threshold, weighIn }) => ({
     ...threshold,
     id: Object.values(threshold).join('-'),

@@ -16,8 +16,6 @@ import { findStartWeighIn, getGoalDirection, type GoalDirection } from '../weigh
 import { getDailyMeans, type DailyWeight, type WeightSeries } from '../weight/weightSeries';
 
 const TOP_TAG_COUNT = 3;
-/** A smaller change is shown as 0.0 kg. */
-const MIN_BEST_MONTH_CHANGE_KG = 0.05;
 const MAX_STEADY_CHANGE_KG = 1;
 
 export interface RecapSource extends Pick<
@@ -64,11 +62,11 @@ export interface Recap {
   featuredPhotos: PhotoReference[];
 }
 
-function listMonthChanges(series: WeightSeries, yearRange: DayRange): MonthChange[] {
+function listMonthChanges({ series, profile }: RecapSource, yearRange: DayRange): MonthChange[] {
   const months: MonthChange[] = [];
   let range = getMonthRange(yearRange.startDay);
   while (range.endDay <= yearRange.endDay) {
-    const changeKg = computePeriodChange(series, range)?.changeKg;
+    const changeKg = computePeriodChange(series, range, profile.unit)?.changeKg;
     months.push({ startDay: range.startDay, changeKg });
     range = getMonthRange(range.endDay + 1);
   }
@@ -81,7 +79,7 @@ function findBestMonth(
 ): BestMonth | undefined {
   return months
     .flatMap(({ startDay, changeKg }) => (changeKg === undefined ? [] : { startDay, changeKg }))
-    .filter(({ changeKg }) => changeKg * direction >= MIN_BEST_MONTH_CHANGE_KG - EPSILON)
+    .filter(({ changeKg }) => changeKg * direction > 0)
     .sort((first, second) => (second.changeKg - first.changeKg) * direction)[0];
 }
 
@@ -104,8 +102,8 @@ export function computeRecap(source: RecapSource, year: number): Recap {
   const weighIns = sliceByDayRange(source.weighIns, range, getWeighInDay);
   const startKg = findStartWeighIn(source.weighIns, profile)?.weightKg;
   const direction = getGoalDirection(startKg, profile.goalKg);
-  const change = computePeriodChange(series, range);
-  const months = listMonthChanges(series, range);
+  const change = computePeriodChange(series, range, profile.unit);
+  const months = listMonthChanges(source, range);
 
   return {
     year,

@@ -7,6 +7,7 @@ import { computeRecap } from '../recap/computeRecap';
 import { formatChapterCount } from '../recap/formatChapterCount';
 import { getWeighInDay } from '../records/weighIn';
 import { findStartWeighIn } from '../weight/goal';
+import { computeWeightChange } from '../weight/units';
 import type { CardSource, CardSubject } from './cardTypes';
 import { listEndpointWeights } from './listEndpointWeights';
 import type { SubjectSummary } from './SubjectSummary';
@@ -39,7 +40,9 @@ function summarizeWeighIn(
   }
   return {
     ...commonFields,
-    headline: formatter.getWeightChangeParts(weighIn.weightKg - start.weightKg),
+    headline: formatter.getWeightChangeParts(
+      computeWeightChange(start.weightKg, weighIn.weightKg, formatter.unit),
+    ),
     caption: `since I began in ${formatter.formatMonth(startDay)}`,
     exactWeightsKg: [start.weightKg, weighIn.weightKg],
   };
@@ -102,7 +105,7 @@ export function summarizeSubject(
       return selected && summarizeWeighIn(selected, source, formatter);
     }
     case 'comparison': {
-      const comparison = computeComparison(source.weighIns, subject.selections);
+      const comparison = computeComparison(source.weighIns, subject.selections, formatter.unit);
       return comparison && summarizeComparison(comparison, formatter);
     }
     case 'year':

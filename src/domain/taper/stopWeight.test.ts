@@ -5,12 +5,12 @@ import { compareWithStopWeight, formatStopWeightChange, isRegain } from './stopW
 const STOP_DAYS_AGO = 30;
 
 /** The keys of `weightsKg` are days relative to the stop date. */
-function compareWeights(weightsKg: Record<number, number>) {
+function compareWeights(weightsKg: Record<number, number>, unit = 'kg') {
   const weighIns = Object.entries(weightsKg).map(([dayOffset, weightKg]) => ({
     measuredAt: getTimestampDaysAgo(STOP_DAYS_AGO - Number(dayOffset)),
     weightKg,
   }));
-  return compareWithStopWeight(computeWeightSeries(weighIns), TODAY - STOP_DAYS_AGO);
+  return compareWithStopWeight(computeWeightSeries(weighIns), TODAY - STOP_DAYS_AGO, unit);
 }
 
 describe('compareWithStopWeight', () => {
@@ -45,7 +45,7 @@ it.each([
 });
 
 it('formats the difference of the displayed weights, 172.6 and 170.9 lb', () => {
-  const { change } = compareWeights({ 0: 78.31, 10: 77.5 });
+  const { change } = compareWeights({ 0: 78.31, 10: 77.5 }, 'lb');
 
   expect(formatStopWeightChange(change, buildFormatter('lb'))).toBe(
     'Within 1.7 lb of your stop weight',

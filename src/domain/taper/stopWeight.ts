@@ -2,7 +2,7 @@ import type { EpochDay } from '../dates/epochDay';
 import type { Formatter } from '../format/createFormatter';
 import { EPSILON } from '../math';
 import { computePeriodChange, type PeriodChange } from '../weight/computePeriodChange';
-import { computeDisplayedChange, convertToKg, getDecimalUnit } from '../weight/units';
+import type { WeightUnit } from '../weight/units';
 import { getDailyMeans, type DailyWeight, type WeightSeries } from '../weight/weightSeries';
 
 const MAX_STOP_WEIGHT_DISTANCE_DAYS = 14;
@@ -21,6 +21,7 @@ export interface StopWeightComparison {
 export function compareWithStopWeight(
   series: WeightSeries,
   stopDay: EpochDay,
+  unit: WeightUnit,
 ): StopWeightComparison | undefined {
   const nearbyWeights = getDailyMeans(series, {
     startDay: stopDay - MAX_STOP_WEIGHT_DISTANCE_DAYS,
@@ -30,7 +31,7 @@ export function compareWithStopWeight(
   if (!stopWeight) {
     return undefined;
   }
-  const change = computePeriodChange(series, { startDay: stopWeight.day, endDay: Infinity });
+  const change = computePeriodChange(series, { startDay: stopWeight.day, endDay: Infinity }, unit);
   return { stopWeight, change };
 }
 
@@ -44,14 +45,13 @@ export function isRegain(changeKg: number): boolean {
 
 /** `Within 1.0 lb of your stop weight` or `4.2 lb above your stop weight`. */
 export function formatStopWeightChange(
-  { first, last, changeKg }: PeriodChange,
-  { formatWeightDifference, unit }: Formatter,
+  { changeKg }: PeriodChange,
+  { formatWeightDifference }: Formatter,
 ): string {
-  const displayedChange = computeDisplayedChange(first.weightKg, last.weightKg, unit);
-  if (displayedChange === 0) {
+  if (changeKg === 0) {
     return 'Right at your stop weight';
   }
-  const differenceText = formatWeightDifference(convertToKg(displayedChange, getDecimalUnit(unit)));
+  const differenceText = formatWeightDifference(changeKg);
   if (isSteady(changeKg)) {
     return `Within ${differenceText} of your stop weight`;
   }

@@ -3,7 +3,7 @@ import { clampValue, EPSILON } from '../math';
 import type { Profile } from '../records/profile';
 import { getWeighInDay, type WeighIn } from '../records/weighIn';
 import { findLowerBound } from '../sortedArrays';
-import { roundToDisplayedValue, type WeightUnit } from './units';
+import { computeWeightChange, roundToDisplayedValue, type WeightUnit } from './units';
 
 const MIN_HEALTHY_BMI = 18.5;
 
@@ -39,9 +39,15 @@ export function getGoalDirection(
   return startKg !== undefined && goalKg !== undefined && goalKg > startKg ? 1 : -1;
 }
 
-/** Returns a whole percentage from 0 to 100. It is 100 only when the goal is reached. */
-export function computeGoalPercent(startKg: number, currentKg: number, goalKg: number): number {
-  const isReached = (currentKg - goalKg) * getGoalDirection(startKg, goalKg) >= 0;
+/** Returns a whole percentage from 0 to 100. It is 100 once the displayed weight reaches the goal. */
+export function computeGoalPercent(
+  startKg: number,
+  currentKg: number,
+  goalKg: number,
+  unit: WeightUnit,
+): number {
+  const remainingKg = computeWeightChange(currentKg, goalKg, unit);
+  const isReached = remainingKg * getGoalDirection(startKg, goalKg) <= 0;
   if (isReached) {
     return 100;
   }

@@ -30,9 +30,13 @@ export function roundToDisplayedValue(weightKg: number, unit: WeightUnit): numbe
   return roundToDecimals(convertFromKg(weightKg, getDecimalUnit(unit)), 1);
 }
 
-/** Returns the difference of two weights as they are displayed, in the decimal unit of `unit`. */
-export function computeDisplayedChange(startKg: number, endKg: number, unit: WeightUnit): number {
-  return roundToDisplayedValue(endKg, unit) - roundToDisplayedValue(startKg, unit);
+/**
+ * Returns `endKg` minus `startKg`, in kilograms. Both are first rounded as displayed in `unit`, so
+ * a displayed change always equals the difference of the displayed weights.
+ */
+export function computeWeightChange(startKg: number, endKg: number, unit: WeightUnit): number {
+  const change = roundToDisplayedValue(endKg, unit) - roundToDisplayedValue(startKg, unit);
+  return roundToDecimals(change, 1) * KG_PER_UNIT[getDecimalUnit(unit)];
 }
 
 /** Rounds to 0.1 lb before splitting, so `pounds` is always below 14. */

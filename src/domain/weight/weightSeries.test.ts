@@ -99,15 +99,23 @@ describe('computePeriodChange', () => {
   it('subtracts the first daily mean in the range from the last', () => {
     const series = buildSeries([99, 90, 95, 87, 70], 7);
 
-    expect(computePeriodChange(series, { startDay: TODAY - 21, endDay: TODAY - 7 })).toMatchObject({
+    expect(
+      computePeriodChange(series, { startDay: TODAY - 21, endDay: TODAY - 7 }, 'kg'),
+    ).toMatchObject({
       changeKg: -3,
       kgPerWeek: -1.5,
     });
   });
 
+  it('subtracts the daily means as they are displayed', () => {
+    const range = { startDay: TODAY - 1, endDay: TODAY };
+
+    expect(computePeriodChange(buildSeries([81.04, 80.06]), range, 'kg').changeKg).toBe(-0.9);
+  });
+
   it('is undefined with one day of data', () => {
     const range = { startDay: TODAY, endDay: Infinity };
 
-    expect(computePeriodChange(buildSeries([81, 80]), range)).toBeUndefined();
+    expect(computePeriodChange(buildSeries([81, 80]), range, 'kg')).toBeUndefined();
   });
 });

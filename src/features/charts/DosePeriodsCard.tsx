@@ -37,7 +37,7 @@ function DosePeriodRow({
   const styles = useStyles();
   const formatter = useFormatter();
   const isProgress = useProgressCheck('weightKg');
-  const change = computePeriodChange(series, period);
+  const change = computePeriodChange(series, period, formatter.unit);
 
   const doseText = `${period.drug} ${formatter.formatDose(period.doseMg)}`;
   const countsText = `${formatDuration(period, formatter)} · ${formatter.formatCount(period.injectionCount, 'shot')}`;

@@ -81,13 +81,13 @@ export function RangeStats({
   model: ChartModel;
   viewport: Viewport;
 }): ReactNode {
-  const { getChangeParts } = getMetricFormat(model.metric, useFormatter());
+  const { getChangeParts, roundingUnit } = getMetricFormat(model.metric, useFormatter());
   const isProgress = useProgressCheck(model.metric);
   const { fontSize } = useFontStyle('heading');
   const isCompact = useCanvasWidth() < MIN_FULL_ROW_WIDTH_EM * fontSize;
   const scope = isCompact ? 'this range' : 'in this range';
 
-  const change = computePeriodChange(model.series, viewport);
+  const change = computePeriodChange(model.series, viewport, roundingUnit);
   const { rate, period } = computePace(change);
   const paceParts = rate === undefined ? undefined : getChangeParts(rate);
 

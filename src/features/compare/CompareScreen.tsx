@@ -7,7 +7,7 @@ import { ModalHeader } from '../../components/ModalHeader';
 import { usePhotoState } from '../../components/photos/PhotoStateProvider';
 import { SceneFan } from '../../components/photos/SceneFan';
 import { Screen } from '../../components/Screen';
-import { useRecords, useWeightSeries } from '../../database/useJournal';
+import { useProfile, useRecords, useWeightSeries } from '../../database/useJournal';
 import { computeComparison } from '../../domain/compare/computeComparison';
 import { selectDefaultPair } from '../../domain/compare/selectDefaultPair';
 import { useCloseWhenMissing, useNavigation } from '../../navigation/useNavigation';
@@ -35,10 +35,11 @@ function ComparisonScreen(): ReactNode {
   const { openModal } = useNavigation();
   const { isPhotoMissing } = usePhotoState();
   const weighIns = useRecords('weighIns');
+  const { unit } = useProfile();
   const [selections, setSelections] = useState(() => selectDefaultPair(weighIns, isPhotoMissing));
   const comparison = useMemo(
-    () => selections && computeComparison(weighIns, selections),
-    [selections, weighIns],
+    () => selections && computeComparison(weighIns, selections, unit),
+    [selections, unit, weighIns],
   );
   useCloseWhenMissing(comparison);
   if (!selections || !comparison) {

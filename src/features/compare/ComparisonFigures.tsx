@@ -7,36 +7,53 @@ import { Text } from '../../components/Text';
 import { useChangeColor } from '../../components/useChangeColor';
 import type { Comparison, ValuePair } from '../../domain/compare/computeComparison';
 import type { QuantityPart } from '../../domain/format/createWeightFormatter';
+import { roundToDecimals } from '../../domain/math';
+import { computeWeightChange } from '../../domain/weight/units';
 import { useFormatter } from '../../services/useFormatter';
 
 interface CompositionRowProps {
   title: string;
   values: ValuePair;
   formatValue: (value: number) => string;
-  getChangeParts: (change: number) => QuantityPart[];
+  getChangeParts: (values: ValuePair) => QuantityPart[];
 }
 
 function CompositionRow({
   title,
-  values: { before, after },
+  values,
   formatValue,
   getChangeParts,
 }: CompositionRowProps): ReactNode {
   return (
     <ListRow
       title={title}
-      subtitle={`${formatValue(before)} to ${formatValue(after)}`}
-      accessory={<Quantity parts={getChangeParts(after - before)} />}
+      subtitle={`${formatValue(values.before)} to ${formatValue(values.after)}`}
+      accessory={<Quantity parts={getChangeParts(values)} />}
     />
   );
 }
 
 export function ComparisonFigures({ comparison }: { comparison: Comparison }): ReactNode {
   const { changeKg, changePercent, dayCount, bodyFatPct, leanKg } = comparison;
-  const { formatCount, formatDecimal, formatSignedDecimal, formatWeight, getWeightChangeParts } =
-    useFormatter();
+  const {
+    formatCount,
+    formatDecimal,
+    formatSignedDecimal,
+    formatWeight,
+    getWeightChangeParts,
+    unit,
+  } = useFormatter();
   const color = useChangeColor()(changeKg);
   const formatPercent = (percent: number): string => `${formatDecimal(percent, 1)}%`;
+
+  function getBodyFatChangeParts({ before, after }: ValuePair): QuantityPart[] {
+    const change = roundToDecimals(after, 1) - roundToDecimals(before, 1);
+    return [{ value: formatSignedDecimal(change, 1), unit: 'points' }];
+  }
+
+  function getLeanMassChangeParts({ before, after }: ValuePair): QuantityPart[] {
+    return getWeightChangeParts(computeWeightChange(before, after, unit));
+  }
 
   return (
     <>
@@ -55,9 +72,7 @@ export function ComparisonFigures({ comparison }: { comparison: Comparison }): R
               title="Body fat"
               values={bodyFatPct}
               formatValue={formatPercent}
-              getChangeParts={(change) => [
-                { value: formatSignedDecimal(change, 1), unit: 'points' },
-              ]}
+              getChangeParts={getBodyFatChangeParts}
             />
           )}
           {leanKg && (
@@ -65,7 +80,7 @@ export function ComparisonFigures({ comparison }: { comparison: Comparison }): R
               title="Lean mass"
               values={leanKg}
               formatValue={formatWeight}
-              getChangeParts={getWeightChangeParts}
+              getChangeParts={getLeanMassChangeParts}
             />
           )}
         </ListGroup>

@@ -36,7 +36,7 @@ export function GoalProgress({ startKg, currentKg }: GoalProgressProps): ReactNo
     );
   }
 
-  const percent = computeGoalPercent(startKg, currentKg, profile.goalKg);
+  const percent = computeGoalPercent(startKg, currentKg, profile.goalKg, profile.unit);
   const isReached = percent === 100;
   const goalText = formatWeight(profile.goalKg);
   const goalDay = projection && computeGoalDay(projection, profile, today);

@@ -34,7 +34,7 @@ export function MaintenanceOffer({ latestWeighIn }: { latestWeighIn: WeighIn }):
   const profile = useProfile();
   const startWeighIn = findStartWeighIn(useRecords('weighIns'), profile);
   const taper = useCurrentTaper();
-  const { goalKg, goalMode } = profile;
+  const { goalKg, goalMode, unit } = profile;
   if (goalMode === 'maintain') {
     return null;
   }
@@ -42,7 +42,7 @@ export function MaintenanceOffer({ latestWeighIn }: { latestWeighIn: WeighIn }):
   const isGoalReached =
     goalKg !== undefined &&
     startWeighIn !== undefined &&
-    computeGoalPercent(startWeighIn.weightKg, latestWeighIn.weightKg, goalKg) === 100;
+    computeGoalPercent(startWeighIn.weightKg, latestWeighIn.weightKg, goalKg, unit) === 100;
   if (isGoalReached) {
     return <OfferNotice subject={`goal-${goalKg}`} title="You reached your goal" />;
   }

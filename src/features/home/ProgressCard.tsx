@@ -6,6 +6,7 @@ import { useChangeColor } from '../../components/useChangeColor';
 import { useProfile, useRecords, useWeightSeries } from '../../database/useJournal';
 import type { WeighIn } from '../../domain/records/weighIn';
 import { findStartWeighIn } from '../../domain/weight/goal';
+import { computeWeightChange } from '../../domain/weight/units';
 import { computeRecentWeeklyTrend } from '../../domain/weight/weeklyTrend';
 import { getSevenDayAverage } from '../../domain/weight/weightSeries';
 import { useFormatter, useRegion } from '../../services/useFormatter';
@@ -27,6 +28,7 @@ export function ProgressCard({ latestWeighIn }: { latestWeighIn: WeighIn }): Rea
   const averageKg = getSevenDayAverage(series, today);
   const currentKg = latestWeighIn.weightKg;
   const startKg = findStartWeighIn(useRecords('weighIns'), profile)?.weightKg ?? currentKg;
+  const totalChangeKg = computeWeightChange(startKg, currentKg, profile.unit);
 
   return (
     <Card>
@@ -42,8 +44,8 @@ export function ProgressCard({ latestWeighIn }: { latestWeighIn: WeighIn }): Rea
         />
         <Stat
           label="Since start"
-          value={getWeightChangeParts(currentKg - startKg)}
-          color={getChangeColor(currentKg - startKg)}
+          value={getWeightChangeParts(totalChangeKg)}
+          color={getChangeColor(totalChangeKg)}
         />
       </StatRow>
       {trend === undefined && (

@@ -53,7 +53,8 @@ export function SubjectRows({ card }: { card: ShareCard }): ReactNode {
   const formatter = useFormatter();
   const pickSubject = useSubjectPicker(subject, source);
   const comparison =
-    subject.kind === 'comparison' && computeComparison(source.weighIns, subject.selections);
+    subject.kind === 'comparison' &&
+    computeComparison(source.weighIns, subject.selections, source.profile.unit);
 
   return (
     <>

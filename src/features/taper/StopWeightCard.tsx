@@ -30,7 +30,7 @@ export function StopWeightCard({ stopDay }: { stopDay: EpochDay }): ReactNode {
   const series = useWeightSeries();
   const formatter = useFormatter();
   const { getWeightParts, formatDateWithoutYear, formatRelativeDate } = formatter;
-  const comparison = compareWithStopWeight(series, stopDay);
+  const comparison = compareWithStopWeight(series, stopDay, formatter.unit);
   const change = comparison?.change;
   const message = getMessage(comparison);
 

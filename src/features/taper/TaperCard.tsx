@@ -34,7 +34,7 @@ export function TaperCard(): ReactNode {
   if (!isOffGlp1(taper)) {
     return <RingCard {...cardProps} icon={ChartNoAxesColumnDecreasing} detail={detail} />;
   }
-  const change = compareWithStopWeight(series, stopDay)?.change;
+  const change = compareWithStopWeight(series, stopDay, formatter.unit)?.change;
   return (
     <RingCard
       {...cardProps}

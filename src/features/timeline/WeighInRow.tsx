@@ -9,7 +9,7 @@ import { useVisibleTags } from '../../database/useVisibleRecords';
 import { findChapter } from '../../domain/chapters/findChapter';
 import { selectTagsByIds } from '../../domain/tags/tagRules';
 import type { WeighInEntry } from '../../domain/timeline/buildTimelineEntries';
-import { computeDisplayedChange } from '../../domain/weight/units';
+import { computeWeightChange } from '../../domain/weight/units';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useFormatter } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
@@ -26,7 +26,7 @@ interface WeighInRowProps {
 export function WeighInRow({ entry, needsMonth, opensChapter }: WeighInRowProps): ReactNode {
   const { day, weighIn, previousWeightKg, injections } = entry;
   const { openModal } = useNavigation();
-  const { formatDose, formatSignedDecimal, formatWeight, unit } = useFormatter();
+  const { formatDose, formatWeight, getWeightChangeParts, unit } = useFormatter();
   const chapters = useRecords('chapters');
   const tags = selectTagsByIds(useVisibleTags(), weighIn.tagIds);
   const hiddenTagCount = tags.length - MAX_VISIBLE_TAG_COUNT;
@@ -34,7 +34,8 @@ export function WeighInRow({ entry, needsMonth, opensChapter }: WeighInRowProps)
   const changeText =
     previousWeightKg === undefined
       ? undefined
-      : formatSignedDecimal(computeDisplayedChange(previousWeightKg, weighIn.weightKg, unit), 1);
+      : getWeightChangeParts(computeWeightChange(previousWeightKg, weighIn.weightKg, unit))[0]
+          ?.value;
   const descriptionParts = [
     weightText,
     changeText,
