@@ -5,25 +5,42 @@ import type { Page } from '@playwright/test';
 import { collectPageErrors, openPreview } from '../browser/openPreview';
 import { startPreviewBrowser, type PreviewBrowser } from '../browser/startPreviewBrowser';
 import { importDirectory } from '../importDirectory';
-import { auditAccessibility } from './auditAccessibility';
+import {
+  findAxeViolations,
+  findFocusOutsideModal,
+  findSmallTargets,
+  findSplitWords,
+  type Audit,
+} from './audits';
 import type { ScreenState } from './ScreenState';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_FRAME_COUNT = 6;
 
-const VARIANTS = [
-  { name: 'light', colorScheme: 'light', fontScale: 1, width: 390, height: 844, isAudited: true },
-  { name: 'dark', colorScheme: 'dark', fontScale: 1, width: 390, height: 844, isAudited: true },
-  {
-    name: 'large-text',
-    colorScheme: 'light',
-    fontScale: 1.6,
-    width: 390,
-    height: 844,
-    isAudited: false,
-  },
-  { name: 'narrow', colorScheme: 'light', fontScale: 1, width: 320, height: 693, isAudited: false },
-] as const;
+interface Variant {
+  name: string;
+  colorScheme: 'light' | 'dark';
+  fontScale: number;
+  width: number;
+  height: number;
+  audits: Audit[];
+}
+
+const DEFAULT_VARIANT: Variant = {
+  name: 'light',
+  colorScheme: 'light',
+  fontScale: 1,
+  width: 390,
+  height: 844,
+  audits: [findAxeViolations, findSmallTargets, findSplitWords, findFocusOutsideModal],
+};
+const LAYOUT_AUDITS = [findSmallTargets, findSplitWords];
+const VARIANTS: Variant[] = [
+  DEFAULT_VARIANT,
+  { ...DEFAULT_VARIANT, name: 'dark', colorScheme: 'dark', audits: [findAxeViolations] },
+  { ...DEFAULT_VARIANT, name: 'large-text', fontScale: 1.6, audits: LAYOUT_AUDITS },
+  { ...DEFAULT_VARIANT, name: 'narrow', width: 320, height: 693, audits: LAYOUT_AUDITS },
+];
 
 const { values: flags, positionals: namePrefixes } = parseArgs({
   allowPositionals: true,
@@ -77,8 +94,8 @@ async function captureState(browser: PreviewBrowser, state: ScreenState): Promis
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${state.name}.${variant.name}.png`),
       });
-      if (flags.audit && variant.isAudited) {
-        failures.push(...(await auditAccessibility(page)));
+      for (const runAudit of flags.audit ? variant.audits : []) {
+        failures.push(...(await runAudit(page)).map((failure) => `${variant.name}: ${failure}`));
       }
     }
   } catch (error) {
