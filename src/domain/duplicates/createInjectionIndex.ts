@@ -7,8 +7,11 @@ import { isSameTime, listIndexDays, toRecordTime, type RecordTime } from './reco
 type ComparableInjection = Pick<Injection, 'injectedAt' | 'isDateOnly' | 'drug' | 'doseMg'>;
 
 interface InjectionIndex<Item> {
-  /** Returns the indexed injection with the time, drug (in any case) and dose of `candidate`. */
-  findDuplicate: (candidate: ComparableInjection) => Item | undefined;
+  /** Returns an eligible injection with the time, drug (in any case) and dose of `candidate`. */
+  findDuplicate: (
+    candidate: ComparableInjection,
+    isEligible?: (item: Item) => boolean,
+  ) => Item | undefined;
 }
 
 function getBucketKey(day: EpochDay, { drug, doseMg }: ComparableInjection): string {
@@ -28,11 +31,11 @@ export function createInjectionIndex<Item extends ComparableInjection>(
   }
 
   return {
-    findDuplicate: (candidate) => {
+    findDuplicate: (candidate, isEligible = () => true) => {
       const time = toRecordTime(candidate.injectedAt, candidate.isDateOnly);
       return listIndexDays(time)
         .flatMap((day) => buckets.get(getBucketKey(day, candidate)) ?? [])
-        .find((entry) => isSameTime(entry.time, time))?.injection;
+        .find((entry) => isSameTime(entry.time, time) && isEligible(entry.injection))?.injection;
     },
   };
 }

@@ -11,8 +11,11 @@ const BUCKETS_PER_DAY = 512;
 type ComparableWeighIn = Pick<WeighIn, 'measuredAt' | 'isDateOnly' | 'weightKg' | 'externalId'>;
 
 interface WeighInIndex<Item> {
-  /** Returns the indexed weigh-in that `candidate` duplicates. An `externalId` match comes first. */
-  findDuplicate: (candidate: ComparableWeighIn) => Item | undefined;
+  /** Returns an eligible weigh-in that `candidate` duplicates. An `externalId` match comes first. */
+  findDuplicate: (
+    candidate: ComparableWeighIn,
+    isEligible?: (item: Item) => boolean,
+  ) => Item | undefined;
   /** Indexes `weighIn` unless it duplicates an indexed one. Returns whether it was added. */
   addIfUnique: (weighIn: Item) => boolean;
 }
@@ -58,15 +61,21 @@ export function createWeighInIndex<Item extends ComparableWeighIn>(
     }
   }
 
-  function findMatch(candidate: Entry<ComparableWeighIn>): Item | undefined {
+  function findMatch(
+    candidate: Entry<ComparableWeighIn>,
+    isEligible?: (item: Item) => boolean,
+  ): Item | undefined {
     const { weighIn, time, hundredths } = candidate;
-    if (weighIn.externalId !== undefined && weighInByExternalId.has(weighIn.externalId)) {
-      return weighInByExternalId.get(weighIn.externalId);
+    const idMatch = weighIn.externalId && weighInByExternalId.get(weighIn.externalId);
+    if (idMatch && (isEligible?.(idMatch) ?? true)) {
+      return idMatch;
     }
     for (const day of listIndexDays(time)) {
       const lastKey = getBucketKey(day, hundredths + TOLERANCE_HUNDREDTHS);
       for (let key = getBucketKey(day, hundredths - TOLERANCE_HUNDREDTHS); key <= lastKey; key++) {
-        const match = buckets.get(key)?.find((entry) => isMatch(entry, candidate));
+        const match = buckets
+          .get(key)
+          ?.find((entry) => isMatch(entry, candidate) && (isEligible?.(entry.weighIn) ?? true));
         if (match) {
           return match.weighIn;
         }
@@ -77,7 +86,7 @@ export function createWeighInIndex<Item extends ComparableWeighIn>(
 
   weighIns.forEach((weighIn) => addEntry(createEntry(weighIn)));
   return {
-    findDuplicate: (candidate) => findMatch(createEntry(candidate)),
+    findDuplicate: (candidate, isEligible) => findMatch(createEntry(candidate), isEligible),
     addIfUnique: (weighIn) => {
       const entry = createEntry(weighIn);
       const isUnique = findMatch(entry) === undefined;

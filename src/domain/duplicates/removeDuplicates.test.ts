@@ -1,4 +1,5 @@
 import { buildInjection, buildWeighIn } from '../../../test/builders';
+import { createInjectionIndex } from './createInjectionIndex';
 import { createWeighInIndex } from './createWeighInIndex';
 import { removeDuplicates } from './removeDuplicates';
 
@@ -43,6 +44,20 @@ it('matches every pair of weights that are 0.05 kg apart', () => {
   );
 
   expect(unmatchedHundredths).toEqual([]);
+});
+
+it('returns the next weigh-in when the externalId match is ineligible', () => {
+  const weighIns = [buildWeighIn({ externalId: 'sample-1' }), buildWeighIn()];
+  const { findDuplicate } = createWeighInIndex(weighIns);
+
+  expect(findDuplicate(weighIns[0], (weighIn) => weighIn !== weighIns[0])).toBe(weighIns[1]);
+});
+
+it('returns the next injection when the first match is ineligible', () => {
+  const injections = [buildInjection(), buildInjection()];
+  const { findDuplicate } = createInjectionIndex(injections);
+
+  expect(findDuplicate(injections[0], (item) => item !== injections[0])).toBe(injections[1]);
 });
 
 it('keeps the first of two equal weigh-ins', () => {

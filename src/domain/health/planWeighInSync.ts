@@ -59,8 +59,9 @@ function planAdditions(
     storedIds.has(externalId) || userDeletedIds.has(externalId);
 
   // When one of two copies is deleted in the health store, the skipped copy replaces it.
+  const removedIndex = createWeighInIndex(removedWeighIns);
   samples
-    .filter(createWeighInIndex(removedWeighIns).findDuplicate)
+    .filter((sample) => removedIndex.findDuplicate(sample))
     .forEach(({ externalId }) => duplicateIds.delete(externalId));
   const candidates = samples.filter(
     (sample) => !wasImported(sample) && !duplicateIds.has(sample.externalId),
