@@ -1,5 +1,11 @@
 import { createContext } from 'react';
-import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  type ImageStyle,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 import type { ColorScheme } from '../services/Display';
 import { useRequiredContext } from '../services/useRequiredContext';
 import { COLORS_BY_SCHEME, TYPOGRAPHY, type Colors, type TextPreset } from './tokens';
@@ -12,6 +18,7 @@ export interface Theme {
 
 interface FontStyle {
   fontFamily: string;
+  fontStyle: 'italic' | 'normal';
   fontSize: number;
   lineHeight: number;
 }
@@ -26,7 +33,14 @@ export function useTheme(): Theme {
 export function useFontStyle(preset: TextPreset, maxScale?: number): FontStyle {
   const { fontFamily, fontSize, lineHeight, maxScale: presetMaxScale } = TYPOGRAPHY[preset];
   const scale = Math.min(useTheme().fontScale, maxScale ?? presetMaxScale);
-  return { fontFamily, fontSize: fontSize * scale, lineHeight: Math.round(lineHeight * scale) };
+  // iOS selects a face of the font's family by fontStyle. Android would append it to the file name.
+  const fontStyle = Platform.OS === 'ios' && fontFamily.endsWith('Italic') ? 'italic' : 'normal';
+  return {
+    fontFamily,
+    fontStyle,
+    fontSize: fontSize * scale,
+    lineHeight: Math.round(lineHeight * scale),
+  };
 }
 
 /** Returns a hook for styles that depend on colors. They are created once per color scheme. */
