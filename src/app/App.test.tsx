@@ -57,6 +57,15 @@ describe('onboarding', () => {
     ]);
   });
 
+  it('keeps the chosen unit after Skip', async () => {
+    const { readStoredJournal } = await acceptDisclaimer();
+    await pressControl('radio', 'Stones');
+
+    await pressButtons('Skip');
+
+    expect((await readStoredJournal()).profiles).toMatchObject([{ unit: 'st' }]);
+  });
+
   it('converts a typed goal when the unit changes', async () => {
     await acceptDisclaimer();
     await enterText('Goal weight in pounds', '200');
@@ -167,6 +176,25 @@ describe('the current date', () => {
     await runAndSettle(() => services.clock.advanceTime(1000));
 
     expect(screen.getByText('Saturday, January 9')).toBeOnTheScreen();
+  });
+
+  it('moves an untouched editor to the new date', async () => {
+    const { services } = await renderApp();
+    await pressButtons('Add weigh-in');
+
+    await runAndSettle(() => services.clock.advanceDays(1));
+
+    expect(screen.getByRole('button', { name: 'Date, Today' })).toBeOnTheScreen();
+  });
+
+  it('keeps the date of an editor that has input', async () => {
+    const { services } = await renderApp();
+    await pressButtons('Add weigh-in');
+    await enterText('Weight in kilograms', '80');
+
+    await runAndSettle(() => services.clock.advanceDays(1));
+
+    expect(screen.getByRole('button', { name: 'Date, Yesterday' })).toBeOnTheScreen();
   });
 
   it('follows a time zone change on return to the foreground', async () => {

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { StatusBar } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { StatusBar, type HostInstance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import type { Services } from '../services/Services';
+import { LastPressedViewContext } from '../services/useFocusRestoration';
 import { ServicesContext, useServices } from '../services/useServices';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
@@ -12,11 +13,14 @@ import { FailureScreen } from './FailureScreen';
 import { JournalRoot } from './JournalRoot';
 
 export function App({ services }: { services: Services }): ReactNode {
+  const lastPressedViewRef = useRef<HostInstance>(null);
   return (
     <ServicesContext value={services}>
-      <ThemeProvider>
-        <ThemedApp />
-      </ThemeProvider>
+      <LastPressedViewContext value={lastPressedViewRef}>
+        <ThemeProvider>
+          <ThemedApp />
+        </ThemeProvider>
+      </LastPressedViewContext>
     </ServicesContext>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useRef, type Dispatch, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type Dispatch, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import Animated, { SlideOutDown, SlideOutRight } from 'react-native-reanimated';
 import { useConfirmation } from '../components/sheets/useConfirmation';
@@ -11,6 +11,7 @@ import {
   type DiscardText,
 } from '../navigation/useNavigation';
 import { useBackButton } from '../services/useBackButton';
+import { useFocusRestoration } from '../services/useFocusRestoration';
 import { TRANSITION_DURATION_MS } from '../theme/tokens';
 import { EdgeSwipeView } from './EdgeSwipeView';
 import { getModalPresentation, renderModalScreen } from './modalScreens';
@@ -29,7 +30,8 @@ interface ModalLayerProps {
 export function ModalLayer({ entry, isTop, dispatchAction }: ModalLayerProps): ReactNode {
   const requestConfirmation = useConfirmation();
   const discardTextRef = useRef<DiscardText>(undefined);
-  const screen = useMemo(() => renderModalScreen(entry.route), [entry]);
+  const [mountCount, setMountCount] = useState(0);
+  const screen = useMemo(() => renderModalScreen(entry.route, mountCount), [entry, mountCount]);
 
   const modal = useMemo<CurrentModal>(() => {
     function closeModal(): void {
@@ -45,12 +47,14 @@ export function ModalLayer({ entry, isTop, dispatchAction }: ModalLayerProps): R
           closeModal();
         }
       },
+      remountScreen: () => setMountCount((count) => count + 1),
       setDiscardText: (discardText) => {
         discardTextRef.current = discardText;
       },
     };
   }, [dispatchAction, entry, requestConfirmation]);
   useBackButton(modal.requestClose, isTop);
+  useFocusRestoration();
   const { edge, exiting } = TRANSITIONS[modal.presentation];
   const entranceStyle = useEntranceStyle(edge);
 

@@ -75,8 +75,8 @@ export function getModalPresentation(route: ModalRoute): ModalPresentation {
   return MODAL_SCREENS[route.name].presentation;
 }
 
-export function renderModalScreen(route: ModalRoute): ReactNode {
+export function renderModalScreen(route: ModalRoute, key: number): ReactNode {
   // TypeScript cannot correlate `route.name` with `route`; the ModalScreens type guarantees it.
   const Screen = MODAL_SCREENS[route.name].Screen as ComponentType<ModalRoute>;
-  return <Screen {...route} />;
+  return <Screen key={key} {...route} />;
 }

@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useLastPressedViewRef } from '../services/useFocusRestoration';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -15,11 +16,21 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a role, the minimum touch size and a pressed state. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  disabled,
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const lastPressedViewRef = useLastPressedViewRef();
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={(event) => {
+        lastPressedViewRef.current = event.currentTarget as HostInstance;
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -31,6 +31,8 @@ export interface CurrentModal {
   closeModal: () => void;
   /** Closes this modal, after a confirmation if it has unsaved changes. */
   requestClose: () => void;
+  /** Discards the screen's state, as if this modal had just been opened. */
+  remountScreen: () => void;
   /** Undefined while there are no unsaved changes. */
   setDiscardText: (discardText: DiscardText | undefined) => void;
 }

@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
-import { useDiscardConfirmation } from '../../navigation/useNavigation';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useCurrentModal, useDiscardConfirmation } from '../../navigation/useNavigation';
+import { useToday } from '../../services/useToday';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { ModalHeader } from '../ModalHeader';
@@ -40,6 +41,23 @@ function DeleteButton({ noun, message, onConfirm }: Deletion): ReactNode {
   );
 }
 
+/** Without this, an untouched editor that stays open overnight would save to the previous date. */
+function useResetOnDateChange(isInUse: boolean): void {
+  const { remountScreen } = useCurrentModal();
+  const today = useToday();
+  const [mountDay] = useState(today);
+  const resetIfUntouched = useEffectEvent(() => {
+    if (!isInUse) {
+      remountScreen();
+    }
+  });
+  useEffect(() => {
+    if (today !== mountDay) {
+      resetIfUntouched();
+    }
+  }, [mountDay, today]);
+}
+
 /** The layout of every editor. Leaving it with unsaved changes asks first. */
 export function EditorScreen({
   title,
@@ -49,6 +67,7 @@ export function EditorScreen({
   children,
 }: EditorScreenProps): ReactNode {
   useDiscardConfirmation(form.isDirty);
+  useResetOnDateChange(form.isDirty || form.isSubmitting);
   return (
     <Screen
       header={<ModalHeader title={title} action={deletion && <DeleteButton {...deletion} />} />}

@@ -4,6 +4,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../services/useBackButton';
+import { useFocusRestoration } from '../../services/useFocusRestoration';
 import { useInitialFocus } from '../../services/useInitialFocus';
 import { SPACING, TRANSITION_DURATION_MS } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
@@ -35,6 +36,7 @@ export function Sheet({
   const closeButtonRef = useInitialFocus();
   const entranceStyle = useEntranceStyle('bottom');
   useBackButton(onDismiss);
+  useFocusRestoration();
 
   return (
     <Animated.View

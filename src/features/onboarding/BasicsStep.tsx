@@ -22,6 +22,7 @@ import {
   WEIGHT_UNIT_OPTIONS,
 } from '../../domain/forms/weightInput';
 import type { Profile } from '../../domain/records/profile';
+import { weightKgSchema } from '../../domain/records/weighIn';
 import type { WeightUnit } from '../../domain/weight/units';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useRegion } from '../../services/useFormatter';
@@ -74,6 +75,7 @@ export function BasicsStep({ navigation }: { navigation: StepNavigation }): Reac
   return (
     <OnboardingStep
       navigation={navigation}
+      answers={{ ...basics, goalKg: weightKgSchema.safeParse(basics.goalKg).data }}
       title="Make it yours"
       message="Choose how you weigh yourself. You can change all of this later in Settings."
       footer={<Button label="Continue" onPress={form.submitForm} />}

@@ -11,6 +11,7 @@ export function MedicationStep({ navigation }: { navigation: StepNavigation }): 
   return (
     <OnboardingStep
       navigation={navigation}
+      answers={{ glp1Mode }}
       title="Do you take a GLP‑1?"
       message="Such as Zepbound, Wegovy, Mounjaro or Ozempic. Your answer stays on this phone."
       footer={<Button label="Continue" onPress={() => navigation.completeStep({ glp1Mode })} />}

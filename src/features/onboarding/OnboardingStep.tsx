@@ -20,13 +20,19 @@ export interface StepNavigation {
 
 interface OnboardingStepProps {
   navigation: StepNavigation;
+  /** The valid answers on this step so far. Skip saves them. */
+  answers?: Partial<Profile>;
   title: string;
   message: string;
   footer: ReactNode;
   children: ReactNode;
 }
 
-function StepHeader({ stepIndex, showPreviousStep, completeStep }: StepNavigation): ReactNode {
+function StepHeader({
+  navigation,
+  answers,
+}: Pick<OnboardingStepProps, 'navigation' | 'answers'>): ReactNode {
+  const { stepIndex, showPreviousStep, completeStep } = navigation;
   return (
     <View style={styles.header}>
       <View style={styles.headerStart}>
@@ -39,7 +45,7 @@ function StepHeader({ stepIndex, showPreviousStep, completeStep }: StepNavigatio
         />
       </View>
       <View style={styles.headerColumn}>
-        <TextButton label="Skip" onPress={() => completeStep({ isOnboarded: true })} />
+        <TextButton label="Skip" onPress={() => completeStep({ ...answers, isOnboarded: true })} />
       </View>
     </View>
   );
@@ -47,13 +53,14 @@ function StepHeader({ stepIndex, showPreviousStep, completeStep }: StepNavigatio
 
 export function OnboardingStep({
   navigation,
+  answers,
   title,
   message,
   footer,
   children,
 }: OnboardingStepProps): ReactNode {
   return (
-    <Screen header={<StepHeader {...navigation} />} footer={footer}>
+    <Screen header={<StepHeader navigation={navigation} answers={answers} />} footer={footer}>
       <View style={styles.introduction}>
         <ScreenHeading title={title} message={message} />
       </View>
