@@ -53,6 +53,14 @@ describe('figures', () => {
     expect(screen.getByText('25% of the way to 80.0 kg')).toBeOnTheScreen();
   });
 
+  it('shows the photo of an earlier weigh-in on the same day', async () => {
+    const secondWeighIn = buildWeighIn({ measuredAt: getTimestampDaysAgo(0, '08:00') });
+
+    await renderApp({ weighIns: [buildWeighIn({ photos: [buildPhoto()] }), secondWeighIn] });
+
+    expect(screen.getByRole('button', { name: 'Latest photo' })).toBeOnTheScreen();
+  });
+
   it('replaces a missing photo with the trend card', async () => {
     const photo = buildPhoto();
     await renderApp({

@@ -14,6 +14,7 @@ import { TrendLine } from '../../components/TrendLine';
 import { useIsCompactLayout } from '../../components/useIsCompactLayout';
 import { useRecords, useWeightSeries } from '../../database/useJournal';
 import { findChapter } from '../../domain/chapters/findChapter';
+import { listWeighInsOnDay } from '../../domain/compare/weighInSelection';
 import { getLocalTime } from '../../domain/dates/timestamp';
 import { listWeighInPhotos, type WeighInPhoto } from '../../domain/photos/photoLists';
 import { getWeighInDay, type WeighIn } from '../../domain/records/weighIn';
@@ -24,10 +25,14 @@ import { useToday } from '../../services/useToday';
 import { RADII, SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 
+/** Shows `weighIn` over a photo from its day, or over the trend line if that day has none. */
 export function LatestWeightCard({ weighIn }: { weighIn: WeighIn }): ReactNode {
   const { isPhotoMissing } = usePhotoState();
-  const cover = listWeighInPhotos([weighIn]).find(({ photo }) => !isPhotoMissing(photo));
-  return cover ? <PhotoCard cover={cover} /> : <TrendCard weighIn={weighIn} />;
+  const sameDayWeighIns = listWeighInsOnDay(useRecords('weighIns'), getWeighInDay(weighIn));
+  const cover = listWeighInPhotos(sameDayWeighIns.reverse()).find(
+    ({ photo }) => !isPhotoMissing(photo),
+  );
+  return cover ? <PhotoCard weighIn={weighIn} cover={cover} /> : <TrendCard weighIn={weighIn} />;
 }
 
 function LatestWeight({
@@ -63,17 +68,17 @@ function LatestWeight({
   );
 }
 
-function PhotoCard({ cover: { key, weighIn, photo } }: { cover: WeighInPhoto }): ReactNode {
+function PhotoCard({ weighIn, cover }: { weighIn: WeighIn; cover: WeighInPhoto }): ReactNode {
   const styles = useStyles();
   const { openModal } = useNavigation();
   const chapter = findChapter(useRecords('chapters'), getWeighInDay(weighIn));
   return (
     <View style={styles.photoCard}>
       <PhotoButton
-        photo={photo}
+        photo={cover.photo}
         fit="banner"
         label="Latest photo"
-        onPress={() => openModal({ name: 'photoViewer', photoKey: key })}
+        onPress={() => openModal({ name: 'photoViewer', photoKey: cover.key })}
         style={StyleSheet.absoluteFill}
       />
       <Scrim style={styles.photoCaption}>
