@@ -13,17 +13,25 @@ import { useFormatter } from '../../services/useFormatter';
 import { RADII, SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 
+interface ChapterCoverProps {
+  chapter: Chapter;
+  /** Omits the photo and the trend line, so that more search results fit on the screen. */
+  isCompact: boolean;
+}
+
 /** A chapter's heading in the Timeline: its photo, or its trend line on a tinted card. */
-export function ChapterCover({ chapter }: { chapter: Chapter }): ReactNode {
+export function ChapterCover({ chapter, isCompact }: ChapterCoverProps): ReactNode {
   const styles = useStyles();
   const { openModal } = useNavigation();
   const { formatWeightChange } = useFormatter();
-  const { overline, changeKg, coverPhoto, dailyMeans } = useChapterSummary(chapter);
+  const summary = useChapterSummary(chapter);
+  const { overline, changeKg, dailyMeans } = summary;
+  const coverPhoto = isCompact ? undefined : summary.coverPhoto;
   const changeText = changeKg === undefined ? undefined : formatWeightChange(changeKg);
 
   const caption = (
     <>
-      <Text preset="caption" color={coverPhoto ? 'onScrim' : 'primary'}>
+      <Text preset="caption" color={coverPhoto ? 'onScrim' : 'primary'} maxScale={1.4}>
         {overline}
       </Text>
       <View style={styles.titleLine}>
@@ -63,7 +71,7 @@ export function ChapterCover({ chapter }: { chapter: Chapter }): ReactNode {
         </>
       ) : (
         <>
-          {dailyMeans.length > 1 && (
+          {!isCompact && dailyMeans.length > 1 && (
             <View style={styles.trend}>
               <TrendLine weights={dailyMeans} height={44} />
             </View>
@@ -86,7 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   photoCover: { minHeight: 200 },
   trend: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.xs },
-  caption: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  caption: { gap: 2, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   titleLine: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   title: { flex: 1 },
 }));

@@ -12,6 +12,7 @@ import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 const HEADER_HEIGHT = 64;
+const STATUS_BAR_SCRIM_OPACITIES = [0.45, 0.36, 0.18, 0.05, 0];
 
 interface ChapterHeroProps {
   title: string;
@@ -25,7 +26,7 @@ export function ChapterHero({ title, summary }: ChapterHeroProps): ReactNode {
 
   const titles = (
     <>
-      <Text preset="label" color={coverPhoto ? 'onScrim' : 'primary'}>
+      <Text preset="label" color={coverPhoto ? 'onScrim' : 'primary'} maxScale={1.3}>
         {overline}
       </Text>
       <Text role="heading" preset="title" color={coverPhoto ? 'onScrim' : 'text'}>
@@ -46,7 +47,9 @@ export function ChapterHero({ title, summary }: ChapterHeroProps): ReactNode {
     <View style={[styles.photoHero, { paddingTop }]}>
       <Photo photo={coverPhoto} fit="banner" style={StyleSheet.absoluteFill} />
       <View style={[styles.statusBarScrim, { height: paddingTop }]}>
-        <Gradient stops={[0.45, 0].map((opacity) => ({ color: colors.scrim, opacity }))} />
+        <Gradient
+          stops={STATUS_BAR_SCRIM_OPACITIES.map((opacity) => ({ color: colors.scrim, opacity }))}
+        />
       </View>
       <Scrim style={styles.caption}>{titles}</Scrim>
       <RevealPhotosButton photos={[coverPhoto]} />

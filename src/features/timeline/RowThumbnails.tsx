@@ -36,8 +36,8 @@ const useStyles = createThemedStyles((colors) => ({
   thumbnail: { width: 54, height: 64 },
   countBadge: {
     position: 'absolute',
-    right: SPACING.xs,
-    top: SPACING.xs,
+    right: -SPACING.xs,
+    bottom: -SPACING.xs,
     paddingHorizontal: 5,
     borderRadius: RADII.pill,
     backgroundColor: colors.scrim,

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AddWeighInButton } from '../../components/AddWeighInButton';
 import { EmptyState } from '../../components/EmptyState';
@@ -20,10 +20,10 @@ import { EntryListRow } from './EntryListRow';
 import { NoChapterHeading } from './NoChapterHeading';
 import { useTimelineEntries } from './useTimelineEntries';
 
-function renderRow({ item: row }: { item: TimelineRow }): ReactElement {
+function renderRow(row: TimelineRow, isSearching: boolean): ReactElement {
   switch (row.kind) {
     case 'chapter':
-      return <ChapterCover chapter={row.chapter} />;
+      return <ChapterCover chapter={row.chapter} isCompact={isSearching} />;
     case 'noChapter':
       return <NoChapterHeading range={row.range} />;
     case 'entry':
@@ -61,13 +61,18 @@ export function TimelineList({ query }: { query: string }): ReactNode {
     () => buildTimelineRows(searchSections(groupIntoSections(entries, chapters), tags, query)),
     [chapters, entries, query, tags],
   );
+  const isSearching = query.trim() !== '';
+  const renderItem = useCallback(
+    ({ item }: { item: TimelineRow }) => renderRow(item, isSearching),
+    [isSearching],
+  );
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   return (
     <FlashList
       ref={listRef}
       data={rows}
-      renderItem={renderRow}
+      renderItem={renderItem}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       keyboardDismissMode="on-drag"
