@@ -5,7 +5,7 @@ import { createFakePhoto } from '../fakes/createFakePhotoLibrary';
 import type { ScenarioContext } from './scenarioContext';
 
 const PROGRESS_IMAGE_COUNT = 8;
-const SCENE_IMAGE_NAMES = ['meal', 'trail', 'beach', 'dusk'];
+const SCENE_IMAGE_NAMES = ['meal', 'trail', 'dusk', 'beach'];
 
 const TAG_PROBABILITIES = {
   'mood-proud': 0.16,

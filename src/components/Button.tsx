@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SPACING, type ColorName } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -58,7 +58,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon icon={icon} color={foreground} />}
+      {icon && !isBusy && <InlineIcon preset="bodyStrong" icon={icon} color={foreground} />}
       <Text preset="bodyStrong" color={foreground} align="center" style={styles.label}>
         {label}
       </Text>

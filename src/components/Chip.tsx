@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING, TONES, type Tone } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import type { LabeledAction } from './TextButton';
 import { Touchable } from './Touchable';
@@ -26,15 +26,11 @@ interface ChipButtonProps extends LabeledAction, Pick<ChipProps, 'icon' | 'tone'
 export function Chip({ label, icon, tone = 'neutral', size = 'small' }: ChipProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const preset = size === 'small' ? 'caption' : 'label';
   return (
     <View style={[styles.chip, styles[size], { backgroundColor: colors[background] }]}>
-      {icon && <Icon icon={icon} color={foreground} size={14} />}
-      <Text
-        preset={size === 'small' ? 'caption' : 'label'}
-        color={foreground}
-        numberOfLines={1}
-        style={styles.label}
-      >
+      {icon && <InlineIcon preset={preset} icon={icon} color={foreground} size={14} />}
+      <Text preset={preset} color={foreground} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -4,14 +4,20 @@ import { View } from 'react-native';
 import type { ColorName } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
-interface IconProps {
+export const DEFAULT_ICON_SIZE = 20;
+
+export interface IconProps {
   icon: LucideIcon;
   color?: ColorName;
   size?: number;
 }
 
 /** Decorative: the control around it carries the label. */
-export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactNode {
+export function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = DEFAULT_ICON_SIZE,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>

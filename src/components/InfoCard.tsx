@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/tokens';
 import { Card } from './Card';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 
 interface InfoCardProps {
@@ -16,7 +16,7 @@ export function InfoCard({ icon, title, message }: InfoCardProps): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Icon icon={icon} color="primary" />
+        <InlineIcon preset="bodyStrong" icon={icon} color="primary" />
         <Text role="heading" preset="bodyStrong" style={styles.title}>
           {title}
         </Text>
@@ -30,6 +30,6 @@ export function InfoCard({ icon, title, message }: InfoCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  header: { flexDirection: 'row', gap: SPACING.sm },
   title: { flex: 1 },
 });

@@ -82,7 +82,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: 2 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

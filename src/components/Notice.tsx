@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING, TONES, type Tone } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { TextButton, type LabeledAction } from './TextButton';
 
@@ -30,7 +30,11 @@ export function Notice({
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon icon={icon} color={foreground} />
+      <InlineIcon
+        preset={title === undefined ? 'detail' : 'bodyStrong'}
+        icon={icon}
+        color={foreground}
+      />
       <View style={styles.body}>
         {title !== undefined && <Text preset="bodyStrong">{title}</Text>}
         <Text preset="detail">{message}</Text>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
+import { SPACING } from '../theme/tokens';
 import { Text } from './Text';
 import { TextButton, type LabeledAction } from './TextButton';
 
@@ -26,12 +26,11 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     marginTop: -SPACING.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.md },
   content: { gap: SPACING.md },
 });

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
+import { useFontStyle } from '../theme/useTheme';
 import { Text } from './Text';
 import { useIsCompactLayout } from './useIsCompactLayout';
+
+const COMPACT_TITLE_SCALE = 0.92;
 
 interface TabHeaderProps {
   title: string;
@@ -12,7 +15,9 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactNode {
-  const gap = useIsCompactLayout() ? SPACING.xs : SPACING.sm;
+  const isCompact = useIsCompactLayout();
+  const gap = isCompact ? SPACING.xs : SPACING.sm;
+  const fontSize = useFontStyle('title').fontSize * (isCompact ? COMPACT_TITLE_SCALE : 1);
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
@@ -21,7 +26,13 @@ export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactNo
             {overline}
           </Text>
         )}
-        <Text role="heading" preset="title" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          role="heading"
+          preset="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={{ fontSize }}
+        >
           {title}
         </Text>
       </View>

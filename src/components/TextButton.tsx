@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING, type ColorName } from '../theme/tokens';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,7 +27,7 @@ export function TextButton({
 }: TextButtonProps): ReactNode {
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
-      {icon && <Icon icon={icon} color={color} size={17} />}
+      {icon && <InlineIcon preset="label" icon={icon} color={color} size={17} />}
       <Text preset="label" color={color} style={styles.label}>
         {label}
       </Text>
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
   label: { flexShrink: 1 },
 });

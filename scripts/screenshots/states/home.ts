@@ -5,6 +5,7 @@ import type { ScreenState } from '../ScreenState';
 
 export const SCREEN_STATES: ScreenState[] = [
   { name: 'empty', scenario: 'empty' },
+  { name: 'empty-glp1', scenario: () => ({ profile: { glp1Mode: true } }) },
   { name: 'photo', scenario: 'glp1' },
   { name: 'single', scenario: buildSingleWeighInScenario },
   { name: 'weekly', scenario: 'weekly' },
@@ -28,6 +29,8 @@ export const SCREEN_STATES: ScreenState[] = [
     name: 'saved',
     scenario: 'glp1',
     reachState: async (page) => {
+      // A stopped clock keeps the confirmation on screen for every variant.
+      await page.evaluate('window.previewServices.clock.advanceTime = () => undefined');
       await pressButtons(page, 'Add weigh-in', 'Save');
       await page.getByText('Weigh-in saved').waitFor();
     },

@@ -9,6 +9,15 @@ export const SCREEN_STATES: ScreenState[] = [
       pressButtons(page, 'I understand').then(() => page.getByText('Make it yours').waitFor()),
   },
   {
+    name: 'basics-invalid',
+    reachState: async (page) => {
+      await pressButtons(page, 'I understand');
+      await page.getByLabel('Goal weight in pounds').fill('17');
+      await page.getByLabel('Height in feet').fill('57');
+      await pressButtons(page, 'Continue');
+    },
+  },
+  {
     name: 'medication',
     reachState: async (page) => {
       await pressButtons(page, 'I understand', 'Continue');

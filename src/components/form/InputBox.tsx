@@ -3,11 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADII, SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
-import { Icon } from '../Icon';
+import { InlineIcon } from '../InlineIcon';
 import { Text } from '../Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
 const INPUT_HEIGHT = 50;
+const MULTILINE_PADDING = 14;
 
 export interface InputBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   icon?: LucideIcon;
@@ -28,8 +29,8 @@ export function InputBox({
   return (
     <View style={[styles.box, isFocused && styles.focusedBox, hasError && styles.invalidBox]}>
       {icon && (
-        <View style={styles.icon}>
-          <Icon icon={icon} color="textMuted" />
+        <View style={inputProps.multiline && styles.multilineIcon}>
+          <InlineIcon preset="body" icon={icon} color="textMuted" />
         </View>
       )}
       <TextInput
@@ -61,7 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   focusedBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.danger },
-  icon: { alignSelf: 'flex-start', height: INPUT_HEIGHT, justifyContent: 'center' },
+  multilineIcon: { alignSelf: 'flex-start', paddingTop: MULTILINE_PADDING },
   input: { flex: 1, minHeight: INPUT_HEIGHT },
-  multilineInput: { paddingTop: 14, paddingBottom: 14 },
+  multilineInput: { paddingTop: MULTILINE_PADDING, paddingBottom: MULTILINE_PADDING },
 }));

@@ -14,7 +14,7 @@ interface ScrimPillProps {
 export function ScrimPill({ label, trailingIcon }: ScrimPillProps): ReactNode {
   return (
     <View style={styles.pill}>
-      <Text preset="caption" color="onScrim" numberOfLines={1} style={styles.label}>
+      <Text preset="caption" color="onScrim" numberOfLines={1} maxScale={1.4} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} color="onScrim" size={14} />}

@@ -88,7 +88,7 @@ export function PhotoField({ day, value, onChange }: PhotoFieldProps): ReactNode
           {canRead && (
             <Touchable onPress={attachNewPhoto} style={[styles.tile, styles.cameraTile]}>
               <Icon icon={Camera} color="primary" size={22} />
-              <Text preset="caption" color="primary" maxScale={1.5}>
+              <Text preset="caption" color="primary" maxScale={1.3}>
                 Camera
               </Text>
             </Touchable>
@@ -105,7 +105,7 @@ export function PhotoField({ day, value, onChange }: PhotoFieldProps): ReactNode
           {suggestions.value && photos.length === 0 && (
             <View style={styles.emptyMessage}>
               <Text preset="detail" color="textMuted">
-                No photos from this day. Take one, or look in All photos.
+                None found. Take one, or look in All&nbsp;photos.
               </Text>
             </View>
           )}

@@ -78,7 +78,12 @@ export function WeightStepper({
                     style={styles.input}
                   />
                 </View>
-                <Text aria-hidden color="textMuted" maxScale={1.1} style={styles.unit}>
+                <Text
+                  aria-hidden
+                  color="textMuted"
+                  maxScale={1}
+                  style={preset === 'display' ? styles.displayUnit : styles.titleUnit}
+                >
                   {unit}
                 </Text>
               </Fragment>
@@ -99,5 +104,7 @@ const styles = StyleSheet.create({
   // A text input does not size itself to its content, so it covers an invisible copy of its text.
   widthSizer: { opacity: 0, padding: SPACING.xs },
   input: { position: 'absolute', width: '100%', height: '100%', textAlign: 'center' },
-  unit: { paddingBottom: SPACING.md },
+  // These paddings align the unit with the baseline of the digits.
+  displayUnit: { paddingBottom: 11, fontSize: 19 },
+  titleUnit: { paddingBottom: 7 },
 });
