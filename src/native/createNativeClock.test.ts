@@ -9,11 +9,13 @@ const { DateTimeFormat } = Intl;
 const WINTER_EPOCH_MS = Date.parse('2027-01-08T09:00:30Z');
 
 /** As on Hermes, a formatter keeps the zone in which it was created. */
-function setSystemTimeZone(timeZone) {
+function setSystemTimeZone(timeZone, optionOverrides = {}) {
   getTimeZone.mockReturnValue(timeZone);
   jest
     .spyOn(Intl, 'DateTimeFormat')
-    .mockImplementation((locale, options) => new DateTimeFormat(locale, { timeZone, ...options }));
+    .mockImplementation(
+      (locale, options) => new DateTimeFormat(locale, { timeZone, ...options, ...optionOverrides }),
+    );
 }
 
 afterEach(() => jest.useRealTimers());
@@ -32,6 +34,12 @@ describe('timeZone', () => {
     expect(createNativeClock().timeZone.getUtcOffsetMinutes(Date.parse(instant))).toBe(
       expectedOffset,
     );
+  });
+
+  it('reads hour 24 as the first hour of the formatted date', () => {
+    setSystemTimeZone('Europe/London', { hourCycle: 'h24' });
+
+    expect(createNativeClock().timeZone.getUtcOffsetMinutes(WINTER_EPOCH_MS)).toBe(0);
   });
 
   it('agrees with the time zone database at any instant', () => {

@@ -15,8 +15,9 @@ const WALL_CLOCK_OPTIONS: Intl.DateTimeFormatOptions = {
 
 function readOffsetMinutes(format: Intl.DateTimeFormat, epochMs: number): number {
   const fields = format.format(epochMs).split(/\D+/).map(Number);
-  const [month = NaN, dayOfMonth, year = NaN, hour, minute] = fields;
-  const wallClockMs = Date.UTC(year, month - 1, dayOfMonth, hour, minute);
+  const [month = NaN, dayOfMonth, year = NaN, hour = NaN, minute] = fields;
+  // For `h23`, Hermes on Android requests ICU's hour symbol `k`, in which midnight is hour 24.
+  const wallClockMs = Date.UTC(year, month - 1, dayOfMonth, hour % 24, minute);
   return wallClockMs / MS_PER_MINUTE - Math.floor(epochMs / MS_PER_MINUTE);
 }
 
