@@ -22,15 +22,16 @@ import {
 } from './systemAdapters';
 
 export function createNativeServices(notifications: Notifications): Services {
+  const clock = createNativeClock();
   return {
     appLifecycle: createNativeAppLifecycle(),
     backButton: createNativeBackButton(),
-    clock: createNativeClock(),
+    clock,
     crypto: createNativeCrypto(),
     display: createNativeDisplay(),
     fileStore: createNativeFileStore(),
     haptics: createNativeHaptics(),
-    healthStore: createNativeHealthStore(),
+    healthStore: createNativeHealthStore(clock.timeZone),
     linking: createNativeLinking(),
     locale: createNativeLocale(),
     notifications,

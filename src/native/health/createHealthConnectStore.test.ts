@@ -1,4 +1,5 @@
 import * as healthConnect from 'react-native-health-connect';
+import { createNamedTimeZone } from '../../../dev/fakes/createNamedTimeZone';
 import { toEpochDay } from '../../domain/dates/epochDay';
 import { createHealthConnectStore } from './createHealthConnectStore';
 
@@ -42,7 +43,7 @@ function buildChanges(overrides = {}) {
 
 beforeEach(() => {
   jest.resetAllMocks();
-  store = createHealthConnectStore();
+  store = createHealthConnectStore(createNamedTimeZone('Asia/Tokyo'));
   library.getSdkStatus.mockResolvedValue(3);
   library.getGrantedPermissions.mockResolvedValue(buildReadPermissions(RECORD_TYPES));
   library.getChanges.mockResolvedValue(buildChanges());
@@ -184,8 +185,8 @@ describe('readDailyHeartRates', () => {
       timeRangeSlicer: { period: 'DAYS', length: 1 },
       timeRangeFilter: {
         operator: 'between',
-        startTime: new Date(2027, 0, 7).toISOString(),
-        endTime: new Date(2027, 0, 9).toISOString(),
+        startTime: '2027-01-06T15:00:00.000Z',
+        endTime: '2027-01-08T15:00:00.000Z',
       },
     });
   });

@@ -14,6 +14,7 @@ import {
   type RecordType,
 } from 'react-native-health-connect';
 import { toEpochDay } from '../../domain/dates/epochDay';
+import type { TimeZone } from '../../domain/dates/timestamp';
 import type { HealthSample, SampleType } from '../../domain/health/healthSample';
 import type { ChangePage, HealthStore } from '../../services/HealthStore';
 import { getLocalDayBounds } from './getLocalDayBounds';
@@ -91,7 +92,7 @@ async function readBackfill(type: SampleType): Promise<ChangePage> {
   return { status: 'read', samples, deletedIds: [], nextAnchor: nextChangesToken, hasMore: true };
 }
 
-export function createHealthConnectStore(): HealthStore {
+export function createHealthConnectStore(timeZone: TimeZone): HealthStore {
   // Health Connect reports only grants, so a denial is known only after a prompt in this process.
   let hasPrompted = false;
 
@@ -155,7 +156,7 @@ export function createHealthConnectStore(): HealthStore {
       if (!(await canReadRecords(RECORD_TYPES[type]))) {
         return [];
       }
-      const { startDate, endDate } = getLocalDayBounds(range);
+      const { startDate, endDate } = getLocalDayBounds(range, timeZone);
       const groups = await aggregateGroupByPeriod({
         recordType: RECORD_TYPES[type],
         timeRangeFilter: createTimeRangeFilter(startDate, endDate),

@@ -1,4 +1,5 @@
 import * as healthKit from '@kingstinct/react-native-healthkit';
+import { createNamedTimeZone } from '../../../dev/fakes/createNamedTimeZone';
 import { toEpochDay } from '../../domain/dates/epochDay';
 import { createHealthKitStore } from './createHealthKitStore';
 
@@ -13,7 +14,7 @@ jest.mock('@kingstinct/react-native-healthkit', () => ({
 }));
 
 const library = jest.mocked(healthKit);
-const store = createHealthKitStore();
+const store = createHealthKitStore(createNamedTimeZone('Asia/Tokyo'));
 const SAMPLE_DATE = new Date('2027-01-08T07:00:00Z');
 const DAY_RANGE = { startDay: toEpochDay('2027-01-07'), endDay: toEpochDay('2027-01-08') };
 
@@ -155,7 +156,8 @@ describe('readSamples', () => {
 describe('readDailyHeartRates', () => {
   it('queries daily averages between local midnights', async () => {
     library.queryStatisticsCollectionForQuantity.mockResolvedValue([]);
-    const startDate = new Date(2027, 0, 7);
+    const startDate = new Date('2027-01-07T00:00:00+09:00');
+    const endDate = new Date('2027-01-09T00:00:00+09:00');
 
     await store.readDailyHeartRates('resting', DAY_RANGE);
 
@@ -166,16 +168,16 @@ describe('readDailyHeartRates', () => {
       { day: 1 },
       {
         unit: 'count/min',
-        filter: { date: { startDate, endDate: new Date(2027, 0, 9), strictStartDate: true } },
+        filter: { date: { startDate, endDate, strictStartDate: true } },
       },
     );
   });
 
   it('returns the local days that have an average', async () => {
     library.queryStatisticsCollectionForQuantity.mockResolvedValue([
-      { startDate: new Date(2027, 0, 7), sources: [] },
+      { startDate: new Date('2027-01-07T00:00:00+09:00'), sources: [] },
       {
-        startDate: new Date(2027, 0, 8),
+        startDate: new Date('2027-01-08T00:00:00+09:00'),
         sources: [],
         averageQuantity: { unit: 'count/min', quantity: 71.5 },
       },

@@ -8,9 +8,9 @@ import {
   requestAuthorization,
   type QuantitySample,
 } from '@kingstinct/react-native-healthkit';
-import dayjs from 'dayjs';
 import { Linking } from 'react-native';
 import { toEpochDay } from '../../domain/dates/epochDay';
+import { createTimestampAtInstant, type TimeZone } from '../../domain/dates/timestamp';
 import type { HealthSample, SampleType } from '../../domain/health/healthSample';
 import type { ChangePage, HealthStore } from '../../services/HealthStore';
 import { getLocalDayBounds } from './getLocalDayBounds';
@@ -65,7 +65,7 @@ async function readChangePage(type: SampleType, anchor: string | undefined): Pro
   };
 }
 
-export function createHealthKitStore(): HealthStore {
+export function createHealthKitStore(timeZone: TimeZone): HealthStore {
   return {
     displayName: 'Apple Health',
     permissionInstructions: 'In the Health app, tap your picture, then Apps, then Weight Journal.',
@@ -102,7 +102,7 @@ export function createHealthKitStore(): HealthStore {
       return samples.map((sample) => toHealthSample(type, sample));
     },
     readDailyHeartRates: async (type, range) => {
-      const bounds = getLocalDayBounds(range);
+      const bounds = getLocalDayBounds(range, timeZone);
       const statistics = await queryStatisticsCollectionForQuantity(
         HEART_RATE_IDENTIFIERS[type],
         ['discreteAverage'],
@@ -112,7 +112,10 @@ export function createHealthKitStore(): HealthStore {
       );
       return statistics.flatMap(({ startDate, averageQuantity }) =>
         startDate && averageQuantity
-          ? { day: toEpochDay(dayjs(startDate).format()), bpm: averageQuantity.quantity }
+          ? {
+              day: toEpochDay(createTimestampAtInstant(startDate.getTime(), timeZone)),
+              bpm: averageQuantity.quantity,
+            }
           : [],
       );
     },

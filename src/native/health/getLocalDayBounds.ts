@@ -1,13 +1,13 @@
-import dayjs from 'dayjs';
-import { toLocalDate, type DayRange } from '../../domain/dates/epochDay';
+import type { DayRange } from '../../domain/dates/epochDay';
+import { getDayStartEpochMs, type TimeZone } from '../../domain/dates/timestamp';
 
-/** Returns the midnights that enclose `range` in the phone's time zone. */
-export function getLocalDayBounds({ startDay, endDay }: DayRange): {
-  startDate: Date;
-  endDate: Date;
-} {
+/** Returns the midnights that enclose the range in `timeZone`. */
+export function getLocalDayBounds(
+  { startDay, endDay }: DayRange,
+  timeZone: TimeZone,
+): { startDate: Date; endDate: Date } {
   return {
-    startDate: dayjs(toLocalDate(startDay)).toDate(),
-    endDate: dayjs(toLocalDate(endDay + 1)).toDate(),
+    startDate: new Date(getDayStartEpochMs(startDay, timeZone)),
+    endDate: new Date(getDayStartEpochMs(endDay + 1, timeZone)),
   };
 }
