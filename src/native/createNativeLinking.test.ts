@@ -10,8 +10,12 @@ async function collectLinks(linking) {
   return { urls, unsubscribe };
 }
 
+function emitLinkEvent() {
+  Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url: LINK_URL }));
+}
+
 beforeEach(() => {
-  Linking.addEventListener.mockReturnValue({ remove: jest.fn() });
+  jest.clearAllMocks();
   Linking.getInitialURL.mockResolvedValue(LINK_URL);
 });
 
@@ -32,19 +36,19 @@ it('does not repeat the launch link for a later subscriber', async () => {
   expect((await collectLinks(linking)).urls).toEqual([]);
 });
 
-it('keeps the launch link when the first subscriber leaves before the reply', async () => {
+it('delivers a link that arrived before the subscription', async () => {
+  Linking.getInitialURL.mockResolvedValue(null);
   const linking = createNativeLinking();
-  const unsubscribe = linking.subscribeToLinks(jest.fn());
-  unsubscribe();
+
+  emitLinkEvent();
 
   expect((await collectLinks(linking)).urls).toEqual([LINK_URL]);
 });
 
 it('delivers a later link that equals the launch link', async () => {
   const { urls } = await collectLinks(createNativeLinking());
-  const [, emitLink] = Linking.addEventListener.mock.lastCall;
 
-  emitLink({ url: LINK_URL });
+  emitLinkEvent();
 
   expect(urls).toEqual([LINK_URL, LINK_URL]);
 });
