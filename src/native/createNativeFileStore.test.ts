@@ -143,13 +143,24 @@ describe('saveFileCopy', () => {
   });
 });
 
-it('clears only the directories of exported or picked files', async () => {
-  BlobUtil.fs.ls.mockResolvedValue(['exports', 'image_cache', COPY_DIRECTORY_NAME]);
+describe('clearCache', () => {
+  it.each([
+    ['exported files', 'exports'],
+    ['a picked file', COPY_DIRECTORY_NAME],
+    ['an orphaned camera photo', 'rn_image_picker_lib_temp_0b9f4c1e.jpg'],
+  ])('deletes %s', async (_description, entryName) => {
+    BlobUtil.fs.ls.mockResolvedValue([entryName]);
 
-  await fileStore.clearCache();
+    await fileStore.clearCache();
 
-  expect(BlobUtil.fs.unlink.mock.calls).toEqual([
-    ['/app/cache/exports'],
-    [`/app/cache/${COPY_DIRECTORY_NAME}`],
-  ]);
+    expect(BlobUtil.fs.unlink).toHaveBeenCalledWith(`/app/cache/${entryName}`);
+  });
+
+  it('keeps any other entry', async () => {
+    BlobUtil.fs.ls.mockResolvedValue(['http-cache']);
+
+    await fileStore.clearCache();
+
+    expect(BlobUtil.fs.unlink).not.toHaveBeenCalled();
+  });
 });

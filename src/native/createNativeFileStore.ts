@@ -22,6 +22,8 @@ import { toFilePath, toFileUri } from './fileUri';
 const EXPORT_DIRECTORY_NAME = 'exports';
 /** keepLocalCopy puts each file in a new cache directory, named with a UUID. */
 const PICKED_DIRECTORY_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+/** A camera photo stays in the cache if Android kills the process while the camera is open. */
+const CAMERA_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
 async function resolveUnlessCancelled<Result>(
   dialog: Promise<Result>,
@@ -88,12 +90,18 @@ async function saveFileCopy({ name, mimeType, uri }: CachedFile): Promise<Export
   return responses ? 'completed' : 'cancelled';
 }
 
+function isUserContent(entryName: string): boolean {
+  return (
+    entryName === EXPORT_DIRECTORY_NAME ||
+    PICKED_DIRECTORY_PATTERN.test(entryName) ||
+    entryName.startsWith(CAMERA_FILE_PREFIX)
+  );
+}
+
 async function clearCache(): Promise<void> {
   const { CacheDir } = BlobUtil.fs.dirs;
-  const directoryNames = (await BlobUtil.fs.ls(CacheDir)).filter(
-    (name) => name === EXPORT_DIRECTORY_NAME || PICKED_DIRECTORY_PATTERN.test(name),
-  );
-  await Promise.all(directoryNames.map((name) => BlobUtil.fs.unlink(`${CacheDir}/${name}`)));
+  const entryNames = (await BlobUtil.fs.ls(CacheDir)).filter(isUserContent);
+  await Promise.all(entryNames.map((name) => BlobUtil.fs.unlink(`${CacheDir}/${name}`)));
 }
 
 export function createNativeFileStore(): FileStore {

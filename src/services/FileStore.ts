@@ -28,6 +28,6 @@ export interface FileStore {
   readCacheFile: (file: CachedFile) => Promise<Bytes>;
   /** Opens the system dialog that saves a copy of `file` to a location that the user chooses. */
   saveFileCopy: (file: CachedFile) => Promise<ExportOutcome>;
-  /** Deletes every exported and picked file from the cache. */
+  /** Deletes every exported file, picked file and camera photo from the cache. */
   clearCache: () => Promise<void>;
 }
