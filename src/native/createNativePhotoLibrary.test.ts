@@ -54,6 +54,13 @@ describe('listPhotos', () => {
     expect(await listAssetIds()).toEqual(['ph://new', 'ph://old']);
   });
 
+  it('omits a file that Android cannot decode', async () => {
+    const image = { uri: ANDROID_ASSET_ID, width: -1, height: -1 };
+    mockLibrary([{ node: { timestamp: 1_799_391_600, image } }]);
+
+    expect(await listAssetIds()).toEqual([]);
+  });
+
   it('treats the time range as half-open', async () => {
     mockLibrary([
       buildEdge('ph://end', '2027-01-09T00:00:00Z'),

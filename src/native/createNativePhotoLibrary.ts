@@ -42,6 +42,11 @@ function matchesQuery({ takenAt }: PhotoReference, query: PhotoQuery): boolean {
   return toEpochMs(takenAt) >= startEpochMs && toEpochMs(takenAt) < endEpochMs;
 }
 
+/** Android reports a size of -1 for a file that it cannot decode, which no record accepts. */
+function isDecodable({ width, height }: PhotoReference): boolean {
+  return width > 0 && height > 0;
+}
+
 async function listPhotos(query: PhotoQuery): Promise<PhotoPage> {
   const { edges, page_info: pageInfo } = await CameraRoll.getPhotos({
     assetType: 'Photos',
@@ -54,7 +59,7 @@ async function listPhotos(query: PhotoQuery): Promise<PhotoPage> {
     // Android orders by the date added.
     photos: edges
       .map(toPhotoReference)
-      .filter((photo) => matchesQuery(photo, query))
+      .filter((photo) => isDecodable(photo) && matchesQuery(photo, query))
       .sort((first, second) => toEpochMs(second.takenAt) - toEpochMs(first.takenAt)),
     // iOS sets `end_cursor` on the last page too.
     nextCursor: pageInfo.has_next_page ? pageInfo.end_cursor : undefined,
