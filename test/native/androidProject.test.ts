@@ -71,6 +71,7 @@ it('requests only the permissions that the app uses in a release', () => {
 it.each([
   ['android:allowBackup', 'false'],
   ['android:dataExtractionRules', '@xml/data_extraction_rules'],
+  ['android:largeHeap', 'true'],
 ])('sets %s to %s', (attributeName, expectedValue) => {
   const [application] = readXmlElements(ANDROID_MANIFEST_PATH, 'application');
 
