@@ -26,7 +26,7 @@ export interface Connection {
   closeConnection: () => Promise<void>;
 }
 
-/** Declares only the primary key, so that a new record field does not change rxdb's schema hash. */
+/** Declares only the primary key. RECORD_SCHEMAS defines and validates the other fields. */
 const COLLECTION_SCHEMA: RxJsonSchema<StoredRecord> = {
   version: 0,
   type: 'object',
@@ -56,9 +56,7 @@ export async function openConnection({
   }
 
   try {
-    // Deleted text is overwritten only with secure_delete on and without a write-ahead log.
     await driver.executeStatement('PRAGMA secure_delete = ON');
-    await driver.executeStatement('PRAGMA journal_mode = DELETE');
     await driver.executeStatement(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     await driver.executeStatement('BEGIN');
     await ensureFormatVersion(driver);
@@ -72,6 +70,8 @@ export async function openConnection({
       Object.fromEntries(COLLECTION_NAMES.map((name) => [name, { schema: COLLECTION_SCHEMA }])),
     );
     await driver.executeStatement('COMMIT');
+    // A write-ahead log would keep deleted text. This can write, so it follows the version check.
+    await driver.executeStatement('PRAGMA journal_mode = DELETE');
     return { driver, collections: rxDatabase.collections, closeConnection };
   } catch (error) {
     await closeConnection();

@@ -1,4 +1,4 @@
-import type { RxDocumentData } from 'rxdb/plugins/core';
+import { INTERNAL_STORAGE_NAME, type RxDocumentData } from 'rxdb/plugins/core';
 import type { SqlDriver, SqlValue } from '../../services/SqlDriver';
 
 /** Limits the size of the JSON parameter, and so the memory that one statement needs. */
@@ -14,9 +14,13 @@ interface DocumentTable<Document> {
   dropTable: () => Promise<void>;
 }
 
-/** `weighIns` becomes `"weigh_ins"`. */
+/**
+ * `weighIns` becomes `main.weigh_ins`. rxdb's internal collection lasts only for the connection,
+ * because rxdb refuses a database in which another major version or schema hash is recorded.
+ */
 function toTableIdentifier(collectionName: string): string {
-  return `"${collectionName.replace(/[A-Z]/g, '_$&').replace(/\W/g, '_').toLowerCase()}"`;
+  const schemaName = collectionName === INTERNAL_STORAGE_NAME ? 'temp' : 'main';
+  return `${schemaName}.${collectionName.replace(/[A-Z]/g, '_$&').toLowerCase()}`;
 }
 
 export async function openDocumentTable<Document>(
