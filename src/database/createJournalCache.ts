@@ -1,4 +1,9 @@
-import type { RxDocumentData, RxStorageChangeEvent } from 'rxdb/plugins/core';
+import {
+  prepareQuery,
+  type RxCollection,
+  type RxDocumentData,
+  type RxStorageChangeEvent,
+} from 'rxdb/plugins/core';
 import {
   COLLECTION_NAMES,
   compareRecords,
@@ -21,6 +26,18 @@ export interface JournalCache {
 function toRecord<Name extends CollectionName>(document: StoredDocument): RecordByCollection[Name] {
   const { _attachments, _deleted, _meta, _rev, ...record } = document;
   return record as RecordByCollection[Name];
+}
+
+/**
+ * Returns every document in insertion order, which is close to the sorted order. An RxQuery
+ * would sort them by their random ids first, and retain an RxDocument for each.
+ */
+async function loadDocuments({
+  schema,
+  storageInstance,
+}: RxCollection<StoredRecord>): Promise<StoredDocument[]> {
+  const query = prepareQuery(schema.jsonSchema, { selector: {}, sort: [], skip: 0 });
+  return (await storageInstance.query(query)).documents;
 }
 
 /** Loads each collection as sorted plain records, and follows rxdb's change events from then on. */
@@ -51,11 +68,7 @@ export async function createJournalCache(collections: Collections): Promise<Jour
 
   for (const name of COLLECTION_NAMES) {
     const collection = collections[name];
-    // RxQuery.exec() would also create and retain an RxDocument for every record.
-    const { documents } = await collection.storageInstance.query(
-      collection.find().getPreparedQuery(),
-    );
-    setRecords(name, [], documents);
+    setRecords(name, [], await loadDocuments(collection));
     collection.eventBulks$.subscribe(({ events }) => applyEvents(name, events));
   }
   return { getJournal: () => journal };

@@ -1,6 +1,7 @@
 import { createTaskQueue } from '../domain/createTaskQueue';
 import type { Journal } from '../domain/records/journal';
 import { getCurrentTimestamp } from '../services/Clock';
+import { createEmitter } from '../services/createEmitter';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import { createJournalCache, type JournalCache } from './createJournalCache';
@@ -37,7 +38,7 @@ async function loadConnection(services: DatabaseServices): Promise<LoadedConnect
 
 export async function openJournalDatabase(services: DatabaseServices): Promise<JournalDatabase> {
   const enqueueTask = createTaskQueue();
-  const listeners = new Set<() => void>();
+  const commitEmitter = createEmitter();
   let connection: LoadedConnection | undefined = await loadConnection(services);
   let committedJournal = connection.cache.getJournal();
   let isClosed = false;
@@ -51,7 +52,7 @@ export async function openJournalDatabase(services: DatabaseServices): Promise<J
   function publishJournal(journal: Journal): void {
     if (journal !== committedJournal) {
       committedJournal = journal;
-      listeners.forEach((listener) => listener());
+      commitEmitter.emitEvent();
     }
   }
 
@@ -83,10 +84,7 @@ export async function openJournalDatabase(services: DatabaseServices): Promise<J
 
   return {
     getJournal: () => committedJournal,
-    subscribeToCommits: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToCommits: commitEmitter.addListener,
     runTransaction: (operation) => enqueueTask(() => commitOperation(operation)),
     closeDatabase: () =>
       enqueueTask(async () => {

@@ -32,7 +32,7 @@ async function createStorageInstance<Document>(
   const changes = new Subject<
     EventBulk<RxStorageChangeEvent<Document>, RxStorageDefaultCheckpoint>
   >();
-  const table = await enqueueTask(() => openDocumentTable(driver, collectionName, getId));
+  const table = await enqueueTask(() => openDocumentTable(driver, collectionName, primaryPath));
 
   function getId(document: RxDocumentData<Document>): string {
     return String(document[primaryPath]);

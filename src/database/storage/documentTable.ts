@@ -7,7 +7,7 @@ const WRITE_BATCH_SIZE = 5000;
 /** The SQL for one collection. Documents reach SQLite only as bound parameters. */
 interface DocumentTable<Document> {
   selectByIds: (ids: readonly string[]) => Promise<RxDocumentData<Document>[]>;
-  /** Returns every document, including tombstones, ordered by id. */
+  /** Returns every document, including tombstones, in insertion order. */
   selectAll: () => Promise<RxDocumentData<Document>[]>;
   writeDocuments: (documents: readonly RxDocumentData<Document>[]) => Promise<void>;
   deleteTombstones: (maxLastWriteTime: number) => Promise<void>;
@@ -26,7 +26,7 @@ function toTableIdentifier(collectionName: string): string {
 export async function openDocumentTable<Document>(
   driver: SqlDriver,
   collectionName: string,
-  getId: (document: RxDocumentData<Document>) => string,
+  primaryPath: string,
 ): Promise<DocumentTable<Document>> {
   const table = toTableIdentifier(collectionName);
   await driver.executeStatement(
@@ -39,34 +39,33 @@ export async function openDocumentTable<Document>(
   );
 
   async function selectDocuments(
-    clause: string,
+    fromClause: string,
     parameters?: SqlValue[],
   ): Promise<RxDocumentData<Document>[]> {
-    const sql = `SELECT document_json FROM ${table} ${clause}`;
+    const sql = `SELECT document_json FROM ${fromClause}`;
     const rows = await driver.executeStatement(sql, parameters);
     return rows.map((row) => JSON.parse(String(row.document_json)) as RxDocumentData<Document>);
   }
 
   return {
     selectByIds: (ids) =>
-      selectDocuments('WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]),
+      selectDocuments(`json_each(?) JOIN ${table} ON ${table}.id = value`, [JSON.stringify(ids)]),
 
-    selectAll: () => selectDocuments('ORDER BY id'),
+    selectAll: () => selectDocuments(`${table} ORDER BY rowid`),
 
     writeDocuments: async (documents) => {
       for (let startIndex = 0; startIndex < documents.length; startIndex += WRITE_BATCH_SIZE) {
-        const rows = documents
-          .slice(startIndex, startIndex + WRITE_BATCH_SIZE)
-          .map((document) => [
-            getId(document),
-            Number(document._deleted),
-            document._meta.lwt,
-            JSON.stringify(document),
-          ]);
+        const batch = documents.slice(startIndex, startIndex + WRITE_BATCH_SIZE);
+        // Without a WHERE clause, SQLite parses ON as part of a join.
         await driver.executeStatement(
-          `INSERT OR REPLACE INTO ${table}
-           SELECT value->>0, value->>1, value->>2, value->>3 FROM json_each(?)`,
-          [JSON.stringify(rows)],
+          `INSERT INTO ${table}
+           SELECT value->>?, value->>'_deleted', value->>'$._meta.lwt', value
+           FROM json_each(?) WHERE true
+           ON CONFLICT (id) DO UPDATE SET
+             is_deleted = excluded.is_deleted,
+             last_write_time = excluded.last_write_time,
+             document_json = excluded.document_json`,
+          [primaryPath, JSON.stringify(batch)],
         );
       }
     },
