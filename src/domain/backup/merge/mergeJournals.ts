@@ -21,9 +21,10 @@ import { mergeTags, replaceTagIds } from './mergeTags';
 
 function createReminderIndex(reminders: readonly Reminder[]): DuplicateIndex<Reminder> {
   return {
-    findDuplicate: ({ kind, schedule, time }) =>
+    findDuplicate: ({ kind, schedule, time }, isEligible) =>
       reminders.find(
         (reminder) =>
+          isEligible(reminder) &&
           reminder.kind === kind &&
           reminder.time === time &&
           areJsonValuesEqual(reminder.schedule, schedule),

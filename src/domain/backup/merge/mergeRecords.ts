@@ -6,7 +6,7 @@ interface MergeableRecord {
 }
 
 export interface DuplicateIndex<Item> {
-  findDuplicate: (record: Item) => Item | undefined;
+  findDuplicate: (candidate: Item, isEligible: (record: Item) => boolean) => Item | undefined;
 }
 
 type CreateIndex<Item> = (records: readonly Item[]) => DuplicateIndex<Item>;
@@ -35,59 +35,31 @@ export function selectLaterRecord<Item extends MergeableRecord>(
   return orderByRecency(storedRecord, incomingRecord)[0];
 }
 
-/** Maps the id of each incoming record that has a duplicate to a distinct stored record. */
-function pairDuplicates<Item extends MergeableRecord>(
-  storedRecords: readonly Item[],
-  incomingRecords: readonly Item[],
-  createIndex: CreateIndex<Item>,
-): Map<string, Item> {
-  const { findDuplicate } = createIndex(storedRecords);
-  const unpairedRecords = new Set(storedRecords);
-  const pairs = new Map<string, Item>();
-  // The index returns one match, but a split dose is two equal injections in each journal.
-  const deferredRecords: Item[] = [];
-  for (const incomingRecord of incomingRecords) {
-    const duplicate = findDuplicate(incomingRecord);
-    if (duplicate && unpairedRecords.has(duplicate)) {
-      unpairedRecords.delete(duplicate);
-      pairs.set(incomingRecord.id, duplicate);
-    } else if (duplicate) {
-      deferredRecords.push(incomingRecord);
-    }
-  }
-  return deferredRecords.length === 0
-    ? pairs
-    : new Map([...pairs, ...pairDuplicates([...unpairedRecords], deferredRecords, createIndex)]);
-}
-
 /**
  * Pairs records by id and then as duplicates, and keeps every unpaired one. A record is in at most
- * one pair, so two records that either journal holds separately stay separate.
+ * one pair, so the two equal injections of a split dose stay separate.
  */
 export function mergeRecords<Item extends MergeableRecord>(
   storedRecords: readonly Item[],
   incomingRecords: readonly Item[],
   { mergePair = selectLaterRecord, createIndex }: MergeRules<Item> = {},
 ): Item[] {
-  const unpairedRecordsById = new Map(storedRecords.map((record) => [record.id, record]));
+  const storedRecordsById = new Map(storedRecords.map((record) => [record.id, record]));
   const incomingIds = new Set(incomingRecords.map(({ id }) => id));
-  const duplicatesByIncomingId =
-    createIndex &&
-    pairDuplicates(
-      storedRecords.filter(({ id }) => !incomingIds.has(id)),
-      incomingRecords.filter(({ id }) => !unpairedRecordsById.has(id)),
-      createIndex,
-    );
+  const unpairedRecords = new Set(storedRecords.filter(({ id }) => !incomingIds.has(id)));
+  const isUnpaired = (record: Item): boolean => unpairedRecords.has(record);
+  const duplicateIndex = createIndex?.([...unpairedRecords]);
 
   const mergedRecords = incomingRecords.map((incomingRecord) => {
     const storedRecord =
-      unpairedRecordsById.get(incomingRecord.id) ?? duplicatesByIncomingId?.get(incomingRecord.id);
+      storedRecordsById.get(incomingRecord.id) ??
+      duplicateIndex?.findDuplicate(incomingRecord, isUnpaired);
     if (!storedRecord) {
       return incomingRecord;
     }
-    unpairedRecordsById.delete(storedRecord.id);
+    unpairedRecords.delete(storedRecord);
     // With the incoming id, a repeated merge finds exactly the same pairs.
     return { ...mergePair(storedRecord, incomingRecord), id: incomingRecord.id };
   });
-  return [...unpairedRecordsById.values(), ...mergedRecords];
+  return [...unpairedRecords, ...mergedRecords];
 }
