@@ -2,6 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import {
   buildChapter,
   buildDailyWeighIns,
+  buildInjection,
   buildWeighIn,
   getTimestampDaysAgo,
 } from '../../test/builders';
@@ -41,6 +42,21 @@ describe('stored records', () => {
       expect((await readStoredJournal()).weighIns[0].note).toBe(note);
     },
   );
+
+  it.each([0.1 + 0.2, 1e-7, 999.9999999999999])('keeps every digit of %d', async (doseMg) => {
+    const { readStoredJournal } = await openTestDatabase({
+      injections: [buildInjection({ doseMg })],
+    });
+
+    expect((await readStoredJournal()).injections[0].doseMg).toBe(doseMg);
+  });
+
+  it('loads weigh-ins that were stored newest first in date order', async () => {
+    const weighIns = buildDailyWeighIns({ dayCount: 3, weightKg: 80 });
+    const { readStoredJournal } = await openTestDatabase({ weighIns: [...weighIns].reverse() });
+
+    expect((await readStoredJournal()).weighIns).toEqual(weighIns);
+  });
 
   it('inserts a backdated weigh-in in date order', async () => {
     const weighIns = buildDailyWeighIns({ dayCount: 2, weightKg: 81, endWeightKg: 83 });
@@ -95,6 +111,15 @@ describe('stored records', () => {
     await database.runTransaction((transaction) =>
       transaction.deleteRecords('weighIns', [weighIn.id]),
     );
+
+    expect(readFileSync(filePath).includes('private-note-text')).toBe(false);
+  });
+
+  it('leaves no earlier text of an updated record in the file', async () => {
+    const weighIn = buildWeighIn({ note: 'private-note-text '.repeat(500) });
+    const { database, filePath } = await openTestDatabase({ weighIns: [weighIn] });
+
+    await upsertWeighIns(database, [{ ...weighIn, note: '' }]);
 
     expect(readFileSync(filePath).includes('private-note-text')).toBe(false);
   });

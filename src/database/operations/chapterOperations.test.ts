@@ -63,10 +63,10 @@ describe('automatic chapters', () => {
   });
 
   it.each([
-    ['an unedited', DECEMBER, 0],
-    ['an edited', { ...DECEMBER, isAutomatic: false }, 1],
+    ['removes an unedited', DECEMBER, 0],
+    ['keeps an edited', { ...DECEMBER, isAutomatic: false }, 1],
   ])(
-    'after the last weigh-in of %s chapter is deleted',
+    '%s chapter when its last weigh-in is deleted',
     async (_description, chapter, expectedCount) => {
       const chapters = await listChaptersAfter(
         { chapters: [chapter], weighIns: [weighIn] },
