@@ -1,12 +1,12 @@
 import type { Formatter } from '../format/createFormatter';
 import type { QuantityPart } from '../format/createWeightFormatter';
-import { convertFromKg, getDecimalUnit, POUNDS_PER_STONE, type WeightUnit } from '../weight/units';
-import type { RatePeriod } from './computePace';
+import { convertFromKg, getDecimalUnit, POUNDS_PER_STONE } from '../weight/units';
+import type { Pace } from './computePace';
 import { WHOLE_NUMBER_UNIT, type AxisUnit } from './valueAxis';
 
 const MIN_AXIS_SPAN_POUNDS = 6;
 const STONE_TICK_STEPS_POUNDS = [1, 2, 4, 7, 14, 28, 70, 140, 280];
-const RATE_SUFFIXES: Record<RatePeriod, string> = { week: '/wk', year: '/yr' };
+const RATE_SUFFIXES: Record<Pace['period'], string> = { week: '/wk', year: '/yr' };
 
 /** The fields of a weigh-in that can be charted. */
 export const CHART_METRICS = ['weightKg', 'bodyFatPct', 'leanKg'] as const;
@@ -22,8 +22,6 @@ interface MetricFormat {
   getValueParts: (value: number) => QuantityPart[];
   getChangeParts: (change: number) => QuantityPart[];
   axisUnit: AxisUnit;
-  /** The unit in which values are rounded. A percentage rounds like kilograms, without conversion. */
-  roundingUnit: WeightUnit;
 }
 
 function formatStoneTick(totalPounds: number): string {
@@ -59,21 +57,22 @@ export function getMetricFormat(metric: ChartMetric, formatter: Formatter): Metr
         { value: formatter.formatSignedDecimal(change, 1), unit: 'pts' },
       ],
       axisUnit: { ...WHOLE_NUMBER_UNIT, formatTick: (tick) => `${tick}%`, labelWidthEm: 2.4 },
-      roundingUnit: 'kg',
     };
   }
   return {
     getValueParts: formatter.getWeightParts,
     getChangeParts: formatter.getWeightChangeParts,
     axisUnit: getMassAxisUnit(formatter),
-    roundingUnit: formatter.unit,
   };
 }
 
-/** Turns the parts of a change per week or year into a rate: `−1.1 lb/wk`. */
-export function toRateParts(
-  changeParts: readonly QuantityPart[],
-  period: RatePeriod,
+/** Returns the parts of `−1.1 lb/wk`. */
+export function getPaceParts(
+  { rate, period }: Pace,
+  getChangeParts: MetricFormat['getChangeParts'],
 ): QuantityPart[] {
-  return changeParts.map(({ value, unit = '' }) => ({ value, unit: unit + RATE_SUFFIXES[period] }));
+  return getChangeParts(rate).map(({ value, unit = '' }) => ({
+    value,
+    unit: unit + RATE_SUFFIXES[period],
+  }));
 }

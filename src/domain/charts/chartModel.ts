@@ -3,21 +3,26 @@ import { computeDosePeriods, type DosePeriod } from '../doses/dosePeriods';
 import type { HeartRateSample } from '../records/heartRateSample';
 import { getInjectionDay } from '../records/injection';
 import type { Profile } from '../records/profile';
-import { getWeighInDay, type WeighIn } from '../records/weighIn';
+import type { WeighIn } from '../records/weighIn';
 import type { DoseHistory } from '../taper/taperStatus';
 import { computeProjection, getProjectedWeight, type Projection } from '../weight/projection';
-import {
-  computeWeightSeries,
-  listSevenDayAverages,
-  type WeightSeries,
-} from '../weight/weightSeries';
-import { buildChartLine, type ChartLine, type ChartPoint, type LineSegment } from './chartLine';
+import { listSevenDayAverages, type WeightSeries } from '../weight/weightSeries';
+import { buildChartLine, type ChartLine, type LineSegment } from './chartLine';
 import type { ChartMetric } from './chartMetrics';
 import { getGoalOutlook, type GoalOutlook } from './goalOutlook';
+import {
+  computeMetricSeries,
+  listMetricPoints,
+  toChartPoint,
+  type MetricSeries,
+  type WeighInPoint,
+} from './metricSeries';
 import { MIN_VIEWPORT_DAYS } from './viewport';
 
 /** Monthly weigh-ins are joined by a line. A longer gap is left empty. */
 export const MAX_WEIGH_IN_GAP_DAYS = 45;
+/** The average breaks on every day on which it is undefined. */
+const MAX_AVERAGE_GAP_DAYS = 1;
 const MAX_HEART_RATE_GAP_DAYS = DAYS_PER_WEEK;
 const UNDATED_PROJECTION_DAYS = 12 * DAYS_PER_WEEK;
 
@@ -30,10 +35,6 @@ export interface ChartInputs {
   today: EpochDay;
 }
 
-export interface WeighInPoint extends ChartPoint {
-  weighIn: WeighIn;
-}
-
 /** Everything that does not depend on the viewport. Values are in the metric's stored unit. */
 export interface ChartModel {
   metric: ChartMetric;
@@ -42,7 +43,7 @@ export interface ChartModel {
   bounds: DayRange;
   /** One per weigh-in that has the metric, oldest first. Never empty. */
   points: readonly WeighInPoint[];
-  series: WeightSeries;
+  series: MetricSeries;
   weighInLine: ChartLine;
   averageLine: ChartLine;
   heartRateLine: ChartLine;
@@ -52,24 +53,6 @@ export interface ChartModel {
   projection: Projection | undefined;
   projectionSegment: LineSegment;
   goal: GoalOutlook | undefined;
-}
-
-function listMetricPoints(weighIns: readonly WeighIn[], metric: ChartMetric): WeighInPoint[] {
-  const points: WeighInPoint[] = [];
-  for (const weighIn of weighIns) {
-    const value = weighIn[metric];
-    if (value !== undefined) {
-      points.push({ day: getWeighInDay(weighIn), value, weighIn });
-    }
-  }
-  return points;
-}
-
-/** Averages and trends hold in any unit, so each metric's values take the role of `weightKg`. */
-function computeMetricSeries(points: readonly WeighInPoint[]): WeightSeries {
-  return computeWeightSeries(
-    points.map(({ weighIn, value }) => ({ measuredAt: weighIn.measuredAt, weightKg: value })),
-  );
 }
 
 function buildProjectionSegment(projection: Projection, endDay: EpochDay): LineSegment {
@@ -109,10 +92,7 @@ export function buildChartModel(inputs: ChartInputs, metric: ChartMetric): Chart
     points,
     series,
     weighInLine: buildChartLine(points, MAX_WEIGH_IN_GAP_DAYS),
-    averageLine: buildChartLine(
-      averages.map(({ day, weightKg }) => ({ day, value: weightKg })),
-      1,
-    ),
+    averageLine: buildChartLine(averages.map(toChartPoint), MAX_AVERAGE_GAP_DAYS),
     heartRateLine: buildChartLine(
       heartRateSamples.map(({ date, bpm }) => ({ day: toEpochDay(date), value: bpm })),
       MAX_HEART_RATE_GAP_DAYS,

@@ -4,12 +4,12 @@ import { findDosePeriod } from '../doses/dosePeriods';
 import type { Formatter } from '../format/createFormatter';
 import { joinQuantityParts } from '../format/createWeightFormatter';
 import { clampValue } from '../math';
-import { computePeriodChange } from '../weight/computePeriodChange';
 import { getSevenDayAverage } from '../weight/weightSeries';
 import type { LayerFlags } from './chartLayers';
 import { findIndexRange, getVisibleLine } from './chartLine';
 import { getMetricFormat, METRIC_LABELS } from './chartMetrics';
-import type { ChartModel, WeighInPoint } from './chartModel';
+import type { ChartModel } from './chartModel';
+import { computeMetricChange, type WeighInPoint } from './metricSeries';
 import type { Viewport } from './viewport';
 
 export interface ChartCaption {
@@ -91,11 +91,10 @@ export function summarizeChart(
 ): string {
   const { title, detail } = describeViewport(viewport, model, formatter);
   const summary = `${METRIC_LABELS[model.metric]} chart, ${title}. ${detail}.`;
-  const { roundingUnit } = getMetricFormat(model.metric, formatter);
-  const change = computePeriodChange(model.series, viewport, roundingUnit);
+  const change = computeMetricChange(model, viewport, formatter.unit);
   if (!change) {
     return summary;
   }
-  const firstText = formatValue(change.first.weightKg, model, formatter);
-  return `${summary} From ${firstText} to ${formatValue(change.last.weightKg, model, formatter)}.`;
+  const firstText = formatValue(change.firstValue, model, formatter);
+  return `${summary} From ${firstText} to ${formatValue(change.lastValue, model, formatter)}.`;
 }

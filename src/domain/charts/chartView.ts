@@ -2,7 +2,8 @@ import { clampValue } from '../math';
 import { buildChartFrame } from './chartFrame';
 import { DEFAULT_LAYERS, toggleLayer, type ChartLayer, type LayerFlags } from './chartLayers';
 import { findIndexRange } from './chartLine';
-import type { ChartModel, WeighInPoint } from './chartModel';
+import type { ChartModel } from './chartModel';
+import type { WeighInPoint } from './metricSeries';
 import { getAxisFraction, type AxisUnit } from './valueAxis';
 import {
   getDayAtFraction,

@@ -4,17 +4,21 @@ import { computePeriodChange } from '../weight/computePeriodChange';
 import { computeWeightSeries } from '../weight/weightSeries';
 import { computePace } from './computePace';
 
+function computePaceOfTenKgLoss(dayCount: number) {
+  const series = computeWeightSeries(buildWeighInSequence([90, 80], dayCount));
+  return computePace(computePeriodChange(series, buildViewport(-dayCount, 0), 'kg'));
+}
+
 describe('computePace', () => {
+  it('returns undefined for a change in 6 days', () => {
+    expect(computePaceOfTenKgLoss(6)).toBeUndefined();
+  });
+
   it.each([
-    [6, undefined, 'week'],
-    [70, expect.closeTo(-1), 'week'],
-    [730, expect.closeTo(-0.096), 'week'],
-    [731, expect.closeTo(-5), 'year'],
-  ])('expresses a loss of 10 kg in %d days', (dayCount, expectedRate, expectedPeriod) => {
-    const series = computeWeightSeries(buildWeighInSequence([90, 80], dayCount));
-
-    const pace = computePace(computePeriodChange(series, buildViewport(-dayCount, 0), 'kg'));
-
-    expect(pace).toEqual({ rate: expectedRate, period: expectedPeriod });
+    [7, -10, 'week'],
+    [730, -0.096, 'week'],
+    [731, -4.997, 'year'],
+  ])('expresses a loss of 10 kg in %d days as %d kg a %s', (dayCount, rate, period) => {
+    expect(computePaceOfTenKgLoss(dayCount)).toEqual({ rate: expect.closeTo(rate, 3), period });
   });
 });

@@ -4,17 +4,17 @@ const MEAN_DAYS_PER_YEAR = 365.25;
 /** Over a longer period, a weekly rate would mostly round to 0.0. */
 const MAX_WEEKLY_PACE_YEARS = 2;
 
-export type RatePeriod = 'week' | 'year';
-
-interface Pace {
-  /** The change per `period`. Undefined without a change that spans a week. */
-  rate: number | undefined;
-  period: RatePeriod;
+export interface Pace {
+  /** The change per `period`. */
+  rate: number;
+  period: 'week' | 'year';
 }
 
-export function computePace(change: PeriodChange | undefined): Pace {
-  const yearCount = change ? (change.last.day - change.first.day) / MEAN_DAYS_PER_YEAR : 0;
-  return change && yearCount > MAX_WEEKLY_PACE_YEARS
-    ? { rate: change.changeKg / yearCount, period: 'year' }
-    : { rate: change?.kgPerWeek, period: 'week' };
+/** Returns undefined for a change that spans less than a week. */
+export function computePace({ first, last, changeKg, kgPerWeek }: PeriodChange): Pace | undefined {
+  const yearCount = (last.day - first.day) / MEAN_DAYS_PER_YEAR;
+  if (yearCount > MAX_WEEKLY_PACE_YEARS) {
+    return { rate: changeKg / yearCount, period: 'year' };
+  }
+  return kgPerWeek === undefined ? undefined : { rate: kgPerWeek, period: 'week' };
 }

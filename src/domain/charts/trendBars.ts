@@ -2,7 +2,7 @@ import { getWeekStart, type Weekday } from '../dates/calendar';
 import { DAYS_PER_WEEK, type EpochDay } from '../dates/epochDay';
 import { computeMean } from '../math';
 import { computeWeeklyTrend } from '../weight/weeklyTrend';
-import type { WeightSeries } from '../weight/weightSeries';
+import type { MetricSeries } from './metricSeries';
 import type { Viewport } from './viewport';
 
 /** A year still gets one bar a week. */
@@ -43,7 +43,7 @@ export function getTrendBarIndex({ startDay, weeksPerBar }: TrendBarRange, day: 
 
 /** Returns each bar's mean weekly trend, or undefined when none of its weeks has a trend. */
 export function listTrendBars(
-  series: WeightSeries,
+  series: MetricSeries,
   { startDay, weeksPerBar, barCount }: TrendBarRange,
 ): (number | undefined)[] {
   return Array.from({ length: barCount }, (_bar, barIndex) => {

@@ -1,18 +1,13 @@
-import {
-  buildChartLine,
-  getVisibleLine,
-  type ChartPoint,
-  type LineSegment,
-} from '../charts/chartLine';
+import { buildChartLine, getVisibleLine, type LineSegment } from '../charts/chartLine';
 import { getMetricFormat } from '../charts/chartMetrics';
 import { MAX_WEIGH_IN_GAP_DAYS } from '../charts/chartModel';
 import { listTimeTicks } from '../charts/listTimeTicks';
+import { toChartPoint } from '../charts/metricSeries';
 import { fitValueAxis, getAxisFraction } from '../charts/valueAxis';
 import { getSpanDays } from '../charts/viewport';
 import type { Weekday } from '../dates/calendar';
 import { DAYS_PER_WEEK } from '../dates/epochDay';
 import type { Formatter } from '../format/createFormatter';
-import type { DailyWeight } from '../weight/weightSeries';
 import type { CoachRecords } from './coachRecords';
 
 /** Six months of daily points are drawn without downsampling. */
@@ -53,13 +48,12 @@ export function layoutCoachChart(
   const marginDays = getSpanDays(range) * EDGE_MARGIN_RATIO;
   const viewport = { startDay: range.startDay - marginDays, endDay: range.endDay + marginDays };
 
-  const toPoint = ({ day, weightKg }: DailyWeight): ChartPoint => ({ day, value: weightKg });
   const weights = getVisibleLine(
-    buildChartLine(series.dailyMeans.map(toPoint), MAX_WEIGH_IN_GAP_DAYS, MAX_POINT_COUNT),
+    buildChartLine(series.dailyMeans.map(toChartPoint), MAX_WEIGH_IN_GAP_DAYS, MAX_POINT_COUNT),
     range,
   );
   const average = getVisibleLine(
-    buildChartLine(averages.map(toPoint), DAYS_PER_WEEK, MAX_POINT_COUNT),
+    buildChartLine(averages.map(toChartPoint), DAYS_PER_WEEK, MAX_POINT_COUNT),
     range,
   );
   const axis = fitValueAxis(

@@ -1,8 +1,8 @@
-import { toRateParts } from '../charts/chartMetrics';
+import type { ChartPoint } from '../charts/chartLine';
+import { getPaceParts } from '../charts/chartMetrics';
 import { computePace } from '../charts/computePace';
-import type { EpochDay } from '../dates/epochDay';
+import { listMetricPoints, toChartPoint } from '../charts/metricSeries';
 import type { QuantityPart } from '../format/createWeightFormatter';
-import { getWeighInDay, type WeighIn } from '../records/weighIn';
 import { computePeriodChange } from '../weight/computePeriodChange';
 import { computeWeightChange } from '../weight/units';
 import type { DailyWeight } from '../weight/weightSeries';
@@ -15,11 +15,6 @@ export interface KeyFigure {
   label: string;
   parts: QuantityPart[];
   detail: string;
-}
-
-interface DatedValue {
-  day: EpochDay;
-  value: number;
 }
 
 /** Returns the first and last daily mean, the change and the pace, as far as the data has them. */
@@ -38,7 +33,7 @@ export function listKeyFigures(
   }
 
   const { first, last, changeKg } = change;
-  const { rate, period } = computePace(change);
+  const pace = computePace(change);
   const figures = [
     describeWeight('First', first),
     describeWeight('Latest', last),
@@ -48,24 +43,14 @@ export function listKeyFigures(
       detail: `${formatter.formatSignedDecimal((changeKg / first.weightKg) * 100, 1)}%`,
     },
   ];
-  if (rate !== undefined) {
+  if (pace) {
     figures.push({
       label: 'Pace',
-      parts: toRateParts(formatter.getWeightChangeParts(rate), period),
+      parts: getPaceParts(pace, formatter.getWeightChangeParts),
       detail: formatter.formatCount(weighIns.length, 'weigh-in'),
     });
   }
   return figures;
-}
-
-function listFieldValues(
-  weighIns: readonly WeighIn[],
-  field: 'bodyFatPct' | 'leanKg',
-): DatedValue[] {
-  return weighIns.flatMap((weighIn) => {
-    const value = weighIn[field];
-    return value === undefined ? [] : [{ day: getWeighInDay(weighIn), value }];
-  });
 }
 
 /** Compares the first and the last 7-day average, body fat and lean mass. */
@@ -75,11 +60,11 @@ export function buildTrendTable(
 ): SummaryTable | undefined {
   function buildRow(
     label: string,
-    values: readonly DatedValue[],
+    points: readonly ChartPoint[],
     formatValue: (value: number) => string,
   ): SummaryRow | undefined {
-    const first = values[0];
-    const last = values.at(-1);
+    const first = points[0];
+    const last = points.at(-1);
     if (!first || !last) {
       return undefined;
     }
@@ -92,12 +77,11 @@ export function buildTrendTable(
   }
 
   const { formatDecimal, formatWeight } = formatter;
-  const averageValues = averages.map(({ day, weightKg }) => ({ day, value: weightKg }));
   const formatPercent = (percent: number): string => `${formatDecimal(percent, 1)}%`;
   const rows = [
-    buildRow('7-day average', averageValues, formatWeight),
-    buildRow('Body fat', listFieldValues(weighIns, 'bodyFatPct'), formatPercent),
-    buildRow('Lean mass', listFieldValues(weighIns, 'leanKg'), formatWeight),
+    buildRow('7-day average', averages.map(toChartPoint), formatWeight),
+    buildRow('Body fat', listMetricPoints(weighIns, 'bodyFatPct'), formatPercent),
+    buildRow('Lean mass', listMetricPoints(weighIns, 'leanKg'), formatWeight),
   ].filter((row) => row !== undefined);
   return rows.length > 0 ? { title: 'Trend', rows } : undefined;
 }

@@ -4,8 +4,9 @@ import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
-import { toRateParts } from '../../domain/charts/chartMetrics';
+import { getPaceParts } from '../../domain/charts/chartMetrics';
 import type { ChartModel } from '../../domain/charts/chartModel';
+import { computePace } from '../../domain/charts/computePace';
 import { DAYS_PER_WEEK } from '../../domain/dates/epochDay';
 import type { DosePeriod } from '../../domain/doses/dosePeriods';
 import type { Formatter } from '../../domain/format/createFormatter';
@@ -43,10 +44,8 @@ function DosePeriodRow({
   const countsText = `${formatDuration(period, formatter)} · ${formatter.formatCount(period.injectionCount, 'shot')}`;
   const datesText = formatter.formatDateRange(period);
   const changeText = change && formatter.formatWeightChange(change.changeKg);
-  const paceText =
-    change?.kgPerWeek === undefined
-      ? undefined
-      : joinQuantityParts(toRateParts(formatter.getWeightChangeParts(change.kgPerWeek), 'week'));
+  const pace = change && computePace(change);
+  const paceText = pace && joinQuantityParts(getPaceParts(pace, formatter.getWeightChangeParts));
   const noteText = change ? paceText : 'Too few weigh-ins';
 
   return (

@@ -2,12 +2,11 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
-import { getMetricFormat, toRateParts } from '../../domain/charts/chartMetrics';
+import { getMetricFormat, getPaceParts } from '../../domain/charts/chartMetrics';
 import type { ChartModel } from '../../domain/charts/chartModel';
-import { computePace } from '../../domain/charts/computePace';
+import { computeMetricChange } from '../../domain/charts/metricSeries';
 import type { Viewport } from '../../domain/charts/viewport';
 import { getYear } from '../../domain/dates/calendar';
-import { computePeriodChange } from '../../domain/weight/computePeriodChange';
 import { useFormatter } from '../../services/useFormatter';
 import { useFontStyle } from '../../theme/useTheme';
 import { useCanvasWidth } from './canvas/useCanvasStyle';
@@ -81,28 +80,28 @@ export function RangeStats({
   model: ChartModel;
   viewport: Viewport;
 }): ReactNode {
-  const { getChangeParts, roundingUnit } = getMetricFormat(model.metric, useFormatter());
+  const formatter = useFormatter();
+  const { getChangeParts } = getMetricFormat(model.metric, formatter);
   const isProgress = useProgressCheck(model.metric);
   const { fontSize } = useFontStyle('heading');
   const isCompact = useCanvasWidth() < MIN_FULL_ROW_WIDTH_EM * fontSize;
   const scope = isCompact ? 'this range' : 'in this range';
 
-  const change = computePeriodChange(model.series, viewport, roundingUnit);
-  const { rate, period } = computePace(change);
-  const paceParts = rate === undefined ? undefined : getChangeParts(rate);
+  const change = computeMetricChange(model, viewport, formatter.unit);
+  const pace = change?.pace;
 
   return (
     <StatRow>
       <StatColumn
         label="Change"
-        value={change && getChangeParts(change.changeKg)}
-        color={change && isProgress(change.changeKg) ? 'primary' : 'text'}
+        value={change && getChangeParts(change.difference)}
+        color={change && isProgress(change.difference) ? 'primary' : 'text'}
         scope={scope}
         widthEm={CHANGE_WIDTH_EM}
       />
       <StatColumn
-        label={isCompact ? `Per ${period}` : 'Pace'}
-        value={isCompact ? paceParts : paceParts && toRateParts(paceParts, period)}
+        label={isCompact ? `Per ${pace?.period ?? 'week'}` : 'Pace'}
+        value={pace && (isCompact ? getChangeParts(pace.rate) : getPaceParts(pace, getChangeParts))}
         scope={scope}
         widthEm={isCompact ? COMPACT_PACE_WIDTH_EM : PACE_WIDTH_EM}
       />

@@ -5,10 +5,10 @@ import { CardHeader } from '../../components/CardHeader';
 import { Text } from '../../components/Text';
 import { getMetricFormat } from '../../domain/charts/chartMetrics';
 import type { ChartModel } from '../../domain/charts/chartModel';
+import { computeRecentMetricTrend } from '../../domain/charts/metricSeries';
 import { getTrendBarIndex, listTrendBars, type TrendBarRange } from '../../domain/charts/trendBars';
 import { DAYS_PER_WEEK } from '../../domain/dates/epochDay';
 import { joinQuantityParts } from '../../domain/format/createWeightFormatter';
-import { computeRecentWeeklyTrend } from '../../domain/weight/weeklyTrend';
 import { useFormatter, useRegion } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
 import { TREND_CANVAS_HEIGHT, TrendBarsCanvas } from './canvas/TrendBarsCanvas';
@@ -32,7 +32,7 @@ export const WeeklyTrendCard = memo(({ model, ...range }: WeeklyTrendCardProps):
   const { getChangeParts } = getMetricFormat(model.metric, formatter);
   const formatChange = (change: number): string => joinQuantityParts(getChangeParts(change));
 
-  const recentTrend = computeRecentWeeklyTrend(model.series, model.today, useRegion().firstWeekday);
+  const recentTrend = computeRecentMetricTrend(model.series, model.today, useRegion().firstWeekday);
   const bars = listTrendBars(model.series, range);
   const changes = bars.filter((change) => change !== undefined);
   const lastDay = range.startDay + range.barCount * range.weeksPerBar * DAYS_PER_WEEK - 1;
@@ -47,9 +47,9 @@ export const WeeklyTrendCard = memo(({ model, ...range }: WeeklyTrendCardProps):
         title="Weekly trend"
         value={
           recentTrend &&
-          `${formatChange(recentTrend.changeKg)} ${recentTrend.isCurrentWeek ? 'this' : 'last'} week`
+          `${formatChange(recentTrend.change)} ${recentTrend.isCurrentWeek ? 'this' : 'last'} week`
         }
-        valueColor={recentTrend && isProgress(recentTrend.changeKg) ? 'primary' : 'textMuted'}
+        valueColor={recentTrend && isProgress(recentTrend.change) ? 'primary' : 'textMuted'}
       />
       {changes.length > 0 ? (
         <View

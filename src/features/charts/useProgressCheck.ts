@@ -1,6 +1,7 @@
 import type { ChartMetric } from '../../domain/charts/chartMetrics';
 import { roundToDecimals } from '../../domain/math';
 import { isChangeTowardGoal } from '../../domain/weight/isChangeTowardGoal';
+import { roundToDisplayedValue } from '../../domain/weight/units';
 import { useChartInputs } from './useChartInputs';
 
 /** Returns whether a change is progress: weight toward the goal, less body fat or more lean mass. */
@@ -12,6 +13,6 @@ export function useProgressCheck(metric: ChartMetric): (change: number) => boole
     case 'bodyFatPct':
       return (change) => roundToDecimals(change, 1) < 0;
     case 'leanKg':
-      return (change) => roundToDecimals(change, 1) > 0;
+      return (change) => roundToDisplayedValue(change, profile.unit) > 0;
   }
 }
