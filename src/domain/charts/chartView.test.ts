@@ -28,9 +28,10 @@ function getSelectedValue(actions, model = MODEL) {
 
 describe('the range', () => {
   it.each([
-    [30, '3M'],
-    [120, '6M'],
-    [500, 'All'],
+    [92, '3M'],
+    [93, '6M'],
+    [365, '1Y'],
+    [366, 'All'],
   ])('starts with two weigh-ins %d days apart at %s', (intervalDays, expectedPreset) => {
     const model = buildModel({ weighIns: buildWeighInSequence([81, 80], intervalDays) });
 
@@ -55,6 +56,20 @@ describe('the range', () => {
 
   it('returns into the bounds after the visible weigh-ins are deleted', () => {
     expect(getViewport(buildViewport(-300, -290), MODEL)).toEqual(buildViewport(-40, -30));
+  });
+});
+
+describe('a momentum step', () => {
+  const momentumPan = { type: 'momentumPan', widthFraction: 0.5 };
+
+  it('continues a gesture', () => {
+    expect(applyActions([ZOOM_TO_LAST_8_DAYS, momentumPan]).range).toEqual(buildViewport(-12, -4));
+  });
+
+  it('does not move a preset that was selected after the gesture', () => {
+    const selectMonth = { type: 'selectPreset', preset: '1M' };
+
+    expect(applyActions([ZOOM_TO_LAST_8_DAYS, selectMonth, momentumPan]).range).toBe('1M');
   });
 });
 

@@ -36,7 +36,7 @@ export interface ChartView {
 export type ChartAction =
   | { type: 'selectPreset'; preset: RangePreset }
   | { type: 'toggleLayer'; layer: ChartLayer }
-  | { type: 'pan'; widthFraction: number }
+  | { type: 'pan' | 'momentumPan'; widthFraction: number }
   | { type: 'zoom'; scale: number; focalFraction: number }
   | { type: 'endGesture' }
   | { type: 'tap'; xFraction: number; yFraction: number }
@@ -151,6 +151,11 @@ export function reduceChartView(
       const dayCount = -action.widthFraction * getSpanDays(viewport);
       return moveViewport(view, viewport, shiftViewport(viewport, dayCount, model.bounds));
     }
+    case 'momentumPan':
+      // The animation runs on the UI thread, so its steps still arrive after another action ends it.
+      return isGestureActive(view)
+        ? reduceChartView(view, { ...action, type: 'pan' }, context)
+        : view;
     case 'zoom':
       return moveViewport(view, viewport, zoomViewport(viewport, action, model.bounds));
     case 'endGesture':

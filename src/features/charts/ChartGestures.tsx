@@ -1,4 +1,4 @@
-import { memo, useEffect, type Dispatch, type ReactNode } from 'react';
+import { memo, type Dispatch, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -25,82 +25,73 @@ const MOMENTUM_DECELERATION = 0.995;
 
 interface ChartGesturesProps {
   layout: PlotLayout;
-  /** Becoming false stops a pan that is still decelerating. */
-  isMomentumAllowed: boolean;
   dispatch: Dispatch<ChartAction>;
 }
 
 /** Covers the canvas. It is memoized, so the start of a gesture does not reconfigure the recognizers. */
-export const ChartGestures = memo(
-  ({ layout, isMomentumAllowed, dispatch }: ChartGesturesProps): ReactNode => {
-    const { haptics } = useServices();
-    const { left, right, top, bottom } = layout.plot;
-    const plotWidth = right - left;
-    const momentumX = useSharedValue(0);
+export const ChartGestures = memo(({ layout, dispatch }: ChartGesturesProps): ReactNode => {
+  const { haptics } = useServices();
+  const { left, right, top, bottom } = layout.plot;
+  const plotWidth = right - left;
+  const momentumX = useSharedValue(0);
 
-    useAnimatedReaction(
-      () => momentumX.get(),
-      (currentX, previousX) => {
-        if (previousX !== null && currentX !== previousX) {
-          scheduleOnRN(dispatch, {
-            type: 'pan',
-            widthFraction: (currentX - previousX) / plotWidth,
-          });
-        }
-      },
-    );
-    useEffect(() => {
-      if (!isMomentumAllowed) {
-        cancelAnimation(momentumX);
-      }
-    }, [isMomentumAllowed, momentumX]);
-
-    function startMomentum(velocity: number): void {
-      momentumX.set(
-        // Reanimated also calls back when the animation is cancelled or skipped for Reduce Motion.
-        withDecay({ velocity, deceleration: MOMENTUM_DECELERATION }, () => {
-          'worklet';
-          scheduleOnRN(dispatch, { type: 'endGesture' });
-        }),
-      );
-    }
-
-    const panGesture = usePanGesture({
-      runOnJS: true,
-      averageTouches: true,
-      activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-      failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-      onBegin: () => cancelAnimation(momentumX),
-      onUpdate: ({ changeX }) => dispatch({ type: 'pan', widthFraction: changeX / plotWidth }),
-      onDeactivate: ({ canceled, velocityX }) => startMomentum(canceled ? 0 : velocityX),
-    });
-    const pinchGesture = usePinchGesture({
-      runOnJS: true,
-      onUpdate: ({ scaleChange, focalX }) =>
-        dispatch({ type: 'zoom', scale: scaleChange, focalFraction: (focalX - left) / plotWidth }),
-      onDeactivate: () => dispatch({ type: 'endGesture' }),
-    });
-    const tapGesture = useTapGesture({
-      runOnJS: true,
-      maxDistance: DRAG_THRESHOLD,
-      onActivate: ({ x, y }) => {
-        haptics.playSelection();
-        dispatch({
-          type: 'tap',
-          xFraction: (x - left) / plotWidth,
-          yFraction: (bottom - y) / (bottom - top),
+  useAnimatedReaction(
+    () => momentumX.get(),
+    (currentX, previousX) => {
+      if (previousX !== null && currentX !== previousX) {
+        scheduleOnRN(dispatch, {
+          type: 'momentumPan',
+          widthFraction: (currentX - previousX) / plotWidth,
         });
-      },
-    });
-    const gesture = useCompetingGestures(
-      useSimultaneousGestures(panGesture, pinchGesture),
-      tapGesture,
-    );
+      }
+    },
+  );
 
-    return (
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
-      </GestureDetector>
+  function startMomentum(velocity: number): void {
+    momentumX.set(
+      // Reanimated also calls back when the animation is cancelled or skipped for Reduce Motion.
+      withDecay({ velocity, deceleration: MOMENTUM_DECELERATION }, () => {
+        'worklet';
+        scheduleOnRN(dispatch, { type: 'endGesture' });
+      }),
     );
-  },
-);
+  }
+
+  const panGesture = usePanGesture({
+    runOnJS: true,
+    averageTouches: true,
+    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    onBegin: () => cancelAnimation(momentumX),
+    onUpdate: ({ changeX }) => dispatch({ type: 'pan', widthFraction: changeX / plotWidth }),
+    onDeactivate: ({ canceled, velocityX }) => startMomentum(canceled ? 0 : velocityX),
+  });
+  const pinchGesture = usePinchGesture({
+    runOnJS: true,
+    onUpdate: ({ scaleChange, focalX }) =>
+      dispatch({ type: 'zoom', scale: scaleChange, focalFraction: (focalX - left) / plotWidth }),
+    onDeactivate: () => dispatch({ type: 'endGesture' }),
+  });
+  const tapGesture = useTapGesture({
+    runOnJS: true,
+    maxDistance: DRAG_THRESHOLD,
+    onActivate: ({ x, y }) => {
+      haptics.playSelection();
+      dispatch({
+        type: 'tap',
+        xFraction: (x - left) / plotWidth,
+        yFraction: (bottom - y) / (bottom - top),
+      });
+    },
+  });
+  const gesture = useCompetingGestures(
+    useSimultaneousGestures(panGesture, pinchGesture),
+    tapGesture,
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+});

@@ -77,11 +77,7 @@ export function LineChartCard({
           }
         >
           <LineChartCanvas model={model} layout={layout} viewStore={viewStore} />
-          <ChartGestures
-            layout={layout}
-            isMomentumAllowed={typeof view.range === 'object'}
-            dispatch={dispatch}
-          />
+          <ChartGestures layout={layout} dispatch={dispatch} />
         </View>
         <LayerToggles model={model} enabledLayers={view.enabledLayers} dispatch={dispatch} />
       </View>
