@@ -16,6 +16,12 @@ function createScenario(
   return (context) => ({ profile, weighIns: generateWeighIns(context, options) });
 }
 
+/** Has a 7-day average for only a few days. */
+export const buildMostlyWeeklyScenario = createScenario({
+  daysAgo: [84, 77, 70, 63, 56, 49, 44, 43, 42, 35, 28, 21, 14, 7, 0],
+  getWeightKg: (daysAgo) => 82 + daysAgo * 0.06,
+});
+
 function openAllRange(page: Page): Promise<void> {
   return openCharts(page, 'All');
 }
@@ -46,6 +52,17 @@ async function chooseBodyFat(page: Page): Promise<void> {
   await page.getByRole('heading', { name: 'Body fat', exact: true }).waitFor();
 }
 
+async function injectRenderError(page: Page): Promise<void> {
+  // React logs the error that the boundary catches, which would count as a failure of the state.
+  await page.evaluate(`
+    console.error = () => {};
+    CanvasKit.Font.prototype.setSubpixel = () => { throw new Error('setSubpixel failed'); };
+    undefined;
+  `);
+  await openTab(page, 'Charts');
+  await page.getByText('Couldn’t draw the chart').waitFor();
+}
+
 export const SCREEN_STATES: ScreenState[] = [
   { name: 'empty', scenario: 'empty', reachState: (page) => openTab(page, 'Charts') },
   { name: 'selected', scenario: 'glp1', reachState: selectPoint },
@@ -56,8 +73,10 @@ export const SCREEN_STATES: ScreenState[] = [
   { name: 'body-fat', scenario: 'glp1', reachState: chooseBodyFat },
   { name: 'body-fat-empty', scenario: 'plateau', reachState: chooseBodyFat },
   { name: 'stones', scenario: buildCrowdedScenario, reachState: showHeartRate, height: 1400 },
-  { name: 'single', scenario: buildSingleWeighInScenario, reachState: openCharts },
-  { name: 'weekly', scenario: 'weekly', reachState: openCharts },
+  { name: 'single', scenario: buildSingleWeighInScenario, reachState: openCharts, height: 1000 },
+  { name: 'weekly', scenario: 'weekly', reachState: openCharts, height: 1000 },
+  { name: 'mostly-weekly', scenario: buildMostlyWeeklyScenario, reachState: openCharts },
+  { name: 'failure', scenario: 'plateau', reachState: injectRenderError },
   { name: 'off-glp1', scenario: 'off-glp1', reachState: (page) => openCharts(page, '6M') },
   { name: 'ten-years', scenario: 'ten-years', reachState: openAllRange },
   {
@@ -88,6 +107,15 @@ export const SCREEN_STATES: ScreenState[] = [
       { goalKg: 85 },
     ),
     reachState: openCharts,
+  },
+  {
+    name: 'goal-reached',
+    scenario: createScenario(
+      { daysAgo: listDaysAgo(70), getWeightKg: (daysAgo) => 74 + daysAgo * 0.06 },
+      { goalKg: 75 },
+    ),
+    reachState: openCharts,
+    height: 1100,
   },
   {
     name: 'maintenance',

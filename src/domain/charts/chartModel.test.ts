@@ -52,19 +52,33 @@ describe('buildChartModel', () => {
   });
 });
 
-describe('the goal of a chart model', () => {
+describe('the goal status', () => {
+  function getGoalStatus(profile, weighIns = buildFallingWeighIns()) {
+    return buildModel({ profile, weighIns }).goal.status;
+  }
+
   it.each([
-    ['dated', { goalKg: 85 }, buildFallingWeighIns()],
-    ['reached', { goalKg: 90.1 }, buildFallingWeighIns()],
-    ['maintaining', { goalKg: 85, goalMode: 'maintain' }, buildFallingWeighIns()],
-    ['belowHealthyBmi', { goalKg: 55, heightCm: 180 }, buildFallingWeighIns()],
-    ['undated', { goalKg: 85 }, buildWeighInSequence([91, 90])],
-    [
-      'undated',
-      { goalKg: 85 },
-      buildDailyWeighIns({ dayCount: 30, weightKg: 90, endWeightKg: 92 }),
-    ],
-  ])('is %s for the profile %j (case %#)', (expectedStatus, profile, weighIns) => {
-    expect(buildModel({ profile, weighIns }).goal.status).toBe(expectedStatus);
+    ['dated', { goalKg: 85 }],
+    ['reached', { goalKg: 90.1 }],
+    ['maintaining', { goalKg: 85, goalMode: 'maintain' }],
+    ['belowHealthyBmi', { goalKg: 55, heightCm: 180 }],
+  ])('is %s after a fall to 90 kg with the profile %j', (expectedStatus, profile) => {
+    expect(getGoalStatus(profile)).toBe(expectedStatus);
+  });
+
+  it('is undated without a projection', () => {
+    expect(getGoalStatus({ goalKg: 85 }, buildWeighInSequence([91, 90]))).toBe('undated');
+  });
+
+  it('is undated when the trend leads away from the goal', () => {
+    const weighIns = buildDailyWeighIns({ dayCount: 30, weightKg: 90, endWeightKg: 92 });
+
+    expect(getGoalStatus({ goalKg: 85 }, weighIns)).toBe('undated');
+  });
+
+  it('is reachedByTrend when only the latest weigh-in is above the goal', () => {
+    const weighIns = buildWeighInSequence([86, 86, 86, 84, 84, 84, 84, 84, 84, 85.2]);
+
+    expect(getGoalStatus({ goalKg: 85 }, weighIns)).toBe('reachedByTrend');
   });
 });

@@ -20,6 +20,14 @@ describe('describeViewport', () => {
     );
   });
 
+  it('says so for a past viewport without a weigh-in', () => {
+    const model = buildModel({ weighIns: buildWeighInSequence([81, 80], 100) });
+
+    expect(describeViewport(buildViewport(-60, -50), model, FORMATTER).detail).toBe(
+      'Nothing logged on these days',
+    );
+  });
+
   it('describes a viewport after today as projected', () => {
     expect(describeViewport(buildViewport(1, 8), buildModel(), FORMATTER)).toEqual({
       title: 'Jan 9 to Jan 16',

@@ -70,11 +70,13 @@ export function describePoint(
   const [heartRate] = layers.heartRate
     ? getVisibleLine(model.heartRateLine, { startDay: day, endDay: day }).points
     : [];
+  // With a heart rate, only the short forms fit on one line of a small phone.
+  const [averagePrefix, dosePrefix] = heartRate ? ['Avg ', ''] : ['Average ', 'on '];
   const details = [
     average === undefined
       ? 'No 7-day average'
-      : `Average ${formatValue(average, model, formatter)}`,
-    dosePeriod && `on ${formatter.formatDose(dosePeriod.doseMg)}`,
+      : averagePrefix + formatValue(average, model, formatter),
+    dosePeriod && dosePrefix + formatter.formatDose(dosePeriod.doseMg),
     heartRate && `${formatter.formatInteger(heartRate.value)}\u00A0bpm`,
   ];
   return {

@@ -2,11 +2,11 @@ import type { EpochDay } from '../dates/epochDay';
 import type { Profile } from '../records/profile';
 import type { WeighIn } from '../records/weighIn';
 import { computeGoalPercent, findStartWeighIn, isGoalBelowHealthyBmi } from '../weight/goal';
-import { computeGoalDay, type Projection } from '../weight/projection';
+import { computeGoalDay, getProjectedWeight, type Projection } from '../weight/projection';
 
 type GoalStatus =
   | { status: 'dated'; goalDay: EpochDay }
-  | { status: 'maintaining' | 'reached' | 'belowHealthyBmi' | 'undated' };
+  | { status: 'maintaining' | 'reached' | 'reachedByTrend' | 'belowHealthyBmi' | 'undated' };
 
 export type GoalOutlook = GoalStatus & {
   goalKg: number;
@@ -37,14 +37,18 @@ export function getGoalOutlook({
     return { goalKg, status: 'maintaining', rangeKg: profile.maintenanceRangeKg };
   }
   const startKg = findStartWeighIn(weighIns, profile)?.weightKg ?? currentKg;
-  if (computeGoalPercent(startKg, currentKg, goalKg, profile.unit) === 100) {
+  const isAtGoal = (weightKg: number): boolean =>
+    computeGoalPercent(startKg, weightKg, goalKg, profile.unit) === 100;
+  if (isAtGoal(currentKg)) {
     return { goalKg, status: 'reached' };
   }
   if (isGoalBelowHealthyBmi(profile)) {
     return { goalKg, status: 'belowHealthyBmi' };
   }
   const goalDay = projection && computeGoalDay(projection, profile, today);
-  return goalDay === undefined
-    ? { goalKg, status: 'undated' }
-    : { goalKg, status: 'dated', goalDay };
+  if (goalDay !== undefined) {
+    return { goalKg, status: 'dated', goalDay };
+  }
+  const isTrendAtGoal = projection && isAtGoal(getProjectedWeight(projection, today));
+  return { goalKg, status: isTrendAtGoal ? 'reachedByTrend' : 'undated' };
 }

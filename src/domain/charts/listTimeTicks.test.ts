@@ -3,6 +3,7 @@ import { buildFormatter } from '../../../test/builders';
 import { buildViewport } from '../../../test/chartBuilders';
 import { listTimeTicks } from './listTimeTicks';
 
+const MAX_CHARACTER_WIDTH_EM = 0.68;
 const OPTIONS = {
   axisWidthEm: 22,
   firstWeekday: 1,
@@ -32,7 +33,7 @@ describe('listTimeTicks', () => {
 
           const overlappingTicks = ticks.slice(1).filter(({ value, label }, index) => {
             const distanceEm = ((value - ticks[index].value) / spanDays) * axisWidthEm;
-            return distanceEm < label.length * 0.68;
+            return distanceEm < label.length * MAX_CHARACTER_WIDTH_EM;
           });
           expect(overlappingTicks).toEqual([]);
         },

@@ -2,7 +2,7 @@ import { buildWeighInSequence, TODAY } from '../../../test/builders';
 import { buildViewport } from '../../../test/chartBuilders';
 import { toLocalDate } from '../dates/epochDay';
 import { computeWeightSeries } from '../weight/weightSeries';
-import { getTrendBarRange, listTrendBars } from './trendBars';
+import { findWeekBarIndex, getTrendBarRange, listTrendBars } from './trendBars';
 
 const SUNDAY = 0;
 const MONDAY = 1;
@@ -36,22 +36,31 @@ describe('getTrendBarRange', () => {
   });
 });
 
+describe('findWeekBarIndex', () => {
+  const range = { startDay: 700, weeksPerBar: 1, barCount: 4 };
+
+  it('counts the weeks from the start of the range', () => {
+    expect(findWeekBarIndex(range, 714)).toBe(2);
+  });
+
+  it('returns undefined when a bar groups several weeks', () => {
+    expect(findWeekBarIndex({ ...range, weeksPerBar: 2 }, 714)).toBeUndefined();
+  });
+});
+
 describe('listTrendBars', () => {
   const range = getTrendBarRange(buildViewport(-21, 0), TODAY, MONDAY);
 
-  it.each([
-    [
-      [100, 99, 98, 97],
-      [undefined, -1, -1, -1],
-    ],
-    [
-      [100, undefined, 98, 99],
-      [undefined, undefined, undefined, 1],
-    ],
-  ])('turns the weekly weights %j into %j', (weightsKg, expectedBars) => {
-    expect(listTrendBars(computeWeightSeries(buildWeighInSequence(weightsKg, 7)), range)).toEqual(
-      expectedBars,
-    );
+  it('subtracts the previous week from each week', () => {
+    const series = computeWeightSeries(buildWeighInSequence([100, 99, 97, 98], 7));
+
+    expect(listTrendBars(series, range)).toEqual([undefined, -1, -2, 1]);
+  });
+
+  it('does not subtract across a week without a weigh-in', () => {
+    const series = computeWeightSeries(buildWeighInSequence([100, undefined, 98, 99], 7));
+
+    expect(listTrendBars(series, range)).toEqual([undefined, undefined, undefined, 1]);
   });
 
   it('averages the trends of grouped weeks', () => {

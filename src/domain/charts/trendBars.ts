@@ -36,9 +36,12 @@ export function getTrendBarRange(
   };
 }
 
-/** Returns the index of the bar that covers `day`. It can be outside the range. */
-export function getTrendBarIndex({ startDay, weeksPerBar }: TrendBarRange, day: EpochDay): number {
-  return Math.floor((day - startDay) / (weeksPerBar * DAYS_PER_WEEK));
+/** Returns undefined when the week has no bar of its own. The index can be outside the range. */
+export function findWeekBarIndex(
+  { startDay, weeksPerBar }: TrendBarRange,
+  weekStartDay: EpochDay,
+): number | undefined {
+  return weeksPerBar === 1 ? (weekStartDay - startDay) / DAYS_PER_WEEK : undefined;
 }
 
 /** Returns each bar's mean weekly trend, or undefined when none of its weeks has a trend. */

@@ -9,17 +9,17 @@ import type { ChartMetric } from '../../domain/charts/chartMetrics';
 
 const EMPTY_TEXTS: Record<ChartMetric, { title: string; message: string }> = {
   weightKg: {
-    title: 'Your line starts here.',
+    title: 'Your line starts here',
     message:
       'One weigh-in draws the first point. A few more add your average, weekly trend and pace.',
   },
   bodyFatPct: {
-    title: 'No body fat logged yet.',
-    message: 'Add body fat to a weigh-in, and it is charted here.',
+    title: 'No body fat logged yet',
+    message: 'A weigh-in can include your body fat. Add one to start this chart.',
   },
   leanKg: {
-    title: 'No lean mass logged yet.',
-    message: 'Add lean mass to a weigh-in, and it is charted here.',
+    title: 'No lean mass logged yet',
+    message: 'A weigh-in can include your lean mass. Add one to start this chart.',
   },
 };
 
@@ -31,11 +31,15 @@ export function EmptyChart({ metric }: { metric: ChartMetric }): ReactNode {
   );
 }
 
+/**
+ * Covers errors outside a Canvas. Skia renders a Canvas's children in its own React root, which logs
+ * an error and clears the canvas. That root has no `onCaughtError`, so a boundary inside it crashes.
+ */
 export function ChartFailure({ onRetry }: { onRetry: () => void }): ReactNode {
   return (
     <Notice
       icon={CircleAlert}
-      title="The chart could not be drawn"
+      title="Couldn’t draw the chart"
       message="Your journal is safe."
       action={{ label: 'Try again', onPress: onRetry }}
     />

@@ -12,6 +12,8 @@ import type { ChartAction } from '../../domain/charts/chartView';
 import { RADII, SPACING, TONES, type ColorName } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
+const MAX_TEXT_SCALE = 1.3;
+
 interface LegendEntry {
   layer: ChartLayer;
   label: string;
@@ -57,7 +59,7 @@ function LayerToggle({ entry, isEnabled, onPress }: LayerToggleProps): ReactNode
         <View
           style={[styles[isEnabled ? entry.symbol : 'ring'], { borderColor: colors[foreground] }]}
         />
-        <Text preset="caption" color={foreground}>
+        <Text preset="caption" color={foreground} maxScale={MAX_TEXT_SCALE}>
           {entry.label}
         </Text>
       </View>

@@ -27,6 +27,8 @@ function describeGoal(goal: GoalOutlook, { formatDate, formatWeight }: Formatter
       return `On pace for ${goalText} around ${formatDate(goal.goalDay)}.`;
     case 'reached':
       return `You have reached your goal of ${goalText}.`;
+    case 'reachedByTrend':
+      return `Your trend has reached your goal of ${goalText}.`;
     case 'maintaining':
       return `Your goal is to stay around ${goalText}.`;
     case 'belowHealthyBmi':

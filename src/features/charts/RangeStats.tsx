@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
@@ -7,31 +7,62 @@ import type { ChartModel } from '../../domain/charts/chartModel';
 import { computeMetricChange } from '../../domain/charts/metricSeries';
 import type { Viewport } from '../../domain/charts/viewport';
 import { getYear } from '../../domain/dates/calendar';
+import type { Formatter } from '../../domain/format/createFormatter';
+import { joinQuantityParts, type QuantityPart } from '../../domain/format/createWeightFormatter';
 import { useFormatter } from '../../services/useFormatter';
+import type { ColorName } from '../../theme/tokens';
 import { useFontStyle } from '../../theme/useTheme';
 import { useCanvasWidth } from './canvas/useCanvasStyle';
 import { useProgressCheck } from './useProgressCheck';
 
-/**
- * In multiples of the figures' font size. Reserved widths keep the row from wrapping differently for
- * each range, which would move the plot.
- */
-const CHANGE_WIDTH_EM = 3.8;
-const PACE_WIDTH_EM = 4.4;
-const COMPACT_PACE_WIDTH_EM = 3.2;
-/** A narrower row names the pace's period in the label instead of the unit. */
-const MIN_FULL_ROW_WIDTH_EM = 13;
+/** The width that three columns need, in multiples of the figures' font size. */
+const THREE_COLUMN_WIDTH_EM = 13;
+const MAX_LINE_TEXT_SCALE = 1.5;
 
-interface StatColumnProps extends ComponentProps<typeof Stat> {
-  /** Says what the figure covers, since the columns cover different periods. */
+interface ScopedFigure {
+  label: string;
+  value: readonly QuantityPart[] | undefined;
+  /** Says what the figure covers, since the figures cover different periods. */
   scope: string;
-  widthEm?: number;
+  color?: ColorName;
 }
 
-function StatColumn({ scope, widthEm = 0, ...statProps }: StatColumnProps): ReactNode {
-  const { fontSize } = useFontStyle('heading');
+interface RangeStatsProps {
+  model: ChartModel;
+  viewport: Viewport;
+}
+
+/** Returns the goal date, or the latest value where there is no date to show. */
+function describeOutlook(
+  { goal, points, metric, today }: ChartModel,
+  formatter: Formatter,
+): ScopedFigure {
+  if (goal?.status === 'dated') {
+    const goalYear = getYear(goal.goalDay);
+    return {
+      label: 'Goal date',
+      value: [{ value: formatter.formatDateWithoutYear(goal.goalDay) }],
+      scope: goalYear === getYear(today) ? 'at 4-week pace' : `in ${goalYear}`,
+    };
+  }
+  if (goal?.status === 'reached') {
+    return {
+      label: 'Goal',
+      value: [{ value: 'Reached' }],
+      scope: formatter.formatWeight(goal.goalKg),
+    };
+  }
+  const latestPoint = points.at(-1);
+  return {
+    label: 'Latest',
+    value: latestPoint && getMetricFormat(metric, formatter).getValueParts(latestPoint.value),
+    scope: formatter.formatRelativeDate(latestPoint?.day ?? today),
+  };
+}
+
+function FigureColumn({ scope, ...statProps }: ScopedFigure): ReactNode {
   return (
-    <View style={[styles.column, { minWidth: widthEm * fontSize }]}>
+    <View style={styles.column}>
       <Stat {...statProps} />
       <Text preset="caption" color="textMuted">
         {scope}
@@ -40,76 +71,46 @@ function StatColumn({ scope, widthEm = 0, ...statProps }: StatColumnProps): Reac
   );
 }
 
-/** The goal date, or the latest value where there is no date to show. */
-function OutlookStat({ model, isCompact }: { model: ChartModel; isCompact: boolean }): ReactNode {
-  const formatter = useFormatter();
-  if (model.goal?.status === 'dated') {
-    const { goalDay } = model.goal;
-    const yearText =
-      getYear(goalDay) === getYear(model.today) ? undefined : String(getYear(goalDay));
-    return (
-      <StatColumn
-        label="Goal date"
-        scope={isCompact ? '4-week pace' : 'at 4-week pace'}
-        value={[{ value: formatter.formatDateWithoutYear(goalDay), unit: yearText }]}
-      />
-    );
-  }
-  if (model.goal?.status === 'reached') {
-    return (
-      <StatColumn label="Goal" value="Reached" scope={formatter.formatWeight(model.goal.goalKg)} />
-    );
-  }
-  const latestPoint = model.points.at(-1);
-  const { getValueParts } = getMetricFormat(model.metric, formatter);
+function FigureLine({ label, value = [], scope }: ScopedFigure): ReactNode {
   return (
-    latestPoint && (
-      <StatColumn
-        label="Latest"
-        value={getValueParts(latestPoint.value)}
-        scope={formatter.formatRelativeDate(latestPoint.day)}
-      />
-    )
+    <Text preset="caption" color="textMuted" maxScale={MAX_LINE_TEXT_SCALE} style={styles.line}>
+      {`${label}: `}
+      <Text preset="caption" maxScale={MAX_LINE_TEXT_SCALE}>
+        {joinQuantityParts(value)}
+      </Text>
+      {` · ${scope}`}
+    </Text>
   );
 }
 
-export function RangeStats({
-  model,
-  viewport,
-}: {
-  model: ChartModel;
-  viewport: Viewport;
-}): ReactNode {
+export function RangeStats({ model, viewport }: RangeStatsProps): ReactNode {
   const formatter = useFormatter();
-  const { getChangeParts } = getMetricFormat(model.metric, formatter);
   const isProgress = useProgressCheck(model.metric);
   const { fontSize } = useFontStyle('heading');
-  const isCompact = useCanvasWidth() < MIN_FULL_ROW_WIDTH_EM * fontSize;
-  const scope = isCompact ? 'this range' : 'in this range';
-
+  const hasThreeColumns = useCanvasWidth() >= THREE_COLUMN_WIDTH_EM * fontSize;
+  const { getChangeParts } = getMetricFormat(model.metric, formatter);
   const change = computeMetricChange(model, viewport, formatter.unit);
-  const pace = change?.pace;
+  const outlook = describeOutlook(model, formatter);
 
   return (
     <StatRow>
-      <StatColumn
+      <FigureColumn
         label="Change"
         value={change && getChangeParts(change.difference)}
         color={change && isProgress(change.difference) ? 'primary' : 'text'}
-        scope={scope}
-        widthEm={CHANGE_WIDTH_EM}
+        scope="in this range"
       />
-      <StatColumn
-        label={isCompact ? `Per ${pace?.period ?? 'week'}` : 'Pace'}
-        value={pace && (isCompact ? getChangeParts(pace.rate) : getPaceParts(pace, getChangeParts))}
-        scope={scope}
-        widthEm={isCompact ? COMPACT_PACE_WIDTH_EM : PACE_WIDTH_EM}
+      <FigureColumn
+        label="Pace"
+        value={change?.pace && getPaceParts(change.pace, getChangeParts)}
+        scope="in this range"
       />
-      <OutlookStat model={model} isCompact={isCompact} />
+      {hasThreeColumns ? <FigureColumn {...outlook} /> : <FigureLine {...outlook} />}
     </StatRow>
   );
 }
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1 },
+  line: { width: '100%' },
 });

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { Text } from '../../components/Text';
-import { getMetricFormat } from '../../domain/charts/chartMetrics';
+import { getMetricFormat, METRIC_LABELS } from '../../domain/charts/chartMetrics';
 import type { ChartModel } from '../../domain/charts/chartModel';
 import { computeRecentMetricTrend } from '../../domain/charts/metricSeries';
-import { getTrendBarIndex, listTrendBars, type TrendBarRange } from '../../domain/charts/trendBars';
+import { findWeekBarIndex, listTrendBars, type TrendBarRange } from '../../domain/charts/trendBars';
 import { DAYS_PER_WEEK } from '../../domain/dates/epochDay';
 import { joinQuantityParts } from '../../domain/format/createWeightFormatter';
 import { useFormatter, useRegion } from '../../services/useFormatter';
@@ -61,7 +61,7 @@ export const WeeklyTrendCard = memo(({ model, ...range }: WeeklyTrendCardProps):
             <DeferredMount>
               <TrendBarsCanvas
                 bars={bars}
-                highlightedIndex={recentTrend && getTrendBarIndex(range, recentTrend.weekStartDay)}
+                highlightedIndex={recentTrend && findWeekBarIndex(range, recentTrend.weekStartDay)}
                 isProgress={isProgress}
                 formatTick={(change) => getChangeParts(change)[0]?.value ?? ''}
               />
@@ -75,7 +75,7 @@ export const WeeklyTrendCard = memo(({ model, ...range }: WeeklyTrendCardProps):
         </View>
       ) : (
         <Text preset="detail" color="textMuted">
-          A bar appears once two weeks in a row in this range have a weigh-in.
+          {`A bar appears once this range has your ${METRIC_LABELS[model.metric].toLowerCase()} for two weeks in a row.`}
         </Text>
       )}
     </Card>

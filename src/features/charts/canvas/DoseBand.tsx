@@ -15,7 +15,7 @@ const MARKER_FILL_RATIO = 0.7;
 const BAR_HEIGHT = 19;
 const BAR_RADIUS = 6;
 const BAR_GAP = 2;
-const LABEL_PADDING = 6;
+const LABEL_PADDING = 2;
 
 interface DosePeriodBarsProps extends PlotContext {
   periods: readonly DosePeriod[];
@@ -27,10 +27,11 @@ interface DosePeriodBarsProps extends PlotContext {
 function findFittingLabel(
   doseMg: number,
   barWidth: number,
-  { formatter, font }: PlotContext,
+  { layout, formatter, font }: PlotContext,
 ): string | undefined {
   const maxWidth = barWidth - 2 * LABEL_PADDING;
-  if (maxWidth <= 0) {
+  // Skips measuring for the many narrow bars of a long viewport.
+  if (maxWidth < layout.fontSize) {
     return undefined;
   }
   return [formatter.formatDose(doseMg), formatter.formatNumber(doseMg)].find(
@@ -66,7 +67,8 @@ function DosePeriodBars({
           <CanvasLabel
             key={index}
             text={label}
-            x={rect.x + LABEL_PADDING}
+            x={rect.x + rect.width / 2}
+            align="center"
             centerY={top + BAR_HEIGHT / 2}
             font={font}
           />

@@ -59,7 +59,7 @@ function describeRange(
 }
 
 /**
- * Is drawn on the goal line, or inside the lower end of the maintenance range. For a goal outside the
+ * Is drawn on the goal line, or just beneath the maintenance range. For a goal outside the
  * axis it is drawn at the nearest edge, with an arrow.
  */
 export function GoalLabel(context: PlotContext): ReactNode {
@@ -77,7 +77,7 @@ export function GoalLabel(context: PlotContext): ReactNode {
     : `Goal ${formatter.formatWeight(goalKg)}`;
   const text = goalText + getDirectionSuffix(goalY, plot);
   const height = fontSize + 2 * LABEL_PADDING;
-  const labelY = hasRange ? goalY - height / 2 - LABEL_PADDING : goalY;
+  const labelY = hasRange ? goalY + height / 2 + LABEL_PADDING : goalY;
   const centerY = clampValue(labelY, plot.top + height / 2, plot.bottom - height / 2);
   return (
     <>

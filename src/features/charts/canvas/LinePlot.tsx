@@ -11,8 +11,8 @@ import { DoseBand } from './DoseBand';
 import { GoalLabel, GoalLine } from './GoalLine';
 import { HeartRateAxisLabels, HeartRateLine } from './HeartRateOverlay';
 import type { PlotContext, PlotScales } from './plotContext';
-import { SelectionMarker } from './SelectionMarker';
-import { MARKER_INSET } from './usePlotLayout';
+import { SelectionGuide, SelectionMarker } from './SelectionMarker';
+import { getDayX, MARKER_INSET } from './usePlotLayout';
 import { ValueLines } from './ValueLines';
 
 /**
@@ -74,25 +74,30 @@ export function LinePlot({ viewStore, ...props }: LinePlotProps): ReactNode {
 
   // `headless` omits victory-native's own canvas and gesture layer.
   return (
-    <CartesianChart
-      headless
-      explicitSize={{ width, height }}
-      data={SCALE_DATA}
-      xKey="day"
-      yKeys={['value']}
-      domain={{ x: [viewport.startDay, viewport.endDay], y: VALUE_DOMAIN }}
-      viewport={{ y: [frame.valueAxis.minValue, frame.valueAxis.maxValue] }}
-      domainPadding={{ left: MARKER_INSET, right: MARKER_INSET }}
-      padding={{
-        left: plot.left - MARKER_INSET,
-        right: width - plot.right - MARKER_INSET,
-        top: plot.top,
-        bottom: height - plot.bottom,
-      }}
-      yAxis={HIDDEN_Y_AXES}
-      renderOutside={renderUnclippedLayers}
-    >
-      {renderClippedLayers}
-    </CartesianChart>
+    <>
+      {visiblePoint && (
+        <SelectionGuide {...props} x={getDayX(layout, viewport, visiblePoint.day)} />
+      )}
+      <CartesianChart
+        headless
+        explicitSize={{ width, height }}
+        data={SCALE_DATA}
+        xKey="day"
+        yKeys={['value']}
+        domain={{ x: [viewport.startDay, viewport.endDay], y: VALUE_DOMAIN }}
+        viewport={{ y: [frame.valueAxis.minValue, frame.valueAxis.maxValue] }}
+        domainPadding={{ left: MARKER_INSET, right: MARKER_INSET }}
+        padding={{
+          left: plot.left - MARKER_INSET,
+          right: width - plot.right - MARKER_INSET,
+          top: plot.top,
+          bottom: height - plot.bottom,
+        }}
+        yAxis={HIDDEN_Y_AXES}
+        renderOutside={renderUnclippedLayers}
+      >
+        {renderClippedLayers}
+      </CartesianChart>
+    </>
   );
 }

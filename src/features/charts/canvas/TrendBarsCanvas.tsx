@@ -1,13 +1,16 @@
 import { Canvas } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
-import { Bar, CartesianChart } from 'victory-native';
+import { Bar, CartesianChart, type PointsArray } from 'victory-native';
 import { CanvasLabel } from './CanvasLabel';
 import { useCanvasStyle, useCanvasWidth, useLabelFontSize } from './useCanvasStyle';
 
 export const TREND_CANVAS_HEIGHT = 84;
-const VERTICAL_PADDING = 9;
+const VERTICAL_PADDING = 6;
+/** Keeps the zero line and the shortest bars inside the clip, as a fraction of the axis. */
+const AXIS_MARGIN_RATIO = 0.04;
 const LABEL_COLUMN_WIDTH_EM = 3;
 const MAX_BAR_WIDTH = 22;
+const MIN_BAR_HEIGHT = 2;
 const BAR_FILL_RATIO = 0.72;
 const BAR_CORNERS = { topLeft: 4, topRight: 4, bottomLeft: 4, bottomRight: 4 };
 /** In kilograms or percentage points. It keeps the bars of a steady value short. */
@@ -30,6 +33,15 @@ interface TrendBarsCanvasProps {
   formatTick: (change: number) => string;
 }
 
+/** Gives an unchanged week a visible bar, which distinguishes it from a week without data. */
+function applyMinHeight(points: PointsArray, zeroY: number): PointsArray {
+  return points.map((point) => {
+    const offset = (point.y ?? zeroY) - zeroY;
+    const direction = offset < 0 ? -1 : 1;
+    return { ...point, y: zeroY + direction * Math.max(Math.abs(offset), MIN_BAR_HEIGHT) };
+  });
+}
+
 export function TrendBarsCanvas({
   bars,
   highlightedIndex,
@@ -48,7 +60,8 @@ export function TrendBarsCanvas({
   const data = bars.flatMap((change, index) => (change === undefined ? [] : [{ index, change }]));
   const lowest = Math.min(0, ...data.map(({ change }) => change));
   const highest = Math.max(0, ...data.map(({ change }) => change));
-  const margin = Math.max(MIN_AXIS_SPAN - (highest - lowest), 0) / 2;
+  const span = highest - lowest;
+  const margin = Math.max((MIN_AXIS_SPAN - span) / 2, span * AXIS_MARGIN_RATIO);
 
   return (
     <Canvas style={size}>
@@ -78,11 +91,11 @@ export function TrendBarsCanvas({
           ));
         }}
       >
-        {({ points, chartBounds }) =>
+        {({ points, chartBounds, yScale }) =>
           BAR_STYLES.map(({ color, opacity, ...criteria }) => (
             <Bar
               key={`${color}-${opacity}`}
-              points={points.change.filter(
+              points={applyMinHeight(points.change, yScale(0)).filter(
                 ({ xValue, yValue }) =>
                   (xValue === highlightedIndex) === criteria.isHighlighted &&
                   isProgress(yValue ?? 0) === criteria.isProgress,

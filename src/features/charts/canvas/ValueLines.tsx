@@ -2,6 +2,7 @@ import { Circle, DashPathEffect, LinearGradient, Points } from '@shopify/react-n
 import type { ReactNode } from 'react';
 import { Area, Line } from 'victory-native';
 import { joinSegments } from '../../../domain/charts/chartLine';
+import { isAverageDominant } from '../../../domain/charts/isAverageDominant';
 import { toCanvasPoint, toPathPoints, type PlotContext } from './plotContext';
 
 /** The fill continues under a short break in the average, where it would leave a thin stripe. */
@@ -10,13 +11,15 @@ const MAX_LARGE_DOT_COUNT = 40;
 const LARGE_DOT_DIAMETER = 7;
 const SMALL_DOT_DIAMETER = 3.5;
 const ROUND_STROKE = { strokeCap: 'round', strokeJoin: 'round' } as const;
+const FAINT_WEIGH_IN_STROKE = { opacity: 0.3, strokeWidth: 1, strokeJoin: 'bevel' } as const;
+const SOLID_WEIGH_IN_STROKE = { opacity: 1, strokeWidth: 2, ...ROUND_STROKE };
 
-/** The main line is the average, or the weigh-ins where the viewport has no average. */
+/** The main line is solid and has the fill beneath it. The other line is faint. */
 export function ValueLines(context: PlotContext): ReactNode {
   const { model, frame, layout, colors } = context;
   const { top, bottom } = layout.plot;
-  const hasAverage = frame.average.segments.length > 0;
-  const mainSegments = hasAverage ? frame.average.segments : frame.weighIns.segments;
+  const isAverageMain = isAverageDominant(frame.average, frame.weighIns);
+  const mainSegments = isAverageMain ? frame.average.segments : frame.weighIns.segments;
   const areaPoints = toPathPoints(joinSegments(mainSegments, MAX_FILLED_GAP_DAYS), context);
   const dots = frame.weighIns.points.map((point) => toCanvasPoint(point, context));
   const todayAverage = frame.average.points.findLast(({ day }) => day === model.today);
@@ -31,30 +34,27 @@ export function ValueLines(context: PlotContext): ReactNode {
           colors={[colors.primary, `${colors.primary}00`]}
         />
       </Area>
-      {hasAverage && (
-        <Line
-          points={toPathPoints(frame.weighIns.segments, context)}
-          color={colors.primary}
-          opacity={0.3}
-          strokeWidth={1}
-          strokeJoin="bevel"
-        />
-      )}
+      <Line
+        points={toPathPoints(frame.weighIns.segments, context)}
+        color={colors.primary}
+        {...(isAverageMain ? FAINT_WEIGH_IN_STROKE : SOLID_WEIGH_IN_STROKE)}
+      />
       {dots.length > 0 && (
         <Points
           mode="points"
           points={dots}
           color={colors.primary}
-          opacity={hasAverage ? 0.5 : 1}
+          opacity={isAverageMain ? 0.5 : 1}
           style="stroke"
           strokeCap="round"
           strokeWidth={dots.length > MAX_LARGE_DOT_COUNT ? SMALL_DOT_DIAMETER : LARGE_DOT_DIAMETER}
         />
       )}
       <Line
-        points={toPathPoints(mainSegments, context)}
+        points={toPathPoints(frame.average.segments, context)}
         color={colors.primary}
-        strokeWidth={hasAverage ? 2.75 : 2}
+        opacity={isAverageMain ? 1 : 0.4}
+        strokeWidth={2.75}
         {...ROUND_STROKE}
       />
       <Line
