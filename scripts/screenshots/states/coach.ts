@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
+import type { JournalSeed } from '../../../dev/scenarios/completeJournal';
 import { generateWeighIns } from '../../../dev/scenarios/generateWeighIns';
+import type { ScenarioContext } from '../../../dev/scenarios/scenarioContext';
 import { pressButtons } from '../../browser/openPreview';
 import { buildCrowdedScenario, buildSingleWeighInScenario } from '../sampleJournals';
 import type { ScreenState } from '../ScreenState';
+import { buildMostlyWeeklyScenario } from './charts';
 
 const COACH_ROW = /^Coach summary/;
 const SHARE_BUTTON = 'Share image and CSV';
@@ -10,6 +13,15 @@ const SHARE_BUTTON = 'Share image and CSV';
 interface CoachChoices {
   preset?: string;
   toggledSections?: string[];
+}
+
+function buildLongDrugNameScenario(context: ScenarioContext): JournalSeed {
+  const journal = buildCrowdedScenario(context);
+  const drug = 'Compounded tirzepatide';
+  return {
+    ...journal,
+    injections: journal.injections?.map((injection) => ({ ...injection, drug })),
+  };
 }
 
 async function openCoachScreen(
@@ -46,9 +58,13 @@ function defineSharedState(
 export const SCREEN_STATES: ScreenState[] = [
   defineSharedState('default', 'glp1'),
   defineSharedState('taper', 'taper', { preset: '6M', toggledSections: ['Notes'] }),
-  defineSharedState('crowded', buildCrowdedScenario, { preset: 'All', toggledSections: ['Notes'] }),
+  defineSharedState('crowded', buildLongDrugNameScenario, {
+    preset: 'All',
+    toggledSections: ['Notes'],
+  }),
   defineSharedState('ten-years', 'ten-years', { preset: 'All' }),
   defineSharedState('weekly', 'weekly'),
+  defineSharedState('mostly-weekly', buildMostlyWeeklyScenario),
   defineSharedState('no-medication', 'plateau'),
   defineSharedState('one-weigh-in', buildSingleWeighInScenario),
   defineSharedState('no-weights', 'glp1', { toggledSections: ['Weights', 'Averages'] }),

@@ -2,10 +2,11 @@ import { computeWeightSeries } from '../weight/weightSeries';
 import type { CoachRecords } from './coachRecords';
 import { listNotes } from './listNotes';
 
+/** The chart and the notes follow the sections they draw on, so hiding them moves no pressed chip. */
 export const COACH_SECTIONS = [
-  'chart',
   'weights',
   'averages',
+  'chart',
   'doses',
   'sideEffects',
   'taperCheckIns',

@@ -1,4 +1,10 @@
-import { buildDailyWeighIns, buildFormatter, buildWeighInSequence } from '../../../test/builders';
+import {
+  buildDailyWeighIns,
+  buildFormatter,
+  buildWeighIn,
+  buildWeighInSequence,
+  getTimestampDaysAgo,
+} from '../../../test/builders';
 import { buildCoachRecords, COACH_JOURNAL } from '../../../test/coachJournal';
 import { DEFAULT_SECTIONS, selectSections } from './coachSections';
 import { layoutCoachChart } from './layoutCoachChart';
@@ -29,14 +35,24 @@ describe('layoutCoachChart', () => {
     expect(dots.every(({ x, y }) => x > 0 && x < plotWidth && y > 0 && y < 190)).toBe(true);
   });
 
-  it('draws at most 200 dots for ten years', () => {
-    expect(layoutCoachChart(buildDailyRecords(3650), OPTIONS).dots.length).toBeLessThanOrEqual(200);
+  it('draws at most 190 dots for ten years', () => {
+    expect(layoutCoachChart(buildDailyRecords(3650), OPTIONS).dots.length).toBeLessThanOrEqual(190);
   });
 
   it('joins weekly weigh-ins, which have no average', () => {
     const records = buildCoachRecords({ weighIns: buildWeighInSequence([100, 99, 98], 7) });
 
     expect(layoutCoachChart(records, OPTIONS).linePath.match(/[ML]/g)).toEqual(['M', 'L', 'L']);
+  });
+
+  it('joins weekly weigh-ins that have an average on one day', () => {
+    const weighIns = [28, 21, 14, 2, 1, 0].map((daysAgo) =>
+      buildWeighIn({ measuredAt: getTimestampDaysAgo(daysAgo) }),
+    );
+
+    const { linePath } = layoutCoachChart(buildCoachRecords({ weighIns }), OPTIONS);
+
+    expect(linePath.match(/[ML]/g)).toEqual(['M', 'L', 'L', 'L', 'L', 'L']);
   });
 
   it.each([

@@ -1,6 +1,7 @@
 import { buildChartLine, getVisibleLine, type LineSegment } from '../charts/chartLine';
 import { getMetricFormat } from '../charts/chartMetrics';
 import { MAX_WEIGH_IN_GAP_DAYS } from '../charts/chartModel';
+import { isAverageDominant } from '../charts/isAverageDominant';
 import { listTimeTicks } from '../charts/listTimeTicks';
 import { toChartPoint } from '../charts/metricSeries';
 import { fitValueAxis, getAxisFraction } from '../charts/valueAxis';
@@ -32,10 +33,11 @@ export interface CoachChartLayout {
   valueTicks: { y: number; label: string }[];
   timeTicks: { x: number; label: string }[];
   dots: { x: number; y: number }[];
-  /** SVG path data of the 7-day average, or of the daily means when there is no average. */
+  isAverageLine: boolean;
+  /** SVG path data of the 7-day average if `isAverageLine`, otherwise of the daily means. */
   linePath: string;
   areaPath: string;
-  doseBands: { x: number; width: number; label: string }[];
+  doseBands: { x: number; width: number; doseMg: number }[];
 }
 
 /** `records` must have a weigh-in or an average, and a range of at least two days. */
@@ -73,7 +75,8 @@ export function layoutCoachChart(
       value: axis.minValue,
     })),
   ];
-  const { segments } = averages.length > 0 ? average : weights;
+  const isAverageLine = isAverageDominant(average, weights);
+  const { segments } = isAverageLine ? average : weights;
 
   return {
     plotWidth,
@@ -84,12 +87,13 @@ export function layoutCoachChart(
       formatDay: formatter.formatDateWithoutYear,
     }).map(({ value, label }) => ({ x: getX(value), label })),
     dots: weights.points.map(({ day, value }) => ({ x: getX(day), y: getY(value) })),
+    isAverageLine,
     linePath: segments.map(formatPath).join(''),
     areaPath: segments.map(closeAtBaseline).map(formatPath).join(''),
     doseBands: dosePeriods.map(({ startDay, endDay, doseMg }) => ({
       x: getX(startDay),
       width: Math.min(getX(endDay + 1), plotWidth) - getX(startDay),
-      label: formatter.formatDose(doseMg),
+      doseMg,
     })),
   };
 }

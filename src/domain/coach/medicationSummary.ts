@@ -49,10 +49,12 @@ export function buildSideEffectTable(
       const severities = sideEffectLogs
         .map((log) => getSeverity(log.symptoms, id) ?? 0)
         .filter((severity) => severity > 0);
+      const maxSeverity = Math.max(0, ...new Set(severities));
       return {
         label,
         dayCount: severities.length,
-        maxSeverity: Math.max(0, ...new Set(severities)),
+        maxSeverity,
+        maxSeverityDayCount: severities.filter((severity) => severity === maxSeverity).length,
       };
     })
     .filter(({ dayCount }) => dayCount > 0)
@@ -63,11 +65,11 @@ export function buildSideEffectTable(
   const table = {
     title: SECTION_LABELS.sideEffects,
     caption: `${formatCount(sideEffectLogs.length, 'day')} logged`,
-    rows: symptoms.slice(0, MAX_ROW_COUNT).map(({ label, dayCount, maxSeverity }) => ({
-      label,
-      detail: `Worst day: ${formatSeverity(maxSeverity).toLowerCase()}`,
-      value: formatCount(dayCount, 'day'),
-      barFraction: dayCount / sideEffectLogs.length,
+    rows: symptoms.slice(0, MAX_ROW_COUNT).map((symptom) => ({
+      label: symptom.label,
+      detail: `${formatSeverity(symptom.maxSeverity)} on ${formatCount(symptom.maxSeverityDayCount, 'day')}`,
+      value: `${formatCount(symptom.dayCount, 'day')} in all`,
+      barFraction: symptom.dayCount / sideEffectLogs.length,
     })),
   };
   const omittedCount = symptoms.length - MAX_ROW_COUNT;

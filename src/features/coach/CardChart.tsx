@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
+import { buildDotsPath } from '../../components/buildDotsPath';
 import { Text } from '../../components/Text';
 import type { CoachRecords } from '../../domain/coach/coachRecords';
 import { layoutCoachChart, type CoachChartLayout } from '../../domain/coach/layoutCoachChart';
@@ -23,22 +24,14 @@ interface CardChartProps {
 function Plot({ layout }: { layout: CoachChartLayout }): ReactNode {
   const { colors } = useTheme();
   const { plotWidth, valueTicks, dots, linePath, areaPath } = layout;
-  const dotDiameter = dots.length <= MAX_LARGE_DOT_COUNT ? 8 : 5;
-  // One path of round-capped stubs replaces up to 200 native views.
-  const dotsPath = dots.map(({ x, y }) => `M${x},${y}h0.1`).join('');
+  const dotRadius = dots.length <= MAX_LARGE_DOT_COUNT ? 4 : 2.5;
   return (
     <Svg width={plotWidth} height={PLOT_HEIGHT}>
       {valueTicks.map(({ y }) => (
         <Line key={y} x1={0} x2={plotWidth} y1={y} y2={y} stroke={colors.border} />
       ))}
       <Path d={areaPath} fill={colors.primary} fillOpacity={0.07} />
-      <Path
-        d={dotsPath}
-        stroke={colors.primary}
-        strokeOpacity={DOT_OPACITY}
-        strokeWidth={dotDiameter}
-        strokeLinecap="round"
-      />
+      <Path d={buildDotsPath(dots, dotRadius)} fill={colors.primary} fillOpacity={DOT_OPACITY} />
       <Path
         d={linePath}
         fill="none"
@@ -69,7 +62,7 @@ export function CardChart({ records, width }: CardChartProps): ReactNode {
 
   return (
     <View accessible role="img" aria-label={`Weight chart, from ${endTexts.join(' to ')}`}>
-      <ChartLegend records={records} />
+      <ChartLegend layout={layout} />
       <View>
         <Plot layout={layout} />
         {layout.valueTicks.map(({ y, label }) => (

@@ -6,7 +6,7 @@ import { SPACING, type ColorName } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { CardSection } from './CardSection';
 
-const BAR_WIDTH = 88;
+const BAR_WIDTH = 64;
 const BAR_HEIGHT = 8;
 
 interface CardTableProps {
@@ -62,7 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   label: { width: 132 },
   detail: { flex: 1 },
-  value: { minWidth: 76 },
+  value: { minWidth: 100 },
   barTrack: { width: BAR_WIDTH, borderRadius: BAR_HEIGHT / 2, backgroundColor: colors.doseMuted },
   barFill: {
     minWidth: BAR_HEIGHT,

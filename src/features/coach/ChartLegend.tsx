@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
-import type { CoachRecords } from '../../domain/coach/coachRecords';
+import type { CoachChartLayout } from '../../domain/coach/layoutCoachChart';
 import { useFormatter } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 
 export const DOT_OPACITY = 0.4;
 
-export function ChartLegend({ records }: { records: CoachRecords }): ReactNode {
+export function ChartLegend({ layout }: { layout: CoachChartLayout }): ReactNode {
   const styles = useStyles();
   const { unit } = useFormatter();
   const entries = [
-    { label: 'Weigh-ins', markerStyle: styles.dot, isShown: records.weighIns.length > 0 },
-    { label: '7-day average', markerStyle: styles.line, isShown: records.averages.length > 0 },
-    { label: 'Dose', markerStyle: styles.band, isShown: records.dosePeriods.length > 0 },
+    { label: 'Weigh-ins', markerStyle: styles.dot, isShown: layout.dots.length > 0 },
+    { label: '7-day average', markerStyle: styles.line, isShown: layout.isAverageLine },
+    { label: 'Dose', markerStyle: styles.band, isShown: layout.doseBands.length > 0 },
   ].filter(({ isShown }) => isShown);
 
   return (
