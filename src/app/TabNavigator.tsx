@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   SafeAreaInsetsContext,
@@ -13,6 +13,7 @@ import {
   useIsScreenVisible,
   useNavigation,
 } from '../navigation/useNavigation';
+import { TabReselectionCountContext } from '../navigation/useTabReselection';
 import { useBackButton } from '../services/useBackButton';
 import { TabBar } from './TabBar';
 import { ALL_TABS, getVisibleTabs, type Tab } from './tabs';
@@ -44,6 +45,14 @@ export function TabNavigator({ tabKey }: { tabKey: TabKey }): ReactNode {
   const visibleTabs = getVisibleTabs(useProfile().glp1Mode);
   const selectedTab = visibleTabs.find(({ key }) => key === tabKey) ?? visibleTabs[0];
   const index = ALL_TABS.findIndex((tab) => tab === selectedTab);
+  const [reselectionCounts, setReselectionCounts] = useState<Partial<Record<TabKey, number>>>({});
+
+  function handleTabPress(pressedKey: TabKey): void {
+    if (pressedKey === tabKey) {
+      setReselectionCounts((counts) => ({ ...counts, [tabKey]: (counts[tabKey] ?? 0) + 1 }));
+    }
+    selectTab(pressedKey);
+  }
 
   return (
     <View style={styles.container}>
@@ -58,11 +67,15 @@ export function TabNavigator({ tabKey }: { tabKey: TabKey }): ReactNode {
         // Swiping is off, so the pager only reports the index that it was given.
         onIndexChange={() => undefined}
         renderScene={({ route }) =>
-          visibleTabs.includes(route) && <TabScene tab={route} isSelected={route === selectedTab} />
+          visibleTabs.includes(route) && (
+            <TabReselectionCountContext value={reselectionCounts[route.key] ?? 0}>
+              <TabScene tab={route} isSelected={route === selectedTab} />
+            </TabReselectionCountContext>
+          )
         }
         renderTabBar={() => null}
       />
-      <TabBar tabs={visibleTabs} selectedTab={selectedTab} onSelectTab={selectTab} />
+      <TabBar tabs={visibleTabs} selectedTab={selectedTab} onSelectTab={handleTabPress} />
     </View>
   );
 }

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTabReselection } from '../navigation/useTabReselection';
 import { SPACING } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { useLayoutSize } from './useLayoutSize';
@@ -21,6 +22,8 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: footerHeight, onLayout: onFooterLayout } = useLayoutSize();
+  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  useTabReselection(() => scrollViewRef.current?.scrollTo({ y: 0 }));
   const contentPadding = { paddingBottom: SPACING.xl + (footer ? 0 : insets.bottom) };
   const footerPadding = { paddingBottom: Math.max(insets.bottom, SPACING.md) };
 
@@ -29,6 +32,7 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           bottomOffset={footerHeight + SPACING.xl}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"

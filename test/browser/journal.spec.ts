@@ -54,6 +54,15 @@ test('the Timeline mounts fewer than 60 rows for ten years', async ({ page }) =>
   expect(await page.getByTestId('timeline-row').count()).toBeLessThan(60);
 });
 
+test('pressing the selected tab scrolls it to the top', async ({ page }) => {
+  await openPreview(page, { scenario: 'weekly' });
+  await getButton(page, /^Coach summary/).scrollIntoViewIfNeeded();
+
+  await openTab(page, 'Home');
+
+  await expect(page.getByText(/^Latest/)).toBeInViewport();
+});
+
 test('a swipe in the photo viewer shows the next photo', async ({ page }) => {
   await openPreview(page, { scenario: 'glp1' });
   await pressButtons(page, 'Latest photo');

@@ -6,6 +6,7 @@ import { ScrimPill } from '../../components/photos/ScrimPill';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { TrendLine } from '../../components/TrendLine';
+import { useChangeColor } from '../../components/useChangeColor';
 import { useChapterSummary } from '../../components/useChapterSummary';
 import type { Chapter } from '../../domain/records/chapter';
 import { useNavigation } from '../../navigation/useNavigation';
@@ -24,6 +25,7 @@ export function ChapterCover({ chapter, isCompact }: ChapterCoverProps): ReactNo
   const styles = useStyles();
   const { openModal } = useNavigation();
   const { formatWeightChange } = useFormatter();
+  const getChangeColor = useChangeColor();
   const summary = useChapterSummary(chapter);
   const { overline, changeKg, dailyMeans } = summary;
   const coverPhoto = isCompact ? undefined : summary.coverPhoto;
@@ -48,7 +50,7 @@ export function ChapterCover({ chapter, isCompact }: ChapterCoverProps): ReactNo
           (coverPhoto ? (
             <ScrimPill label={changeText} />
           ) : (
-            <Text preset="label" color="primary">
+            <Text preset="label" color={getChangeColor(changeKg)}>
               {changeText}
             </Text>
           ))}

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddWeighInButton } from '../../components/AddWeighInButton';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,6 +7,7 @@ import { SceneFan } from '../../components/photos/SceneFan';
 import { Text } from '../../components/Text';
 import type { WeighInPhoto } from '../../domain/photos/photoLists';
 import { getWeighInDay } from '../../domain/records/weighIn';
+import { useTabReselection } from '../../navigation/useTabReselection';
 import { useFormatter } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
 import { PhotoTile } from './PhotoTile';
@@ -28,8 +29,11 @@ function GridCell({ item }: { item: WeighInPhoto }): ReactNode {
 }
 
 export function PhotoGrid(): ReactNode {
+  const listRef = useRef<FlashListRef<WeighInPhoto>>(null);
+  useTabReselection(() => listRef.current?.scrollToTop());
   return (
     <FlashList
+      ref={listRef}
       data={useJournalPhotos()}
       numColumns={3}
       keyExtractor={(item) => item.key}

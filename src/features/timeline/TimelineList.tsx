@@ -14,6 +14,7 @@ import {
   groupIntoSections,
   type TimelineRow,
 } from '../../domain/timeline/timelineSections';
+import { useTabReselection } from '../../navigation/useTabReselection';
 import { SPACING } from '../../theme/tokens';
 import { ChapterCover } from './ChapterCover';
 import { EntryListRow } from './EntryListRow';
@@ -66,7 +67,8 @@ export function TimelineList({ query }: { query: string }): ReactNode {
     ({ item }: { item: TimelineRow }) => renderRow(item, isSearching),
     [isSearching],
   );
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  useEffect(() => listRef.current?.scrollToTop(), [query]);
+  useTabReselection(() => listRef.current?.scrollToTop());
 
   return (
     <FlashList
