@@ -24,6 +24,7 @@ import { useToday } from '../../services/useToday';
 import {
   applyGoalValues,
   createGoalValues,
+  suggestMaintenanceSettings,
   validateGoalValues,
   type GoalSettings,
 } from './goalForm';
@@ -66,9 +67,7 @@ export function GoalEditor({ isStartingMaintenance }: ModalProps<'goalEditor'>):
   const writeAndClose = useEditorWrite();
   const latestWeightKg = useRecords('weighIns').at(-1)?.weightKg;
   const [initialSettings] = useState<GoalSettings>(
-    isStartingMaintenance
-      ? { ...profile, goalMode: 'maintain', goalKg: profile.goalKg ?? latestWeightKg }
-      : profile,
+    isStartingMaintenance ? suggestMaintenanceSettings(profile, latestWeightKg) : profile,
   );
   const form = useForm({
     initialValues: createGoalValues(initialSettings, formatter),

@@ -1,5 +1,10 @@
 import { buildFormatter, buildProfile } from '../../../test/builders';
-import { applyGoalValues, createGoalValues, validateGoalValues } from './goalForm';
+import {
+  applyGoalValues,
+  createGoalValues,
+  suggestMaintenanceSettings,
+  validateGoalValues,
+} from './goalForm';
 
 const FORMATTER = buildFormatter('lb');
 const PROFILE = buildProfile({ goalMode: 'maintain', goalKg: 80, maintenanceRangeKg: 1.52 });
@@ -27,3 +32,16 @@ it.each([
 ])('validates a maintenance range of %s lb', (range, expectedMessage) => {
   expect(validateGoalValues({ ...VALUES, range }, FORMATTER).range).toBe(expectedMessage);
 });
+
+it.each([
+  [80, 82, 80],
+  [80, 82.1, 82.1],
+  [undefined, 90, 90],
+])(
+  'with a goal of %s kg and a latest weight of %d kg suggests maintaining %d kg',
+  (goalKg, latestWeightKg, expectedKg) => {
+    expect(suggestMaintenanceSettings(buildProfile({ goalKg }), latestWeightKg).goalKg).toBe(
+      expectedKg,
+    );
+  },
+);

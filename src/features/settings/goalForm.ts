@@ -13,6 +13,7 @@ import {
   profileSchema,
   type Profile,
 } from '../../domain/records/profile';
+import { getMaintenancePosition } from '../../domain/weight/goal';
 import { convertFromKg, convertToKg, getDecimalUnit } from '../../domain/weight/units';
 
 export type GoalSettings = Pick<
@@ -33,6 +34,18 @@ function formatRange(rangeKg: number, { formatDecimal, unit }: Formatter): strin
 function parseRange(text: string, { unit }: Formatter): number | undefined {
   const rangeKg = convertToKg(parseDecimal(text) ?? 0, getDecimalUnit(unit));
   return profileSchema.shape.maintenanceRangeKg.safeParse(rangeKg).data;
+}
+
+/** Keeps the goal if `latestWeightKg` is within its range, and otherwise suggests that weight. */
+export function suggestMaintenanceSettings(
+  profile: Profile,
+  latestWeightKg: number | undefined,
+): GoalSettings {
+  const { goalKg, maintenanceRangeKg, unit } = profile;
+  const isNearGoal =
+    goalKg !== undefined &&
+    getMaintenancePosition(latestWeightKg ?? goalKg, goalKg, maintenanceRangeKg, unit) === 'within';
+  return { ...profile, goalMode: 'maintain', goalKg: isNearGoal ? goalKg : latestWeightKg };
 }
 
 export function createGoalValues(settings: GoalSettings, formatter: Formatter): GoalValues {
