@@ -1,3 +1,4 @@
+import { compareStrings } from '../sortedArrays';
 import { MS_PER_DAY, toLocalDate, type EpochDay, type LocalDate } from './epochDay';
 
 /** Wall-clock time with the UTC offset at which it was entered: `2027-01-08T07:00:00+00:00`. */
@@ -77,8 +78,9 @@ export function toEpochMs(timestamp: Timestamp): number {
 
 /** Orders by local date, then by instant, so that travel never interleaves two dates. */
 export function compareTimestamps(first: Timestamp, second: Timestamp): number {
-  if (first.startsWith(getLocalDate(second))) {
+  // With equal offsets, text order is time order, which avoids parsing.
+  if (first.startsWith(getLocalDate(second)) && !first.endsWith(getUtcOffset(second))) {
     return toEpochMs(first) - toEpochMs(second);
   }
-  return first < second ? -1 : 1;
+  return compareStrings(first, second);
 }
