@@ -41,9 +41,9 @@ export function HomeTab(): ReactNode {
           <RestoreRow />
         </>
       }
+      milestoneOffer={<MilestoneOffer />}
       closingSections={
         <>
-          <MilestoneOffer />
           <BackupReminder />
           <StorySection />
         </>

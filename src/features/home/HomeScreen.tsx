@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TabHeader } from '../../components/TabHeader';
 import { useIsCompactLayout } from '../../components/useIsCompactLayout';
-import { useRecords } from '../../database/useJournal';
+import { useProfile, useRecords } from '../../database/useJournal';
 import { useFormatter } from '../../services/useFormatter';
 import { useToday } from '../../services/useToday';
 import { LatestWeightCard } from './LatestWeightCard';
@@ -23,7 +23,21 @@ interface HomeScreenProps {
   medicationCards: ReactNode;
   /** ListRows that bring in history, for the empty state. */
   historyRows: ReactNode;
+  milestoneOffer: ReactNode;
   closingSections: ReactNode;
+}
+
+/** The medication buttons wrap to the next line together. */
+function EntryButtons({
+  medicationButtons,
+}: Pick<HomeScreenProps, 'medicationButtons'>): ReactNode {
+  const { glp1Mode } = useProfile();
+  return (
+    <ButtonRow>
+      <AddWeighInButton isInRow />
+      {glp1Mode && <ButtonRow isInRow>{medicationButtons}</ButtonRow>}
+    </ButtonRow>
+  );
 }
 
 function EmptyHome({
@@ -40,10 +54,7 @@ function EmptyHome({
         title={title}
         message={'It opens your first chapter.\nA photo is optional.'}
       >
-        <ButtonRow>
-          <AddWeighInButton isInRow />
-          {medicationButtons}
-        </ButtonRow>
+        <EntryButtons medicationButtons={medicationButtons} />
       </EmptyState>
       {medicationCards}
       <Section title="Already have a history?">
@@ -63,13 +74,11 @@ export function HomeScreen(slots: HomeScreenProps): ReactNode {
       {latestWeighIn ? (
         <>
           <LatestWeightCard weighIn={latestWeighIn} />
-          <ButtonRow>
-            <AddWeighInButton isInRow />
-            {slots.medicationButtons}
-          </ButtonRow>
+          <EntryButtons medicationButtons={slots.medicationButtons} />
           {slots.medicationCards}
           <WeightAlert />
           <ProgressCard latestWeighIn={latestWeighIn} />
+          {slots.milestoneOffer}
           <MaintenanceOffer latestWeighIn={latestWeighIn} />
           {slots.closingSections}
         </>

@@ -44,7 +44,7 @@ export function MaintenanceOffer({ latestWeighIn }: { latestWeighIn: WeighIn }):
     startWeighIn !== undefined &&
     computeGoalPercent(startWeighIn.weightKg, latestWeighIn.weightKg, goalKg, unit) === 100;
   if (isGoalReached) {
-    return <OfferNotice subject={`goal-${goalKg}`} title="You reached your goal" />;
+    return <OfferNotice subject={`goal-${goalKg}`} title="Now that you’re at your goal" />;
   }
   return (
     taper &&

@@ -39,7 +39,7 @@ export function ProgressCard({ latestWeighIn }: { latestWeighIn: WeighIn }): Rea
           color={getChangeColor(trend?.changeKg)}
         />
         <Stat
-          label={averageKg === undefined ? 'Started at' : '7-day average'}
+          label={averageKg === undefined ? 'Start weight' : '7-day average'}
           value={getWeightParts(averageKg ?? startKg)}
         />
         <Stat
