@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import type { QuantityPart } from '../domain/format/createWeightFormatter';
 import { Text } from './Text';
 
+/** Fraunces needs 1.233. Phones clip descenders in a shorter line. */
+const LINE_HEIGHT_RATIO = 1.24;
+
 interface LargeQuantityProps {
   parts: readonly QuantityPart[];
   /** Not affected by the system text size. */
@@ -12,7 +15,7 @@ interface LargeQuantityProps {
 
 /** A poster-sized figure or word on one line, with smaller units. */
 export function LargeQuantity({ parts, fontSize, color }: LargeQuantityProps): ReactNode {
-  const lineHeight = Math.round(fontSize * 1.16);
+  const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
   const valueStyle = {
     color,
     fontSize,

@@ -4,6 +4,7 @@ import { RADII } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
 const SEGMENT_INSET = 3;
 
@@ -27,9 +28,11 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  // In a compact layout, a longer label gets a wider segment.
+  const flexBasis = useIsCompactLayout() ? 'auto' : 0;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
@@ -37,8 +40,9 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, { flexBasis }]}
           >
+            {index > 0 && value === undefined && <View style={styles.divider} />}
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
                 preset="label"
@@ -58,7 +62,16 @@ export function SegmentedControl<Value>({
 
 const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADII.field, backgroundColor: colors.surfaceMuted },
-  target: { flex: 1, padding: SEGMENT_INSET },
+  target: { flexGrow: 1, flexShrink: 1, padding: SEGMENT_INSET },
+  divider: {
+    position: 'absolute',
+    top: 12,
+    bottom: 12,
+    left: 0,
+    width: 1,
+    opacity: 0.3,
+    backgroundColor: colors.textMuted,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

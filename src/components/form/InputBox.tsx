@@ -14,12 +14,15 @@ export interface InputBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'
   icon?: LucideIcon;
   /** A unit, such as `kg`. */
   suffix?: string;
+  /** A trailing IconButton. */
+  accessory?: ReactNode;
   hasError?: boolean;
 }
 
 export function InputBox({
   icon,
   suffix,
+  accessory,
   hasError,
   style,
   ...inputProps
@@ -44,6 +47,7 @@ export function InputBox({
           {suffix}
         </Text>
       )}
+      {accessory && <View style={styles.accessory}>{accessory}</View>}
     </View>
   );
 }
@@ -63,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
   focusedBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.danger },
   multilineIcon: { alignSelf: 'flex-start', paddingTop: MULTILINE_PADDING },
+  accessory: { marginHorizontal: -SPACING.md },
   input: { flex: 1, minHeight: INPUT_HEIGHT },
   multilineInput: { paddingTop: MULTILINE_PADDING, paddingBottom: MULTILINE_PADDING },
 }));
