@@ -44,7 +44,7 @@ export function FirstReadScreen({
         <EmptyState
           illustration={<IconBadge icon={CircleAlert} tone="notice" size={64} />}
           title={`Couldn’t read ${services.healthStore.displayName}`}
-          message="Nothing was changed, and your journal is safe. Keep the app open while it reads."
+          message="Nothing was changed, and your journal is safe. Try again, and keep the app open while it reads."
         />
       </HealthScreen>
     );

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconBadge } from '../../components/IconBadge';
+import { useNavigation } from '../../navigation/useNavigation';
 import type { HealthPermission } from '../../services/HealthStore';
 import { useServices } from '../../services/useServices';
 import { AccessInstructions } from './AccessInstructions';
@@ -11,7 +12,7 @@ import { HealthScreen } from './HealthScreen';
 import { SyncRules } from './SyncRules';
 import { useHealthSettingsLink } from './useHealthSettingsLink';
 
-const MANUAL_ENTRY_MESSAGE = 'You can still log weigh-ins by hand or import a file.';
+const MANUAL_ENTRY_MESSAGE = 'You can still log your weight by hand or import a file.';
 
 interface HealthAccessScreenProps {
   permission: Exclude<HealthPermission, 'granted'>;
@@ -21,6 +22,7 @@ interface HealthAccessScreenProps {
 export function HealthAccessScreen({ permission, onRequest }: HealthAccessScreenProps): ReactNode {
   const { displayName } = useServices().healthStore;
   const openHealthSettings = useHealthSettingsLink();
+  const { openModal } = useNavigation();
   const noAccessBadge = <IconBadge icon={HeartOff} tone="neutral" size={64} />;
 
   switch (permission) {
@@ -50,7 +52,14 @@ export function HealthAccessScreen({ permission, onRequest }: HealthAccessScreen
       );
     case 'unavailable':
       return (
-        <HealthScreen>
+        <HealthScreen
+          footer={
+            <Button
+              label="Import a file"
+              onPress={() => openModal({ name: 'import', opensFilePicker: true })}
+            />
+          }
+        >
           <EmptyState
             illustration={noAccessBadge}
             title="Not available on this phone"

@@ -3,8 +3,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useMemo, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { ImportSummary } from '../../components/importPreview/ImportSummary';
+import { OmissionRow } from '../../components/importPreview/OmissionRow';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { ModalHeader } from '../../components/ModalHeader';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -55,19 +55,18 @@ export function HealthPreviewScreen({
         <Section title="Will be left out">
           <ListGroup>
             {invalidCount > 0 && (
-              <ListRow
+              <OmissionRow
                 icon={CircleAlert}
-                tone="notice"
+                color="danger"
                 title={formatCount(invalidCount, 'reading')}
-                subtitle="The weight or the date can’t be right."
+                message="The weight or the date can’t be right."
               />
             )}
             {userDeletedCount > 0 && (
-              <ListRow
+              <OmissionRow
                 icon={Trash2}
-                tone="neutral"
                 title={formatCount(userDeletedCount, 'weigh-in')}
-                subtitle="Deleted from your journal earlier."
+                message="Deleted from your journal earlier."
               />
             )}
           </ListGroup>

@@ -25,7 +25,7 @@ export function useFirstImport(): FirstImport {
     let healthImport: HealthImport | undefined;
     const isCommitted = await runWrite(async (transaction) => {
       healthImport = await applyHealthChanges(transaction, changes);
-    });
+    }, 'Sync turned on');
     if (isCommitted && healthImport?.weighIns.length) {
       setResult(healthImport);
     }

@@ -1,23 +1,17 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { PreviewRow } from '../../components/importPreview/PreviewRow';
 import { Text } from '../../components/Text';
 import { abbreviateCell } from '../../domain/import/cells/cellText';
 import { SPACING } from '../../theme/tokens';
-import { createThemedStyles } from '../../theme/useTheme';
 import type { Conversion } from './listConversions';
 
 /** A ListGroup row. The result moves to a second line when the row is too narrow. */
 export function ConversionRow({ label, source, result }: Conversion): ReactNode {
-  const styles = useStyles();
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label}: ${source} is read as ${result}`}
-      style={styles.row}
-    >
+    <PreviewRow accessibilityLabel={`${label}: ${source} is read as ${result}`} style={styles.row}>
       <View style={styles.source}>
         <Text>{label}</Text>
         <Text preset="detail" color="textMuted" style={styles.wrappingText}>
@@ -30,20 +24,12 @@ export function ConversionRow({ label, source, result }: Conversion): ReactNode 
           {result}
         </Text>
       </View>
-    </View>
+    </PreviewRow>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.sm,
-    paddingVertical: SPACING.lg,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: SPACING.sm },
   source: {
     flexGrow: 1,
     maxWidth: '100%',
@@ -55,4 +41,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   result: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   wrappingText: { flexShrink: 1 },
-}));
+});

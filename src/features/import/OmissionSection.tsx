@@ -3,6 +3,7 @@ import Columns3 from 'lucide-react-native/icons/columns-3';
 import Percent from 'lucide-react-native/icons/percent';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { OmissionRow } from '../../components/importPreview/OmissionRow';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -11,7 +12,6 @@ import { useSheet } from '../../components/sheets/SheetHost';
 import type { ImportPreview } from '../../domain/import/buildImportPreview';
 import { useFormatter } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
-import { OmissionRow } from './OmissionRow';
 import { RowErrorItem } from './RowErrorItem';
 
 const MAX_INLINE_ERROR_COUNT = 5;

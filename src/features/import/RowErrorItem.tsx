@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { OmissionRow } from '../../components/importPreview/OmissionRow';
 import type { RowError } from '../../domain/import/buildImportPreview';
-import { OmissionRow } from './OmissionRow';
 
 export function RowErrorItem({ rowNumber, message }: RowError): ReactNode {
   return (

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { StyleSheet, View } from 'react-native';
 import { SPACING, type ColorName } from '../../theme/tokens';
-import { createThemedStyles } from '../../theme/useTheme';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { PreviewRow } from './PreviewRow';
 
 interface OmissionRowProps {
   icon: LucideIcon;
@@ -13,16 +13,15 @@ interface OmissionRowProps {
   message: string;
 }
 
-/** A ListGroup row that names a part of the file that is not imported. */
+/** A ListGroup row that names a part of the source that is not imported. */
 export function OmissionRow({
   icon,
   color = 'textMuted',
   title,
   message,
 }: OmissionRowProps): ReactNode {
-  const styles = useStyles();
   return (
-    <View accessible role="group" aria-label={`${title}: ${message}`} style={styles.row}>
+    <PreviewRow accessibilityLabel={`${title}: ${message}`} style={styles.row}>
       <Icon icon={icon} color={color} />
       <View style={styles.text}>
         <Text preset="bodyStrong">{title}</Text>
@@ -30,17 +29,11 @@ export function OmissionRow({
           {message}
         </Text>
       </View>
-    </View>
+    </PreviewRow>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    gap: SPACING.md,
-    paddingVertical: SPACING.lg,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
+const styles = StyleSheet.create({
+  row: { gap: SPACING.md },
   text: { flex: 1 },
-}));
+});
