@@ -10,12 +10,17 @@ import {
   listProfileNames,
   validateMapping,
 } from '../src/domain/import/mapping/validateMapping';
-import { readImportFile } from '../src/domain/import/readImportFile';
+import {
+  COMMA_MEANINGS,
+  readImportFile,
+  type CommaMeaning,
+  type MappedTable,
+} from '../src/domain/import/readImportFile';
 import { WEIGHT_UNITS } from '../src/domain/weight/units';
 import { HOST_TIME_ZONE } from './hostTimeZone';
 
 const USAGE =
-  'Usage: npm run -s inspect:import -- FILE [--unit kg|lb|st] [--stones decimal|pounds] [--date-order dmy|mdy] [--profile NAME]';
+  'Usage: npm run -s inspect:import -- FILE [--unit kg|lb|st] [--stones decimal|pounds] [--comma decimal|delimiter] [--date-order dmy|mdy] [--profile NAME]';
 
 function parseChoice<Choice extends string>(
   flagName: string,
@@ -29,6 +34,24 @@ function parseChoice<Choice extends string>(
   return choice;
 }
 
+async function readTable(filePath: string, commaMeaning?: CommaMeaning): Promise<MappedTable> {
+  const { size } = await stat(filePath);
+  const result = await readImportFile({ sizeBytes: size, readBytes: () => readFile(filePath) });
+  if ('refusal' in result) {
+    throw new Error(`${result.refusal.title}. ${result.refusal.message}`);
+  }
+  if ('table' in result) {
+    return result;
+  }
+  if (!commaMeaning) {
+    const { integerPart, fractionPart } = result.splitNumber;
+    throw new Error(
+      `Choose whether the comma in “${integerPart},${fractionPart}” is a decimal mark or a delimiter.`,
+    );
+  }
+  return result.readings[commaMeaning];
+}
+
 /** The flags answer the app's questions. They do not override what the file states. */
 async function inspectFile(): Promise<ImportPreview> {
   const { values: flags, positionals } = parseArgs({
@@ -36,6 +59,7 @@ async function inspectFile(): Promise<ImportPreview> {
     options: {
       unit: { type: 'string' },
       stones: { type: 'string' },
+      comma: { type: 'string' },
       'date-order': { type: 'string' },
       profile: { type: 'string' },
     },
@@ -47,18 +71,13 @@ async function inspectFile(): Promise<ImportPreview> {
   const unit = parseChoice('unit', flags.unit, WEIGHT_UNITS);
   const stoneNotation = parseChoice('stones', flags.stones, STONE_NOTATIONS);
   const dateOrder = parseChoice('date-order', flags['date-order'], DATE_ORDERS);
+  const commaMeaning = parseChoice('comma', flags.comma, COMMA_MEANINGS);
 
-  const { size } = await stat(filePath);
-  const result = await readImportFile({ sizeBytes: size, readBytes: () => readFile(filePath) });
-  if ('refusal' in result) {
-    throw new Error(`${result.refusal.title}. ${result.refusal.message}`);
-  }
-  const { table, mapping: inferred } = result;
+  const { table, mapping: inferred } = await readTable(filePath, commaMeaning);
   const profileNames = listProfileNames(table, inferred.columns);
   const mapping: Mapping = {
-    columns: inferred.columns,
+    ...inferred,
     unit: inferred.unit ?? unit,
-    stoneNotation: undefined,
     dateOrder: inferred.dateOrder ?? dateOrder,
     profileName: parseChoice('profile', flags.profile, profileNames),
   };

@@ -6,13 +6,14 @@ import { buildImportPreview } from '../src/domain/import/buildImportPreview';
 import type { ImportedRecords } from '../src/domain/import/importedRecords';
 import type { Mapping } from '../src/domain/import/mapping/mapping';
 import { validateMapping } from '../src/domain/import/mapping/validateMapping';
-import { readImportFile } from '../src/domain/import/readImportFile';
+import { readImportFile, type CommaMeaning } from '../src/domain/import/readImportFile';
 import { NOW } from './builders';
 
 /** Text, its lines, or the bytes of a file. */
 export type FileContent = string | string[] | Uint8Array;
 
 interface PipelineOptions extends Partial<Mapping> {
+  commaMeaning?: CommaMeaning;
   timeZoneName?: string;
   storedRecords?: ImportedRecords;
 }
@@ -29,6 +30,7 @@ export function buildFile(content: FileContent, name = 'weight.csv') {
 /** Runs the pipeline with the given answers, up to the refusal, the questions or the preview. */
 export async function runPipeline(content: FileContent, options: PipelineOptions = {}) {
   const {
+    commaMeaning,
     timeZoneName = 'UTC',
     storedRecords = { weighIns: [], injections: [] },
     ...answers
@@ -37,13 +39,17 @@ export async function runPipeline(content: FileContent, options: PipelineOptions
   if ('refusal' in result) {
     return { refusalTitle: result.refusal.title };
   }
-  const mapping = { ...result.mapping, ...answers };
-  const questions = Object.keys(validateMapping(result.table, mapping));
+  const reading = 'table' in result ? result : commaMeaning && result.readings[commaMeaning];
+  if (!reading) {
+    return { questions: ['commaMeaning'] };
+  }
+  const mapping = { ...reading.mapping, ...answers };
+  const questions = Object.keys(validateMapping(reading.table, mapping));
   if (questions.length > 0) {
     return { questions };
   }
   const context = { now: NOW, timeZone: createNamedTimeZone(timeZoneName), storedRecords };
-  return { preview: await buildImportPreview({ table: result.table, mapping }, context) };
+  return { preview: await buildImportPreview({ table: reading.table, mapping }, context) };
 }
 
 /** As runPipeline, but throws unless the file reaches the preview. */

@@ -16,8 +16,11 @@ interface WeighInIndex<Item> {
     candidate: ComparableWeighIn,
     isEligible?: (item: Item) => boolean,
   ) => Item | undefined;
-  /** Indexes `weighIn` unless it duplicates an indexed one. Returns whether it was added. */
-  addIfUnique: (weighIn: Item) => boolean;
+  /**
+   * Indexes `weighIn` unless it duplicates an indexed one, and returns whether it was added.
+   * Passing its `time` saves parsing `measuredAt`.
+   */
+  addIfUnique: (weighIn: Item, time?: RecordTime) => boolean;
 }
 
 interface Entry<Item> {
@@ -26,12 +29,11 @@ interface Entry<Item> {
   hundredths: number;
 }
 
-function createEntry<Item extends ComparableWeighIn>(weighIn: Item): Entry<Item> {
-  return {
-    weighIn,
-    time: toRecordTime(weighIn.measuredAt, weighIn.isDateOnly),
-    hundredths: Math.round(weighIn.weightKg * 100),
-  };
+function createEntry<Item extends ComparableWeighIn>(
+  weighIn: Item,
+  time = toRecordTime(weighIn.measuredAt, weighIn.isDateOnly),
+): Entry<Item> {
+  return { weighIn, time, hundredths: Math.round(weighIn.weightKg * 100) };
 }
 
 function isMatch(first: Entry<unknown>, second: Entry<unknown>): boolean {
@@ -87,8 +89,8 @@ export function createWeighInIndex<Item extends ComparableWeighIn>(
   weighIns.forEach((weighIn) => addEntry(createEntry(weighIn)));
   return {
     findDuplicate: (candidate, isEligible) => findMatch(createEntry(candidate), isEligible),
-    addIfUnique: (weighIn) => {
-      const entry = createEntry(weighIn);
+    addIfUnique: (weighIn, time) => {
+      const entry = createEntry(weighIn, time);
       const isUnique = findMatch(entry) === undefined;
       if (isUnique) {
         addEntry(entry);

@@ -19,9 +19,13 @@ function getOffsetMinutes(timestamp: Timestamp): number {
   return timestamp[19] === '-' ? -magnitude : magnitude;
 }
 
-export function toRecordTime(timestamp: Timestamp, isDateOnly = false): RecordTime {
-  const localMinute = Math.floor(readWallClockMs(timestamp) / MS_PER_MINUTE);
-  const utcMinute = localMinute - getOffsetMinutes(timestamp);
+export function createRecordTime(
+  wallClockMs: number,
+  offsetMinutes: number,
+  isDateOnly: boolean,
+): RecordTime {
+  const localMinute = Math.floor(wallClockMs / MS_PER_MINUTE);
+  const utcMinute = localMinute - offsetMinutes;
   const localDay = Math.floor(localMinute / MINUTES_PER_DAY);
   const minuteOfDay = localMinute - localDay * MINUTES_PER_DAY;
   return {
@@ -31,6 +35,10 @@ export function toRecordTime(timestamp: Timestamp, isDateOnly = false): RecordTi
     utcMinute,
     hasTime: !isDateOnly && minuteOfDay !== 0 && minuteOfDay !== MINUTES_PER_DAY - 1,
   };
+}
+
+export function toRecordTime(timestamp: Timestamp, isDateOnly = false): RecordTime {
+  return createRecordTime(readWallClockMs(timestamp), getOffsetMinutes(timestamp), isDateOnly);
 }
 
 /**

@@ -5,6 +5,7 @@ import type {
 } from '../import/importedRecords';
 import { createInjectionIndex } from './createInjectionIndex';
 import { createWeighInIndex } from './createWeighInIndex';
+import type { RecordTime } from './recordTime';
 
 export interface UniqueRecords extends ImportedRecords {
   duplicateCount: number;
@@ -13,7 +14,7 @@ export interface UniqueRecords extends ImportedRecords {
 /** Each function returns whether its record is new. */
 interface DuplicateFilter {
   /** Remembers an accepted weigh-in, so that later duplicates of it are rejected. */
-  acceptWeighIn: (weighIn: ImportedWeighIn) => boolean;
+  acceptWeighIn: (weighIn: ImportedWeighIn, time?: RecordTime) => boolean;
   /** Compares with stored injections only: a split dose is two equal injections. */
   acceptInjection: (injection: ImportedInjection) => boolean;
 }
@@ -32,7 +33,7 @@ export function removeDuplicates(
   storedRecords: ImportedRecords,
 ): UniqueRecords {
   const { acceptWeighIn, acceptInjection } = createDuplicateFilter(storedRecords);
-  const weighIns = candidates.weighIns.filter(acceptWeighIn);
+  const weighIns = candidates.weighIns.filter((weighIn) => acceptWeighIn(weighIn));
   const injections = candidates.injections.filter(acceptInjection);
   const candidateCount = candidates.weighIns.length + candidates.injections.length;
   return {

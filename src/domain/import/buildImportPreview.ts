@@ -71,10 +71,10 @@ export async function buildImportPreview(
   }
 
   function addRow(row: Row): void {
-    const { weighIn, injections, error, hasInvalidComposition } = parseRow(row);
+    const { weighIn, weighInTime, injections, error, hasInvalidComposition } = parseRow(row);
     if (weighIn) {
       preview.weighInExample ??= { row, record: weighIn };
-      addRecord(preview.weighIns, weighIn, acceptWeighIn(weighIn));
+      addRecord(preview.weighIns, weighIn, acceptWeighIn(weighIn, weighInTime));
     }
     injections?.forEach((injection) => {
       preview.injectionExample ??= { row, record: injection };

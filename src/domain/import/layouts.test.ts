@@ -162,7 +162,7 @@ describe('questions', () => {
     ['columns', 'only a trend', `Date,Trend weight (kg)\n${DATE},80`],
     ['columns', 'heart rates', `Date,Heart rate\n${DATE},80`],
     ['columns', 'another metric in kg', `Date,Type,Value,Unit\n${DATE},Lean body mass,60,kg`],
-    ['columns', 'lifted weights', `Date,Exercise,Weight (kg),Reps\n${DATE},Squat,80,5`],
+    ['columns', 'lifted weights', `Date,Exercise,Weight (kg),Reps\n${DATE},Squat,82.5,5`],
     [
       'profileName',
       'a table per person',

@@ -14,6 +14,8 @@ it.each([
   ['a byte order mark alone', 'That file is empty', '\uFEFF\r\n'],
   ['a header alone', 'That file has column names but no rows', 'Date,Weight\n'],
   ['a photo', 'That file isn’t CSV or JSON in UTF-8', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0)],
+  ['XML', 'That file isn’t CSV or JSON in UTF-8', '<?xml version="1.0"?>\n<HealthData/>'],
+  ['RTF', 'That file isn’t CSV or JSON in UTF-8', '{\\rtf1 2026-03-14 80 kg}'],
   ['UTF-16', 'That file isn’t CSV or JSON in UTF-8', Buffer.from('\uFEFFDate,Kg', 'utf16le')],
   [
     'prose',

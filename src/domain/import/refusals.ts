@@ -18,7 +18,7 @@ export const REFUSALS = {
     title: 'That file is empty',
     message: 'The export may have failed. Export it again from the other app.',
   },
-  notText: {
+  unsupportedFormat: {
     title: 'That file isn’t CSV or JSON in UTF-8',
     message:
       'If it’s a ZIP, unzip it in your Files app and choose the CSV or JSON inside. If it’s a spreadsheet, save a copy as “CSV UTF-8”. Photos and PDFs can’t be imported.',
@@ -35,7 +35,7 @@ export const REFUSALS = {
   noTable: {
     title: 'No dated entries in that file',
     message:
-      'Choose a CSV or JSON file with a date and a weight in each row. To open a Weight Journal backup, go to Backup in Settings.',
+      'Choose a CSV or JSON file with a weight and a full date, including the year, in each row. To open a Weight Journal backup, go to Backup in Settings.',
   },
   tooLarge: {
     title: 'That file is over 50 MB',

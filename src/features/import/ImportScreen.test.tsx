@@ -67,6 +67,12 @@ describe('the mapping', () => {
 
   it.each([
     ['Pounds', 'Date,Weight\n2026-03-14,150', 'Weight: 150 lb is read as 68.0 kg'],
+    ['Me (kg)', 'Date,Aim (kg),Me (kg)\n2026-03-14,70.0,80', 'Weight: 80 kg is read as 80.0 kg'],
+    [
+      'None',
+      'Date,Aim weight,Shot\n2026-03-14,70,Wegovy 1 mg',
+      'Shot: Wegovy 1 mg is read as Wegovy 1 mg',
+    ],
     ['Apr 3, 2026', 'Date,Kg\n03/04/2026,80', 'Date: 03/04/2026 is read as Apr 3, 2026'],
     [
       'Profile B',
@@ -80,6 +86,14 @@ describe('the mapping', () => {
     await pressButtons('Preview');
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('reads an unquoted 91,4 as one number after a question', async () => {
+    await openFile(['Date,Kg,Body fat', '2026-03-14,91,4']);
+
+    await pressControl('radio', /^Yes, one number/);
+
+    expect(screen.getByLabelText('Weight: 91,4 kg is read as 91.4 kg')).toBeOnTheScreen();
   });
 
   it('takes the unit from a column that the user chooses', async () => {

@@ -2,13 +2,14 @@ import { useMemo, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FieldError } from '../../components/form/FieldError';
-import type { FieldProps, Form } from '../../components/form/useForm';
+import type { Form } from '../../components/form/useForm';
 import { SegmentedControl, type Option } from '../../components/SegmentedControl';
 import { useOptionPicker } from '../../components/sheets/useOptionPicker';
 import { Text } from '../../components/Text';
 import { WEIGHT_UNIT_OPTIONS } from '../../domain/forms/weightInput';
 import { DATE_ORDERS, parseDate } from '../../domain/import/cells/parseDate';
 import { getRemainderPounds, STONE_NOTATIONS } from '../../domain/import/cells/parseDottedStones';
+import { assignColumn } from '../../domain/import/mapping/inferMapping';
 import type { Mapping } from '../../domain/import/mapping/mapping';
 import {
   findAmbiguousDate,
@@ -20,8 +21,10 @@ import type { Table } from '../../domain/import/table/table';
 import type { MassUnit } from '../../domain/import/vocabulary/unitNames';
 import { roundToDecimals } from '../../domain/math';
 import { useFormatter } from '../../services/useFormatter';
+import { listColumnOptions, NO_COLUMN_OPTION } from './columnOptions';
 
 const MAX_SEGMENT_COUNT = 3;
+const MAX_SEGMENTS_LENGTH = 26;
 const MAX_PROFILE_COUNT = 50;
 /** Offered only for a column whose title states them. */
 const UNCOMMON_UNIT_OPTIONS: readonly Option<MassUnit>[] = [
@@ -35,9 +38,19 @@ export interface MappingFormProps {
   form: Form<Mapping>;
 }
 
-interface QuestionCardProps<Value> extends FieldProps<Value | undefined> {
+interface QuestionCardProps<Value> {
   question: string;
-  options: readonly Option<Value>[];
+  options: readonly (Option<Value> & { description?: string })[];
+  value: Value | undefined;
+  error?: string;
+  onChange: (value: Value) => void;
+}
+
+function fitsInSegments(options: readonly Option<unknown>[]): boolean {
+  const textLength = options.reduce((length, { label }) => length + label.length, 0);
+  return (
+    options.length > 1 && options.length <= MAX_SEGMENT_COUNT && textLength <= MAX_SEGMENTS_LENGTH
+  );
 }
 
 function QuestionCard<Value>({
@@ -51,19 +64,39 @@ function QuestionCard<Value>({
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
   async function chooseOption(): Promise<void> {
-    onChange((await pickOption({ title: question, options, selectedValue: value })) ?? value);
+    const answer = await pickOption({ title: question, options, selectedValue: value });
+    if (answer !== undefined) {
+      onChange(answer);
+    }
   }
 
   return (
     <Card>
       <Text preset="bodyStrong">{question}</Text>
-      {options.length <= MAX_SEGMENT_COUNT ? (
+      {fitsInSegments(options) ? (
         <SegmentedControl label={question} options={options} value={value} onChange={onChange} />
       ) : (
         <Button label={selectedLabel ?? 'Choose'} variant="neutral" onPress={chooseOption} />
       )}
       <FieldError message={error} />
     </Card>
+  );
+}
+
+export function WeightColumnQuestion({ table, form }: MappingFormProps): ReactNode {
+  const { columns, isWeightUndecided } = form.values;
+  const allOptions = useMemo(() => listColumnOptions(table), [table]);
+  const options = allOptions.filter(({ value }) => value !== columns.date?.index);
+  return (
+    <QuestionCard
+      question="Which column is your weight?"
+      options={columns.drug ? [...options, NO_COLUMN_OPTION] : options}
+      value={isWeightUndecided ? undefined : (columns.weight?.index ?? NO_COLUMN_OPTION.value)}
+      error={form.getFieldProps('columns').error}
+      onChange={(index) =>
+        form.updateValues(assignColumn(table, form.values, 'weight', table.columns[index]))
+      }
+    />
   );
 }
 

@@ -13,6 +13,7 @@ import {
   ProfileQuestion,
   StoneNotationQuestion,
   UnitQuestion,
+  WeightColumnQuestion,
 } from './MappingQuestions';
 import { StepHeader } from './StepHeader';
 import type { LoadedFile } from './useFileImport';
@@ -50,6 +51,7 @@ export function MappingStep({ file, onSubmit, onBack }: MappingStepProps): React
     validateValues: (values) => validateMapping(table, values),
     onSubmit,
   });
+  const asksForWeight = Boolean(initialErrors.columns ?? form.getFieldProps('columns').error);
   const footerError = form.hasErrors ? 'Answer the questions first.' : undefined;
 
   return (
@@ -57,7 +59,7 @@ export function MappingStep({ file, onSubmit, onBack }: MappingStepProps): React
       header={<StepHeader onBack={onBack} />}
       footer={
         <>
-          <FieldError align="center" message={form.getFieldProps('columns').error ?? footerError} />
+          <FieldError align="center" message={footerError} />
           <Button label="Preview" isBusy={form.isSubmitting} onPress={form.submitForm} />
         </>
       }
@@ -65,8 +67,8 @@ export function MappingStep({ file, onSubmit, onBack }: MappingStepProps): React
       <ScreenHeading
         overline={fileName}
         title={Object.keys(initialErrors).length > 0 ? 'A quick check' : 'How to read it'}
-        message={initialErrors.columns}
       />
+      {asksForWeight && <WeightColumnQuestion table={table} form={form} />}
       <ProfileQuestion table={table} form={form} />
       <UnitQuestion table={table} form={form} />
       <StoneNotationQuestion table={table} form={form} />

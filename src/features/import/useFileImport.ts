@@ -15,6 +15,7 @@ import { REFUSALS, type Refusal } from '../../domain/import/refusals';
 import { getCurrentTimestamp } from '../../services/Clock';
 import type { PickedFile } from '../../services/FileStore';
 import { useServices } from '../../services/useServices';
+import { useCommaQuestion } from './useCommaQuestion';
 
 /** A smaller file is read too quickly for a progress screen to be seen. */
 const MIN_PROGRESS_FILE_BYTES = 100_000;
@@ -55,6 +56,7 @@ export function useFileImport(): FileImport {
   const { clock, fileStore } = useServices();
   const database = useDatabase();
   const runWrite = useWrite();
+  const chooseReading = useCommaQuestion();
   const { isRunning, runTask } = useExclusiveTask();
   const [step, setStep] = useState<ImportStep>(SOURCE_STEP);
   const [progress, setProgress] = useState<ImportProgress>();
@@ -91,7 +93,11 @@ export function useFileImport(): FileImport {
       setStep({ name: 'source', refusal: result.refusal });
       return;
     }
-    const file = { ...result, fileName: pickedFile.name };
+    const reading = 'table' in result ? result : await chooseReading(result);
+    if (!reading) {
+      return;
+    }
+    const file = { ...reading, fileName: pickedFile.name };
     if (Object.keys(validateMapping(file.table, file.mapping)).length > 0) {
       setStep({ name: 'mapping', file, previousStep: SOURCE_STEP });
       return;

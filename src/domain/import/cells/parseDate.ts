@@ -1,6 +1,7 @@
 import { MS_PER_DAY, type EpochDay } from '../../dates/epochDay';
 import { readWallClockMs } from '../../dates/readWallClockMs';
 import { MONTH_BY_NAME, WEEKDAY_WORDS } from '../vocabulary/calendarNames';
+import { DAY_PART_WORDS } from '../vocabulary/words';
 import { normalizeCell } from './cellText';
 import { parseTime, type TimeOfDay } from './parseTime';
 
@@ -20,14 +21,14 @@ const SECONDS_PER_DAY = MS_PER_DAY / 1000;
 /** A spreadsheet's serial number for 1970-01-01. */
 const EPOCH_SERIAL_NUMBER = 25_569;
 
-/** The fast path for the most common format. Every match is valid, since the day is at most 28. */
+/** The fast path for the most common format. It omits the days that a month can lack. */
 const PLAIN_ISO_PATTERN =
-  /^20\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])[T ](?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?Z?$/;
+  /^20\d\d-(?!02-29|02-30)(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|30)[T ](?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?Z?$/;
 /** Ten digits of seconds, alone or continued as milliseconds, microseconds or nanoseconds. */
 const EPOCH_PATTERN = /^([12]\d{9})(?:\d{3}){0,3}(?:\.\d+)?$/;
 const SERIAL_NUMBER_PATTERN = /^(?:3[7-9]|[45]\d)\d{3}(?:[.,]\d+)?$/;
 const COMPACT_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[t _]?(\d\d)(\d\d)(\d\d)?)?(?!\d)(?:\.0$)?/;
-const TIME_PREFIX_PATTERN = /^[ ,._@-]*(?:t|at |um |om |a las? |a )?/;
+const TIME_PREFIX_PATTERN = /^[ ,._@-]*(?:t(?=\d)|at |um |om |a las? |a )?/;
 const LEADING_TIME_PATTERN = /^(\d\d?:[\d:]+(?: ?[ap]m)?),? +(.+)$/;
 const LEADING_WORD_PATTERN = /^([a-z]+)[., ]+/;
 const YEAR_FIRST_PATTERN = /^\d{4}/;
@@ -67,6 +68,11 @@ function parseCalendarDay(yearText = '', monthText = '', dayText = ''): EpochDay
   return dayOfMonth <= 28 || epochMs < Date.UTC(year, month, 1) ? epochMs / MS_PER_DAY : undefined;
 }
 
+function isWeekdayOrDayPart(text: string): boolean {
+  const word = text.replace(/[().]/g, '');
+  return WEEKDAY_WORDS.has(word) || DAY_PART_WORDS.has(word);
+}
+
 function parseFormattedDate(text: string, dateOrder: DateOrder): ParsedDate | undefined {
   for (const { pattern, order = dateOrder } of DATE_FORMATS) {
     const match = pattern.exec(text);
@@ -78,7 +84,7 @@ function parseFormattedDate(text: string, dateOrder: DateOrder): ParsedDate | un
       );
       const timeText = match[4] && match[4].replace(TIME_PREFIX_PATTERN, '');
       const time = timeText ? parseTime(timeText) : undefined;
-      const isRestValid = !timeText || time || WEEKDAY_WORDS.has(timeText.replace(/[().]/g, ''));
+      const isRestValid = !timeText || time || isWeekdayOrDayPart(timeText);
       return day !== undefined && isRestValid ? { day, time } : undefined;
     }
   }

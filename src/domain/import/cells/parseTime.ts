@@ -50,7 +50,7 @@ export function parseTime(cell: string): TimeOfDay | undefined {
     return undefined;
   }
 
-  const zoneText = match[6];
+  const zoneText = match[6]?.replace(/^\((.+)\)$/, '$1');
   const offsetMinutes = zoneText ? parseUtcOffset(zoneText) : undefined;
   if (zoneText && offsetMinutes === undefined && !ZONE_ABBREVIATION_PATTERN.test(zoneText)) {
     return undefined;

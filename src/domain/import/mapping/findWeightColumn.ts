@@ -4,15 +4,29 @@ import { parseQuantity } from '../cells/parseQuantity';
 import { getNameRank, hasRole, hasWordFrom, type Column, type Label } from '../table/columns';
 import { findColumn, sampleColumn, type Table } from '../table/table';
 import { MASS_UNITS, toMassUnit } from '../vocabulary/unitNames';
-import { DERIVED_WEIGHT_WORDS, NON_MEASUREMENT_WORDS, WEIGHT_WORDS } from '../vocabulary/words';
+import {
+  DAY_PART_WORDS,
+  DERIVED_WEIGHT_WORDS,
+  FILLER_WORDS,
+  MEASUREMENT_WORDS,
+  NON_MEASUREMENT_WORDS,
+  WEIGHT_WORDS,
+} from '../vocabulary/words';
 
 /** Ranks for titles that are not in the vocabulary, which all rank below those that are. */
 const UNIT_ONLY_RANK = 1000;
 const QUALIFIED_RANK = 1001;
 const AVERAGE_RANK = 1002;
 
+const NEUTRAL_WORD_SETS = [WEIGHT_WORDS, FILLER_WORDS, DAY_PART_WORDS, MEASUREMENT_WORDS];
+
+/** True for `Wedding weight` and `Goal weight`, but not for `Morning weight`. */
+export function hasQualifier({ words }: Label): boolean {
+  return words.some((word) => !NEUTRAL_WORD_SETS.some((wordSet) => wordSet.has(word)));
+}
+
 /** True for `Goal weight`, `Weight change` and the like. */
-export function isOtherWeight(label: Label): boolean {
+function isOtherWeight(label: Label): boolean {
   return hasWordFrom(label, NON_MEASUREMENT_WORDS) || hasWordFrom(label, DERIVED_WEIGHT_WORDS);
 }
 
@@ -63,7 +77,7 @@ function findUnnamedWeightColumn(table: Table): Column | undefined {
   return otherColumn || isDescribedByRow ? undefined : column;
 }
 
-/** Returns undefined if two columns are equally likely, so that the user chooses. */
+/** Returns undefined for a tie or an unknown qualifier, so that the user chooses. */
 export function findWeightColumn(table: Table): Column | undefined {
   const [best, secondBest] = listWeightColumns(table);
   if (!best) {
@@ -73,5 +87,6 @@ export function findWeightColumn(table: Table): Column | undefined {
     secondBest &&
     getWeightRank(best) === getWeightRank(secondBest) &&
     (best.unit === secondBest.unit || best.coreName !== secondBest.coreName);
-  return isTied ? undefined : best;
+  const hasUnknownQualifier = getWeightRank(best) === QUALIFIED_RANK && hasQualifier(best);
+  return isTied || hasUnknownQualifier ? undefined : best;
 }

@@ -4,6 +4,7 @@ import { parseTime, parseUtcOffset } from '../cells/parseTime';
 import { isDrugCell, splitDrugCell } from '../cells/splitDrugCell';
 import { hasRole, type Column } from '../table/columns';
 import { findColumn, listColumns, sampleColumn, type Table } from '../table/table';
+import { getTitle, isNonMeasurementTitle } from '../table/tableTitles';
 import { toMassUnit, type Unit } from '../vocabulary/unitNames';
 import { DIETARY_FAT_WORDS } from '../vocabulary/words';
 import { findDateColumn } from './findDateColumn';
@@ -102,7 +103,7 @@ function inferInjectionColumns(table: Table, date: Column | undefined): MappedCo
 export function inferColumns(table: Table): MappedColumns {
   const date = findDateColumn(table);
   const time = findTimeColumn(table, date);
-  const weight = findWeightColumn(table);
+  const weight = isNonMeasurementTitle(getTitle(table)) ? undefined : findWeightColumn(table);
   return {
     date,
     utcOffset: findColumn(table, 'utcOffset', (cell) => parseUtcOffset(cell) !== undefined),
@@ -115,6 +116,7 @@ export function inferColumns(table: Table): MappedColumns {
     note: findColumn(table, 'note') ?? listColumns(table, 'note')[0],
     profile: findProfileColumn(table),
     isDeleted: findColumn(table, 'isDeleted'),
+    rowType: findColumn(table, 'rowType'),
     isWeightEstimated: findColumn(table, 'isWeightEstimated'),
     isFatEstimated: findColumn(table, 'isFatEstimated'),
     ...inferInjectionColumns(table, date),

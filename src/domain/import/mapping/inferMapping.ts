@@ -4,6 +4,7 @@ import { getCell, type Table } from '../table/table';
 import { toMassUnit, type MassUnit } from '../vocabulary/unitNames';
 import { UNIT_WORDS, WEIGHT_WORDS } from '../vocabulary/words';
 import { findPreset } from './findPreset';
+import { listWeightColumns } from './findWeightColumn';
 import { findUnitColumn, inferColumns } from './inferColumns';
 import type { MappedField, Mapping } from './mapping';
 
@@ -53,6 +54,7 @@ export function inferMapping(table: Table): Mapping {
   const columns = inferColumns(table);
   return {
     columns,
+    isWeightUndecided: !columns.weight && listWeightColumns(table).length > 0,
     unit: inferUnit(table, columns.weight),
     stoneNotation: undefined,
     dateOrder: inferDateOrder(table, columns.date),
@@ -75,6 +77,7 @@ export function assignColumn(
       return {
         ...mapping,
         columns: { ...columns, unit: findUnitColumn(table, column) },
+        isWeightUndecided: false,
         unit: inferUnit(table, column),
         stoneNotation: undefined,
       };

@@ -29,6 +29,8 @@ export type MappedField =
   | 'status'
   | 'isSkipped'
   | 'isDeleted'
+  /** Marks the rows that hold no measured weight, with a value such as `Goal`. */
+  | 'rowType'
   | 'isWeightEstimated'
   | 'isFatEstimated';
 
@@ -37,6 +39,8 @@ export type MappedColumns = Partial<Record<MappedField, Column>>;
 /** How to read a table. An undefined choice is one that the file does not settle. */
 export interface Mapping {
   columns: MappedColumns;
+  /** A column may hold the weight, and the user has neither chosen nor declined one. */
+  isWeightUndecided: boolean;
   /** The unit of the weights that have none in their own row. */
   unit: MassUnit | undefined;
   stoneNotation: StoneNotation | undefined;

@@ -77,7 +77,7 @@ export function validateMapping(table: Table, mapping: Mapping): FormErrors<Mapp
   const errors: FormErrors<Mapping> = {};
   if (!columns.date) {
     errors.columns = 'Choose the column that holds the date.';
-  } else if (!columns.weight && !columns.drug) {
+  } else if (mapping.isWeightUndecided || (!columns.weight && !columns.drug)) {
     errors.columns = 'Choose the column that holds your weight.';
   }
   if (!mapping.unit && findWeightWithoutUnit(table, columns)) {

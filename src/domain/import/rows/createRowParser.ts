@@ -1,3 +1,4 @@
+import type { RecordTime } from '../../duplicates/recordTime';
 import { isBlankCell, parseFlag, parseText } from '../cells/cellText';
 import { isDateCell } from '../cells/parseDate';
 import type { ImportedInjection, ImportedWeighIn } from '../importedRecords';
@@ -6,9 +7,10 @@ import { parseLabel } from '../table/columns';
 import { getCell, type Row, type Table } from '../table/table';
 import { isMonthTitle } from '../table/tableTitles';
 import { SUMMARY_WORDS } from '../vocabulary/words';
+import { alignRow } from './alignRow';
 import { isCellError, type CellError } from './cellError';
+import { createColumnReader } from './createColumnReader';
 import { createCompositionReader } from './createCompositionReader';
-import { createRowAligner } from './createRowAligner';
 import { createDateError, createTimestampReader, type TimeContext } from './createTimestampReader';
 import { createWeightReader } from './createWeightReader';
 import { readInjections } from './readInjections';
@@ -16,6 +18,7 @@ import { readInjections } from './readInjections';
 /** A row can hold a weigh-in and injections, and one of them can fail without the others. */
 interface ParsedRow {
   weighIn?: ImportedWeighIn;
+  weighInTime?: RecordTime;
   injections?: ImportedInjection[];
   error?: CellError;
   hasInvalidComposition?: boolean;
@@ -27,15 +30,16 @@ export function createRowParser(
   context: TimeContext,
 ): (row: Row) => ParsedRow {
   const { columns, profileName } = mapping;
-  const alignRow = createRowAligner(table, columns);
   const readTimestamp = createTimestampReader(table, mapping, context);
   const readWeight = createWeightReader(mapping);
   const readComposition = createCompositionReader(table, columns);
+  const readNote = createColumnReader(columns.note, parseText);
+  const isDeleted = createColumnReader(columns.isDeleted, parseFlag);
 
   function isExcluded(row: Row): boolean {
     const isOtherProfile =
       profileName !== undefined && getCell(row, columns.profile) !== profileName;
-    return isOtherProfile || parseFlag(getCell(row, columns.isDeleted)) === true;
+    return isOtherProfile || isDeleted(row) === true;
   }
 
   function isSummaryRow(row: Row): boolean {
@@ -75,13 +79,13 @@ export function createRowParser(
       bodyFatPct,
       leanKg,
       source: 'import',
-      note: parseText(getCell(row, columns.note)),
+      note: readNote(row),
     };
-    return { weighIn, hasInvalidComposition: hasInvalidValue };
+    return { weighIn, weighInTime: time.recordTime, hasInvalidComposition: hasInvalidValue };
   }
 
   return (rawRow) => {
-    const row = alignRow(rawRow);
+    const row = alignRow(rawRow, table, columns.note);
     if (isCellError(row)) {
       return { error: row };
     }

@@ -1,25 +1,20 @@
-import { MS_PER_DAY, toEpochDay, toLocalDate, type EpochDay } from '../../dates/epochDay';
-import {
-  formatUtcOffset,
-  MS_PER_MINUTE,
-  resolveOffsetMinutes,
-  toEpochMs,
-  type Timestamp,
-  type TimeZone,
-} from '../../dates/timestamp';
+import { MS_PER_DAY, toEpochDay } from '../../dates/epochDay';
+import { MS_PER_MINUTE, toEpochMs, type Timestamp, type TimeZone } from '../../dates/timestamp';
+import { createRecordTime, type RecordTime } from '../../duplicates/recordTime';
 import { parseDate } from '../cells/parseDate';
 import { parseTime, parseUtcOffset, type TimeOfDay } from '../cells/parseTime';
 import { findPreset } from '../mapping/findPreset';
 import type { Mapping } from '../mapping/mapping';
 import { memoizeByKey } from '../memoizeByKey';
 import { hasWordFrom } from '../table/columns';
-import { getCell, type Row, type Table } from '../table/table';
+import type { Row, Table } from '../table/table';
 import { UTC_WORDS } from '../vocabulary/words';
+import { createOffsetResolver, createTimestampFormatter } from './cachedTimestamps';
 import { createCellError, type CellError } from './cellError';
+import { createColumnReader } from './createColumnReader';
 
 const NOON_MS = MS_PER_DAY / 2;
 const DIGIT_PATTERN = /[\d０-９]/;
-const TWO_DIGIT_TEXTS = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, '0'));
 
 export interface TimeContext {
   now: Timestamp;
@@ -29,6 +24,7 @@ export interface TimeContext {
 interface RecordTimestamp {
   timestamp: Timestamp;
   isDateOnly: boolean;
+  recordTime: RecordTime;
 }
 
 /** `timeCell` is used if `dateCell` has no time of its own, or midnight. */
@@ -37,12 +33,6 @@ export type ReadTimestamp = (
   dateCell: string,
   timeCell: string,
 ) => RecordTimestamp | CellError;
-
-function formatClockTime(secondOfDay: number): string {
-  const hours = TWO_DIGIT_TEXTS[Math.floor(secondOfDay / 3600)];
-  const minutes = TWO_DIGIT_TEXTS[Math.floor(secondOfDay / 60) % 60];
-  return `${hours}:${minutes}:${TWO_DIGIT_TEXTS[secondOfDay % 60]}`;
-}
 
 export function createTimestampReader(
   table: Table,
@@ -55,21 +45,9 @@ export function createTimestampReader(
     findPreset(table)?.isUtc ||
     [columns.date, columns.time].some((column) => column && hasWordFrom(column, UTC_WORDS));
   const getTime = memoizeByKey(parseTime);
-  const getLocalDate = memoizeByKey(toLocalDate);
-  const getOffsetText = memoizeByKey(formatUtcOffset);
-  const getOffsetMinutes = memoizeByKey(parseUtcOffset);
-  const getMidnightOffset = memoizeByKey((day: EpochDay) =>
-    resolveOffsetMinutes(day * MS_PER_DAY, timeZone),
-  );
-
-  /** A time zone lookup is a platform call, so only a day with a transition has one per row. */
-  function getPhoneOffset(wallClockMs: number): number {
-    const day = Math.floor(wallClockMs / MS_PER_DAY);
-    const offsetMinutes = getMidnightOffset(day);
-    return offsetMinutes === getMidnightOffset(day + 1)
-      ? offsetMinutes
-      : resolveOffsetMinutes(wallClockMs, timeZone);
-  }
+  const readRowOffset = createColumnReader(columns.utcOffset, parseUtcOffset);
+  const getPhoneOffset = createOffsetResolver(timeZone);
+  const formatTimestamp = createTimestampFormatter();
 
   /** A UTC time takes the offset of its row, or else that of the phone. */
   function resolveLocalTime(
@@ -77,7 +55,7 @@ export function createTimestampReader(
     writtenMs: number,
     time: TimeOfDay | undefined,
   ): { wallClockMs: number; offsetMinutes: number } {
-    const rowOffset = columns.utcOffset && getOffsetMinutes(getCell(row, columns.utcOffset));
+    const rowOffset = readRowOffset(row);
     if (time && (time.offsetMinutes === 0 || (isUtc && time.offsetMinutes === undefined))) {
       const offsetMinutes = rowOffset ?? timeZone.getUtcOffsetMinutes(writtenMs);
       return { wallClockMs: writtenMs + offsetMinutes * MS_PER_MINUTE, offsetMinutes };
@@ -107,11 +85,10 @@ export function createTimestampReader(
     if (wallClockMs >= tomorrowMs && wallClockMs - offsetMinutes * MS_PER_MINUTE > nowMs) {
       return createCellError(dateCell, 'is in the future.');
     }
-    const day = Math.floor(wallClockMs / MS_PER_DAY);
-    const clockText = formatClockTime((wallClockMs - day * MS_PER_DAY) / 1000);
     return {
-      timestamp: `${getLocalDate(day)}T${clockText}${getOffsetText(offsetMinutes)}`,
+      timestamp: formatTimestamp(wallClockMs, offsetMinutes),
       isDateOnly: !time,
+      recordTime: createRecordTime(wallClockMs, offsetMinutes, !time),
     };
   };
 }

@@ -5,10 +5,12 @@ import { isBlankCell, parseFlag } from '../cells/cellText';
 import { getRemainderPounds, parseDottedStones } from '../cells/parseDottedStones';
 import { convertMassToKg, parseQuantity } from '../cells/parseQuantity';
 import { getDefaultUnit, type Mapping } from '../mapping/mapping';
-import { memoizeByKey } from '../memoizeByKey';
-import { getCell, type Row } from '../table/table';
+import { parseLabel } from '../table/columns';
+import type { Row } from '../table/table';
 import { toMassUnit, type MassUnit } from '../vocabulary/unitNames';
+import { NON_MEASUREMENT_WORDS } from '../vocabulary/words';
 import { createCellError, type CellError } from './cellError';
+import { createColumnReader } from './createColumnReader';
 
 interface Weight {
   weightKg: number;
@@ -57,17 +59,22 @@ function parseWeight(cell: string, unitCell: string, mapping: Mapping): WeightRe
   return { weightKg, unit };
 }
 
-/** Parses each distinct cell once, since a long history repeats the same weights. */
+function validateRowType(cell: string): CellError | undefined {
+  return NON_MEASUREMENT_WORDS.has(parseLabel(cell).words[0] ?? '')
+    ? createCellError(cell, 'marks a row that isn’t a weigh-in.')
+    : undefined;
+}
+
 export function createWeightReader(mapping: Mapping): (row: Row) => WeightResult {
   const { columns } = mapping;
-  const getWeightParser = memoizeByKey((unitCell: string) =>
-    memoizeByKey((cell: string) => parseWeight(cell, unitCell, mapping)),
+  const isEstimated = createColumnReader(columns.isWeightEstimated, parseFlag);
+  const readRowTypeError = createColumnReader(columns.rowType, validateRowType);
+  const getReaderForUnit = createColumnReader(columns.unit, (unitCell) =>
+    createColumnReader(columns.weight, (cell) => parseWeight(cell, unitCell, mapping)),
   );
   return (row) => {
-    if (parseFlag(getCell(row, columns.isWeightEstimated))) {
-      return undefined;
-    }
-    const parseCell = getWeightParser(getCell(row, columns.unit));
-    return parseCell(getCell(row, columns.weight));
+    const readWeight = getReaderForUnit(row);
+    const weight = isEstimated(row) ? undefined : readWeight(row);
+    return weight && (readRowTypeError(row) ?? weight);
   };
 }

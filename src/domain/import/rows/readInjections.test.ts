@@ -35,7 +35,7 @@ it.each([
 it.each(['Avg Tirzepatide Level (mg)', 'Ozempic'])(
   'reads no dose from the column %s',
   async (title) => {
-    expect((await previewFile([`Date,Kg,${title}`, '2026-03-14,80,1'])).injections).toEqual([]);
+    expect((await previewFile([`Date,Kg,${title}`, '2026-03-14,80.0,1'])).injections).toEqual([]);
   },
 );
 

@@ -8,7 +8,8 @@ const NAMESPACE_PATTERN = /^(?:hkquantitytypeidentifier|com\.[\w.]+\.)/i;
 const CAMEL_CASE_PATTERN = /([a-z])([A-Z])/g;
 /** A unit that a change of letter case has joined to its name, as in `WEIGHTKG`. */
 const JOINED_UNIT_PATTERN = /(kg|lbs?|mg|pct|percent|percentage)$/;
-const WORD_PATTERN = /[a-z\d\u00df-\u1fff\u3040-\ud7ff]+|%/g;
+/** Includes the symbols for a percentage, a difference and a goal. Others are decoration. */
+const WORD_PATTERN = /[a-z\d\u00df-\u1fff\u3040-\ud7ff]+|\+ ?\/? ?-|[%±∆]|🎯|🏁/g;
 
 /** A column title, a JSON key or a metric name, analyzed for vocabulary lookups. */
 export interface Label {

@@ -1,7 +1,7 @@
 import { MAX_JSON_DEPTH, MAX_ROW_COUNT, RefusalError } from '../refusals';
 
 /** Includes a leading comment or code fence, so that such a file is refused as invalid JSON. */
-const JSON_START_PATTERN = /^\s*(?:(?:\/\/|```).*[\r\n]\s*)?(?:\{|\[\s*(?:[[\]{"\d]|$))/;
+const JSON_START_PATTERN = /^\s*(?:(?:\/\/|```).*[\r\n]\s*)?(?:\{|\[\s*(?:[[\]{"]|$))/;
 const JSON_LINES_START_PATTERN = /^\s*\{.*\}[ \t]*[\r\n]+\{/;
 
 type JsonContainer = unknown[] | Record<string, unknown>;

@@ -1,7 +1,7 @@
 import { appendToBucket } from '../../duplicates/appendToBucket';
 import { appendUnit } from '../cells/parseQuantity';
 import { findDateColumn } from '../mapping/findDateColumn';
-import { isOtherWeight } from '../mapping/findWeightColumn';
+import { hasQualifier } from '../mapping/findWeightColumn';
 import { memoizeByKey } from '../memoizeByKey';
 import type { Unit } from '../vocabulary/unitNames';
 import { createColumn, hasRole, parseLabel, type Column } from './columns';
@@ -21,10 +21,9 @@ interface Metric {
 export function parseMetric(text: string): Metric | undefined {
   const label = parseLabel(text);
   const bareLabel = parseLabel(label.title.replace(SOURCE_SUFFIX_PATTERN, ''));
+  const suffixLabel = parseLabel(label.title.slice(bareLabel.title.length));
   const role = METRIC_ROLES.find((metricRole) => hasRole(bareLabel, metricRole));
-  return !role || (role === 'weight' && isOtherWeight(label))
-    ? undefined
-    : { role, unit: label.unit };
+  return role && !hasQualifier(suffixLabel) ? { role, unit: label.unit } : undefined;
 }
 
 /** Returns the column that names the metric of each row, if a row holds one that is imported. */

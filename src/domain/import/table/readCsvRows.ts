@@ -17,7 +17,8 @@ function appendRow(rows: Row[], rowNumber: number, cells: string[]): void {
     throw new RefusalError('tooManyColumns');
   }
   if (cells.some((cell) => cell.trim() !== '')) {
-    rows.push({ rowNumber, cells });
+    // The copy drops the spare capacity of papaparse's array, which is several times its length.
+    rows.push({ rowNumber, cells: cells.slice() });
   }
   if (rows.length > MAX_LINE_COUNT) {
     throw new RefusalError('tooManyRows');
@@ -87,15 +88,18 @@ function removePaddingBeforeQuotes(text: string, delimiter: string): string {
 }
 
 /** Returns the rows of delimited text that are not empty. */
-export async function readCsvRows(rawText: string, reportProgress: ReportProgress): Promise<Row[]> {
-  const text = rawText.replace(LINE_END_PATTERN, '\n');
+export async function readCsvRows(
+  rawText: string,
+  reportProgress: ReportProgress,
+): Promise<{ rows: Row[]; delimiter?: string }> {
+  const text = rawText.includes('\r') ? rawText.replace(LINE_END_PATTERN, '\n') : rawText;
   const delimiter = detectDelimiter(text);
   if (delimiter === undefined) {
-    return readLines(text, splitAtSpaces, reportProgress);
+    return { rows: await readLines(text, splitAtSpaces, reportProgress) };
   }
   const csvText = removePaddingBeforeQuotes(text, delimiter);
-  return (
+  const rows =
     (await readDelimitedRows(csvText, delimiter, reportProgress)) ??
-    readLines(csvText, (line) => splitDelimitedLine(line, delimiter), reportProgress)
-  );
+    (await readLines(csvText, (line) => splitDelimitedLine(line, delimiter), reportProgress));
+  return { rows, delimiter };
 }

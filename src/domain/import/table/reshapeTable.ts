@@ -8,7 +8,16 @@ import { listWeightColumns } from '../mapping/findWeightColumn';
 import { addDrugFromTitle } from './addDrugFromTitle';
 import { parseLabel, type Column } from './columns';
 import { pivotMetrics } from './pivotMetrics';
-import { findColumn, getCell, replaceCell, sampleColumn, type Table } from './table';
+import {
+  findColumn,
+  getCell,
+  joinWithNextCell,
+  replaceCell,
+  sampleColumn,
+  type Table,
+} from './table';
+
+const SPLIT_YEAR_PATTERN = /^ 20\d\d\b/;
 
 /** Joins the cells of `parts` in the first of them, which is then read as if titled `readAs`. */
 function joinColumns(
@@ -33,6 +42,20 @@ function joinColumns(
       );
     }),
   };
+}
+
+/** Rejoins an unquoted `March 14, 2026`, which a comma-separated file splits into two cells. */
+function joinSplitDates(table: Table): Table {
+  const column = findColumn(table, 'date');
+  if (!column || findColumn(table, 'date', isDateCell) || findColumn(table, 'year')) {
+    return table;
+  }
+  const rows = table.rows.map((row) =>
+    SPLIT_YEAR_PATTERN.test(row.cells[column.index + 1] ?? '')
+      ? joinWithNextCell(row, column)
+      : row,
+  );
+  return { ...table, rows };
 }
 
 function joinDateColumns(table: Table): Table {
@@ -64,23 +87,28 @@ function holdsRemainders(table: Table, column: Column): boolean {
   return computeMedian(amounts) < (column.unit === 'oz' ? OUNCES_PER_POUND : POUNDS_PER_STONE);
 }
 
-function joinStoneColumns(table: Table): Table {
-  const stones = listWeightColumns(table).find(({ unit }) => unit === 'st');
-  const [pounds, ounces] = (stones ? ['lb', 'oz'] : []).map((unit) =>
-    table.columns.find(
+function joinRemainderColumns(table: Table, stones: Column): Table {
+  const nearbyColumns = [1, 2, -1].flatMap((offset) => table.columns[stones.index + offset] ?? []);
+  const [pounds, ounces] = ['lb', 'oz'].map((unit) =>
+    nearbyColumns.find(
       (column) =>
         column.unit === unit &&
-        [stones?.name, ''].includes(column.name) &&
+        [stones.name, ''].includes(column.name) &&
         holdsRemainders(table, column),
     ),
   );
-  if (!stones || !pounds) {
+  if (!pounds) {
     return table;
   }
   const parts = [stones, pounds, ...(ounces ? [ounces] : [])] as const;
-  return joinColumns(table, parts, 'Weight (st)', (cells) =>
+  return joinColumns(table, parts, stones.name ? stones.title : 'Weight (st)', (cells) =>
     cells.map((cell, index) => appendUnit(cell || '0', parts[index]?.unit)).join(' '),
   );
+}
+
+/** Includes the columns that are not named as a weight, since the user can choose any of them. */
+function joinStoneColumns(table: Table): Table {
+  return table.columns.filter(({ unit }) => unit === 'st').reduce(joinRemainderColumns, table);
 }
 
 /** Fills the blank cells of the best weight column from a weight column in another unit. */
@@ -122,6 +150,7 @@ function distributeDateRows(table: Table): Table {
 }
 
 const RESHAPING_STEPS = [
+  joinSplitDates,
   distributeDateRows,
   joinDateColumns,
   expandLeadingYears,

@@ -1,28 +1,24 @@
 import { isDateCell } from '../cells/parseDate';
 import { parseQuantity, parseUnit } from '../cells/parseQuantity';
 import { MAX_COLUMN_COUNT } from '../refusals';
-import type { Unit } from '../vocabulary/unitNames';
+import { WEIGHT_WORDS } from '../vocabulary/words';
 import { createColumn, hasRole, parseLabel } from './columns';
+import { isSubtitleRow, isTextRow, isValueCell, joinHeaderRows } from './headerRows';
 import { listFilledCells, type Row, type Table } from './table';
 
 const MAX_CAPTION_COUNT = 50;
 const LOOKAHEAD_ROW_COUNT = 200;
-const LEADING_DIGIT_PATTERN = /^\s*\d/;
 const COMMENT_PATTERN = /^(?:#[# ]|\/\/|```)/;
 
-function isTextRow(row: Row): boolean {
-  return (
-    !row.cells.some((cell) => LEADING_DIGIT_PATTERN.test(cell)) &&
-    !listFilledCells(row).some(isDateCell)
-  );
-}
-
-function isHeaderRow(row: Row): boolean {
-  if (!isTextRow(row)) {
+/** A header can have a summary such as `Goal,80` beside it, after an empty cell. */
+function isHeaderRow({ cells }: Row): boolean {
+  const valueIndex = cells.findIndex(isValueCell);
+  const endIndex = valueIndex < 0 ? cells.length : cells.lastIndexOf('', valueIndex);
+  if (endIndex < 0) {
     return false;
   }
-  const cells = listFilledCells(row);
-  return cells.length > 1 && cells.some((cell) => hasRole(parseLabel(cell), 'date'));
+  const titles = cells.slice(0, endIndex).filter((cell) => cell.trim() !== '');
+  return titles.length > 1 && titles.some((title) => hasRole(parseLabel(title), 'date'));
 }
 
 function isDataRow(row: Row): boolean {
@@ -34,32 +30,35 @@ function isTitleRow(row: Row | undefined): boolean {
   return row !== undefined && listFilledCells(row).length === 1 && isTextRow(row);
 }
 
-/** Reads `kg`, `(kg)` or `in kg`. */
-function parseUnitTitle(cell: string): Unit | undefined {
-  const { coreName, unit } = parseLabel(cell);
-  return coreName === '' ? unit : undefined;
-}
-
-function isUnitRow(row: Row | undefined): boolean {
-  return row !== undefined && isTextRow(row) && listFilledCells(row).some(parseUnitTitle);
-}
-
 function isFreeText(cell: string): boolean {
-  return cell !== '' && !parseQuantity(cell) && !parseUnit(cell);
+  return cell !== '' && !isValueCell(cell) && !parseUnit(cell);
 }
 
 function createTable(captionRows: Row[], titles: readonly string[], bodyRows: Row[]): Table {
-  const unitRow = isUnitRow(bodyRows[0]) ? bodyRows[0] : undefined;
+  const [firstRow] = bodyRows;
+  const subtitleRow = firstRow && isSubtitleRow(firstRow, titles) ? firstRow : undefined;
+  const fullTitles = joinHeaderRows(
+    captionRows.at(-1),
+    titles.slice(0, MAX_COLUMN_COUNT),
+    subtitleRow,
+  );
   return {
     captions: captionRows.slice(-MAX_CAPTION_COUNT).map((row) => listFilledCells(row).join(' ')),
-    columns: titles.slice(0, MAX_COLUMN_COUNT).map((title, index) => {
-      const unit = parseUnitTitle(unitRow?.cells[index] ?? '');
-      return createColumn(unit ? `${title} (${unit})` : title, index);
-    }),
+    columns: fullTitles.map(createColumn),
     rows: bodyRows.filter(
-      (row) => row !== unitRow && (!COMMENT_PATTERN.test(row.cells[0] ?? '') || isDataRow(row)),
+      (row) => row !== subtitleRow && (!COMMENT_PATTERN.test(row.cells[0] ?? '') || isDataRow(row)),
     ),
   };
+}
+
+/** False for a caption such as `Weight log`, whose first word would title the dates. */
+function canBeHeaderOf(row: Row, dataRow: Row): boolean {
+  const dateTitle = row.cells[dataRow.cells.findIndex((cell) => isDateCell(cell.trim()))] ?? '';
+  return (
+    isTextRow(row) &&
+    row.cells.length >= listFilledCells(dataRow).length &&
+    !WEIGHT_WORDS.has(parseLabel(dateTitle).name)
+  );
 }
 
 /** Finds a table that has no header, or one whose date column has an unknown name. */
@@ -69,16 +68,15 @@ function findTableByContent(rows: readonly Row[]): Table[] {
   if (!dataRow) {
     return [];
   }
-  const headerIndex = rows
-    .slice(0, dataIndex)
-    .findLastIndex((row) => isTextRow(row) && row.cells.length >= listFilledCells(dataRow).length);
+  const headerIndex = rows.slice(0, dataIndex).findLastIndex((row) => canBeHeaderOf(row, dataRow));
   const header = rows[headerIndex];
   if (header) {
     return [createTable(rows.slice(0, headerIndex), header.cells, rows.slice(headerIndex + 1))];
   }
   const bodyIndex = rows.findIndex((row) => !isTextRow(row));
   const bodyRows = rows.slice(bodyIndex);
-  const titles = dataRow.cells.map(() => '');
+  const endsWithText = isFreeText(dataRow.cells.at(-1)?.trim() ?? '');
+  const titles = dataRow.cells.slice(0, endsWithText ? -1 : undefined).map(() => '');
   if (bodyRows.some(({ cells }) => isFreeText(cells[titles.length]?.trim() ?? ''))) {
     titles.push('Note');
   }

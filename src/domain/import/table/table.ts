@@ -32,6 +32,12 @@ export function replaceCell({ rowNumber, cells }: Row, column: Column, cell: str
   return { rowNumber, cells: newCells };
 }
 
+/** Reverts a split at an unquoted comma. The later cells move one column to the left. */
+export function joinWithNextCell({ rowNumber, cells }: Row, { index }: Column): Row {
+  const joinedCell = cells.slice(index, index + 2).join(',');
+  return { rowNumber, cells: [...cells.slice(0, index), joinedCell, ...cells.slice(index + 2)] };
+}
+
 export function listFilledCells({ cells }: Row): string[] {
   return cells.flatMap((cell) => cell.trim() || []);
 }

@@ -1,6 +1,6 @@
 import { listWeightColumns } from '../mapping/findWeightColumn';
 import { MONTH_BY_NAME } from '../vocabulary/calendarNames';
-import { NON_MEASUREMENT_WORDS } from '../vocabulary/words';
+import { NON_MEASUREMENT_WORDS, PERIOD_WORDS } from '../vocabulary/words';
 import { createColumn, hasRole, parseLabel } from './columns';
 import { findMetricColumn, parseMetric } from './pivotMetrics';
 import { findColumn, type Table } from './table';
@@ -36,15 +36,20 @@ export function isMonthTitle(title: string): boolean {
 }
 
 function isPeriodTitle(title: string): boolean {
-  return /\d{4}/.test(title) || isMonthTitle(title);
+  const [firstWord = ''] = parseLabel(title).words;
+  return /\d{4}/.test(title) || isMonthTitle(title) || PERIOD_WORDS.has(firstWord);
 }
 
-/** Weight tables under different titles can belong to different people, so the user chooses. */
+/**
+ * Weight tables under different titles can hold goals or other people's weights, so the user
+ * chooses. A later table without a title continues the previous one.
+ */
 export function addProfilesFromTitles(tables: readonly Table[]): readonly Table[] {
   const titles = tables
     .filter((table) => listWeightColumns(table).length > 0 && !findColumn(table, 'profile'))
     .map(getTitle)
-    .filter((title) => title !== '' && !isPeriodTitle(title));
+    .map((title) => (isPeriodTitle(title) ? '' : title))
+    .filter((title, index) => title !== '' || index === 0);
   return new Set(titles).size > 1
     ? tables.map((table) => prependTitleColumn(table, 'Profile'))
     : tables;

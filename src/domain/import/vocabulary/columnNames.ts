@@ -64,6 +64,7 @@ export const COLUMN_NAMES = {
   isTaken: 'taken, is taken, done, completed, status, shot, jab, injection',
   isSkipped: 'skipped, is skipped, missed',
   isDeleted: 'deleted, is deleted, removed, geloscht, supprime, eliminado, verwijderd',
+  rowType: 'type, entry type, record type, kind, category, typ, art, tipo, soort',
   isWeightEstimated: 'weight is interpolated, is interpolated, interpolated, estimated',
   isFatEstimated: 'fat is interpolated',
 

@@ -14,6 +14,26 @@ export const WEIGHT_WORDS = createWordSet('weight bodyweight gewicht poids peso'
 export const UNIT_WORDS = createWordSet('unit units einheit unite unidad eenheid');
 export const UTC_WORDS = createWordSet('utc gmt');
 
+export const DAY_PART_WORDS = createWordSet(
+  `am pm morning noon afternoon evening night morgens fruh mittags abends matin midi soir manana
+  tarde noche ochtend middag avond`,
+);
+
+/**
+ * Say when or with what a weight was measured. A title with a word that is in no list can be a
+ * goal or another person's weight, so it is never read without a question.
+ */
+export const MEASUREMENT_WORDS = createWordSet(
+  `what is was your this today todays s day daily week weekly new fasted fasting body total qty
+  heute taglich nuchtern jour quotidien a jeun hoy diario ayunas vandaag dagelijks nuchter
+  manual apple google samsung health connect fit fitbit garmin withings oura polar qardio renpho`,
+);
+
+/** Start the title of a table that continues the previous one, as `Week 2` does. */
+export const PERIOD_WORDS = createWordSet(
+  'week wk month phase woche kw monat semaine mois semana mes maand',
+);
+
 /** Mark a table, or a column, of something other than the user's measurements. */
 export const NON_MEASUREMENT_WORDS = createWordSet(
   `goal goals target targets plan plans planned schedule schedules scheduled reminder reminders
