@@ -48,9 +48,10 @@ function createFileStep(scenario: Scenario): Step {
 
 const openBackup = createSettingsStep(/^Backup/);
 const openRestore = createSettingsStep(/^Backup/, /^Restore a backup/);
+const submitMerge: Step = (page) => pressButtons(page, /^Merge into/);
 const FILE_STEPS = [openRestore, createFileStep(SCENARIOS.glp1)];
 const PREVIEW_STEPS: Step[] = [...FILE_STEPS, unlockBackup];
-const MERGE_STEPS: Step[] = [...PREVIEW_STEPS, (page) => pressButtons(page, /^Merge into/)];
+const MERGE_STEPS = [...PREVIEW_STEPS, submitMerge];
 
 /** A journal in stones that needs every permission on a new phone. */
 const buildConnectedScenario: Scenario = (context) => ({
@@ -100,10 +101,11 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: 'home-card',
     scenario: 'weekly',
-    reachState: (page) => getButton(page, 'Back up now').scrollIntoViewIfNeeded(),
+    height: 1100,
+    reachState: (page) => getButton(page, 'Back up now').waitFor(),
   },
   defineState('settings-rows', 'Erase all data', createSettingsStep()),
-  defineState('form', 'Keep your story safe', openBackup),
+  defineState('form', 'Protect your story', openBackup),
   defineState('form-invalid', 'Use at least', createSettingsStep(/^Backup/, 'Create backup')),
   defineState(
     'form-working',
@@ -121,7 +123,17 @@ export const SCREEN_STATES: ScreenState[] = [
   ),
   READY_STATE,
   { ...READY_STATE, name: 'ready-sparse', scenario: buildSingleWeighInScenario },
-  defineState('restore-file', 'Pick up where', openRestore),
+  defineState(
+    'ready-leave',
+    'Leave without saving?',
+    openBackup,
+    submitNewPassphrase,
+    async (page) => {
+      await page.getByText('Now save a copy').waitFor();
+      await pressButtons(page, 'Back');
+    },
+  ),
+  defineState('restore-file', 'Continue your story', openRestore),
   defineState('restore-wrong-file', 'isn’t a backup', openRestore, (page) =>
     chooseBackupFile(page, Buffer.from('Date,Weight')),
   ),
@@ -141,6 +153,13 @@ export const SCREEN_STATES: ScreenState[] = [
     await page.getByRole('radio', { name: /^Replace/ }).click();
     await pressButtons(page, 'Replace my journal');
   }),
+  defineState(
+    'restore-failed',
+    'Couldn’t save',
+    ...PREVIEW_STEPS,
+    (page) => page.evaluate(() => window.previewServices.sqlFaults.failNextWrite()),
+    submitMerge,
+  ),
   {
     ...defineState('restore-onboarding', 'Inside this backup', ...ONBOARDING_STEPS),
     scenario: undefined,

@@ -12,6 +12,7 @@ import type { Backup } from '../../domain/backup/backupPayload';
 import { useDiscardConfirmation, type DiscardText } from '../../navigation/useNavigation';
 import type { CachedFile } from '../../services/FileStore';
 import { ExportButtons } from './ExportButtons';
+import { formatFileName } from './formatFileName';
 import { JournalSummaryCard } from './JournalSummaryCard';
 
 const DISCARD_TEXT: DiscardText = {
@@ -44,7 +45,7 @@ export function BackupExportStep({ backup, file }: BackupExportStepProps): React
       footer={<ExportButtons getFile={() => file} onCompleted={completeBackup} />}
     >
       <ScreenHeading
-        overline={file.name}
+        overline={formatFileName(file.name)}
         title="Now save a copy"
         message="Keep it somewhere other than this phone, such as your cloud drive or a computer."
       />

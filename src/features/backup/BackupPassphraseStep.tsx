@@ -52,7 +52,7 @@ export function BackupPassphraseStep({ onSubmit }: BackupPassphraseStepProps): R
     >
       <ScreenHeading
         overline={lastBackupText}
-        title="Keep your story safe"
+        title="Protect your story"
         message="There is no cloud copy. An encrypted backup brings your journal to a new phone."
       />
       <PassphraseField
@@ -67,11 +67,12 @@ export function BackupPassphraseStep({ onSubmit }: BackupPassphraseStepProps): R
       <PassphraseField
         label="Repeat passphrase"
         autoComplete="new-password"
+        onSubmitEditing={form.submitForm}
         {...form.getFieldProps('confirmation')}
       />
       <Notice
         icon={TriangleAlert}
-        title="Write it down somewhere safe"
+        title="Write it down"
         message="Without the passphrase nobody can open the backup, not even you."
       />
       <ListGroup>

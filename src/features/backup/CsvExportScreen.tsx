@@ -29,6 +29,7 @@ import { useFormatter } from '../../services/useFormatter';
 import { useServices } from '../../services/useServices';
 import { useToday } from '../../services/useToday';
 import { ExportButtons } from './ExportButtons';
+import { formatFileName } from './formatFileName';
 
 const RECORD_ROWS = [
   { name: 'weighIns', title: 'Weigh-ins', icon: Scale, tone: 'primary' },
@@ -53,7 +54,7 @@ function EmptyExportScreen(): ReactNode {
       <EmptyState
         illustration={<IconBadge icon={FileSpreadsheet} size={64} />}
         title="Nothing to export yet"
-        message="Once you’ve logged a weigh-in, you can take your entries to any spreadsheet."
+        message="Log a weigh-in, and you can take your entries to any spreadsheet."
       >
         <AddWeighInButton />
       </EmptyState>
@@ -89,7 +90,7 @@ export function CsvExportScreen(): ReactNode {
       footer={<ExportButtons getFile={writeCsvFile} onCompleted={completeExport} />}
     >
       <ScreenHeading
-        overline={fileName}
+        overline={formatFileName(fileName)}
         title="Your data, to keep"
         message="One row for each entry, with its date, time and note. It opens in any spreadsheet."
       />

@@ -15,7 +15,12 @@ import { useTheme } from '../../theme/useTheme';
 
 const MAX_THREE_COLUMN_FONT_SCALE = 1.1;
 
-function CountCell({ label, count }: { label: string; count: number }): ReactNode {
+interface RecordCount {
+  label: string;
+  count: number;
+}
+
+function CountCell({ label, count }: RecordCount): ReactNode {
   const { formatInteger } = useFormatter();
   const hasThreeColumns = useTheme().fontScale <= MAX_THREE_COLUMN_FONT_SCALE;
   return (
@@ -25,18 +30,35 @@ function CountCell({ label, count }: { label: string; count: number }): ReactNod
   );
 }
 
+function listRecordCounts(journal: Journal): RecordCount[] {
+  const { chapters, injections, profiles, sideEffectLogs, taperCheckIns, weighIns } = journal;
+  const medicationCounts = [
+    { label: 'Shots', count: injections.length },
+    { label: 'Side effects', count: sideEffectLogs.length },
+    { label: 'Check-ins', count: taperCheckIns.length },
+  ];
+  const optionalCounts = [
+    { label: 'Photo links', count: listWeighInPhotos(weighIns).length },
+    ...(profiles[0]?.glp1Mode ? medicationCounts : []),
+  ];
+  return [
+    { label: 'Weigh-ins', count: weighIns.length },
+    { label: 'Chapters', count: chapters.length },
+    ...optionalCounts.filter(({ count }) => count > 0),
+  ];
+}
+
 /** What `journal` holds. Memoized, because screens with a text input show it. */
 export const JournalSummaryCard = memo(function JournalSummary({
   journal,
 }: {
   journal: Journal;
 }): ReactNode {
-  const { chapters, injections, profiles, sideEffectLogs, taperCheckIns, weighIns } = journal;
+  const { profiles, weighIns } = journal;
   const region = useRegion();
   // A backup is shown in its own unit, which a new phone does not know yet.
   const formatter = createFormatter(region, profiles[0]?.unit ?? region.defaultUnit, useToday());
   const rangeText = formatRecordRange({ weighIns, injections: [] }, formatter);
-  const photoCount = listWeighInPhotos(weighIns).length;
 
   return (
     <Card>
@@ -45,16 +67,9 @@ export const JournalSummaryCard = memo(function JournalSummary({
         <ImportChart weighIns={weighIns} />
       </FormatterContext>
       <View style={styles.grid}>
-        <CountCell label="Weigh-ins" count={weighIns.length} />
-        <CountCell label="Chapters" count={chapters.length} />
-        {photoCount > 0 && <CountCell label="Photo links" count={photoCount} />}
-        {profiles[0]?.glp1Mode && (
-          <>
-            <CountCell label="Shots" count={injections.length} />
-            <CountCell label="Side effects" count={sideEffectLogs.length} />
-            <CountCell label="Check-ins" count={taperCheckIns.length} />
-          </>
-        )}
+        {listRecordCounts(journal).map(({ label, count }) => (
+          <CountCell key={label} label={label} count={count} />
+        ))}
       </View>
     </Card>
   );

@@ -40,7 +40,7 @@ function MatchCounts({ matchedCount, totalCount }: PhotoMatchCounts): ReactNode 
       message={
         isComplete
           ? 'Everything is linked to your photo library.'
-          : 'Your library may still be syncing. To relink a photo, tap it on the Timeline.'
+          : 'Every link is kept. To relink a missing photo, tap it on the Timeline.'
       }
     />
   );

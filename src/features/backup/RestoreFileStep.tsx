@@ -3,7 +3,7 @@ import FileLock from 'lucide-react-native/icons/file-lock';
 import FileX from 'lucide-react-native/icons/file-x';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconBadge } from '../../components/IconBadge';
@@ -13,18 +13,15 @@ import { ModalHeader } from '../../components/ModalHeader';
 import { Notice } from '../../components/Notice';
 import { SceneFan } from '../../components/photos/SceneFan';
 import { Screen } from '../../components/Screen';
-import { useExclusiveTask } from '../../components/useExclusiveTask';
-import { useServices } from '../../services/useServices';
-import { pickBackupFile, type PickedBackupFile } from './backupFiles';
-import { describeRestoreError, type ErrorText } from './describeRestoreError';
+import type { ErrorText } from './describeRestoreError';
 
 function RestoreIntroduction(): ReactNode {
   return (
     <>
       <EmptyState
         illustration={<SceneFan />}
-        title="Pick up where you left off"
-        message="On your old phone, open Settings, then Backup, and send the file here."
+        title="Continue your story"
+        message="No backup file yet? On your old phone, open Settings, then Backup."
       />
       <ListGroup>
         <ListRow icon={FileLock} title="Choose the file" subtitle="Its name ends in .wjbackup" />
@@ -52,36 +49,26 @@ function FileError({ title, message }: ErrorText): ReactNode {
   );
 }
 
+interface RestoreFileStepProps {
+  /** Why the last picked file was refused. */
+  errorText?: ErrorText;
+  isPicking: boolean;
+  onPickFile: () => void;
+}
+
 export function RestoreFileStep({
-  onPicked,
-}: {
-  onPicked: (file: PickedBackupFile) => void;
-}): ReactNode {
-  const { fileStore, screenReader } = useServices();
-  const { isRunning, runTask } = useExclusiveTask();
-  const [errorText, setErrorText] = useState<ErrorText>();
-
-  async function pickFile(): Promise<void> {
-    try {
-      const file = await pickBackupFile(fileStore);
-      if (file) {
-        onPicked(file);
-      }
-    } catch (error) {
-      const text = describeRestoreError(error);
-      screenReader.announceText(text.title);
-      setErrorText(text);
-    }
-  }
-
+  errorText,
+  isPicking,
+  onPickFile,
+}: RestoreFileStepProps): ReactNode {
   return (
     <Screen
       header={<ModalHeader title="Restore" />}
       footer={
         <Button
           label={errorText ? 'Choose another file' : 'Choose backup file'}
-          isBusy={isRunning}
-          onPress={() => runTask(pickFile)}
+          isBusy={isPicking}
+          onPress={onPickFile}
         />
       }
     >

@@ -9,18 +9,19 @@ import { useServices } from '../../services/useServices';
 import { decryptBackup } from './backupCipher';
 import type { PickedBackupFile } from './backupFiles';
 import { describeRestoreError } from './describeRestoreError';
+import { formatFileName } from './formatFileName';
 import { PassphraseField } from './PassphraseField';
 
 interface RestorePassphraseStepProps {
   file: PickedBackupFile;
   onDecrypted: (backup: Backup) => void;
-  onChangeFile: () => void;
+  onPickFile: () => void;
 }
 
 export function RestorePassphraseStep({
   file,
   onDecrypted,
-  onChangeFile,
+  onPickFile,
 }: RestorePassphraseStepProps): ReactNode {
   const { crypto } = useServices();
   const [decryptionError, setDecryptionError] = useState<string>();
@@ -39,6 +40,11 @@ export function RestorePassphraseStep({
   });
   const fieldProps = form.getFieldProps('passphrase');
 
+  function pickAnotherFile(): void {
+    setDecryptionError(undefined);
+    onPickFile();
+  }
+
   return (
     <Screen
       header={<ModalHeader title="Restore" />}
@@ -51,7 +57,7 @@ export function RestorePassphraseStep({
       }
     >
       <ScreenHeading
-        overline={file.name}
+        overline={formatFileName(file.name)}
         title="Unlock your backup"
         message="Your journal stays as it is until you’ve seen what’s inside."
       />
@@ -63,7 +69,7 @@ export function RestorePassphraseStep({
         {...fieldProps}
         error={fieldProps.error ?? decryptionError}
       />
-      <Button label="Choose another file" variant="text" onPress={onChangeFile} />
+      <Button label="Choose another file" variant="text" onPress={pickAnotherFile} />
     </Screen>
   );
 }

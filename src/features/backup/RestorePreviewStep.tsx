@@ -75,7 +75,7 @@ export function RestorePreviewStep({ backup, onRestored }: RestorePreviewStepPro
   function confirmReplacement(): Promise<boolean> {
     return requestConfirmation({
       title: 'Replace your journal?',
-      message: `This phone has ${formatCount(storedWeighInCount, 'weigh-in')}. Anything that isn’t in the backup from ${dateText} will be removed for good.`,
+      message: `You have ${formatCount(storedWeighInCount, 'weigh-in')} on this phone. Anything that isn’t in the backup from ${dateText} will be removed for good.`,
       confirmLabel: 'Replace',
       variant: 'danger',
     });

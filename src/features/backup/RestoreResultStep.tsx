@@ -33,7 +33,7 @@ export function RestoreResultStep({
       header={<ModalHeader title="Restore" />}
       footer={<Button label="Open my journal" onPress={() => selectTab('home')} />}
     >
-      <ScreenHeading title="Your journal is back" message="Here’s what it holds now." />
+      <ScreenHeading title="Backup restored" message="Here’s your journal now." />
       <JournalSummaryCard journal={journal} />
       {hasPhotos && <PhotoMatchNotice />}
       {hasReminders && notificationBanner}

@@ -43,6 +43,17 @@ describe('Restore', () => {
     expect(screen.getByRole('heading', { name: 'This file isn’t a backup' })).toBeOnTheScreen();
   });
 
+  it('opens the file picker from the passphrase step', async () => {
+    const { services } = await renderApp();
+    await pressButtons(/^Restore a backup/);
+    await chooseBackupFile(services, await buildBackupBytes());
+    services.fileStore.state.pickedFile.name = 'another.wjbackup';
+
+    await pressButtons('Choose another file');
+
+    expect(screen.getByText('another.wjbackup')).toBeOnTheScreen();
+  });
+
   it('counts the records of a backup with GLP-1 mode off, without medication', async () => {
     await openPreview();
 
