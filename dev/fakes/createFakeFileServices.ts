@@ -21,7 +21,11 @@ export interface FakeFileStore extends FileStore {
 }
 
 export function createPickedFile({ name, bytes }: Pick<FileContent, 'name' | 'bytes'>): PickedFile {
-  return { name, sizeBytes: bytes.length, readBytes: async () => bytes };
+  return {
+    name,
+    sizeBytes: bytes.length,
+    readBytes: async (maxByteCount) => bytes.subarray(0, maxByteCount),
+  };
 }
 
 export function createFakeFileServices(onExport?: (file: FileContent) => void): {

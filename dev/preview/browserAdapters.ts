@@ -49,7 +49,8 @@ export function pickBrowserFile(): Promise<PickedFile | undefined> {
         file && {
           name: file.name,
           sizeBytes: file.size,
-          readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+          readBytes: async (maxByteCount) =>
+            new Uint8Array(await file.slice(0, maxByteCount).arrayBuffer()),
         },
       );
     };

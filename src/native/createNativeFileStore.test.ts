@@ -15,6 +15,7 @@ jest.mock('react-native-blob-util', () => ({
     dirs: { CacheDir: '/app/cache' },
     ls: jest.fn(),
     readFile: jest.fn(),
+    slice: jest.fn(),
     stat: jest.fn(),
     unlink: jest.fn(),
     writeFile: jest.fn(),
@@ -43,6 +44,11 @@ beforeEach(() => {
   const base64ByPath = new Map([[copyPath, '//5BAA==']]);
   BlobUtil.fs.writeFile.mockImplementation(async (path, base64) => base64ByPath.set(path, base64));
   BlobUtil.fs.readFile.mockImplementation(async (path) => base64ByPath.get(path));
+  BlobUtil.fs.slice.mockImplementation(async (path, outputPath, startOffset, endOffset) => {
+    const bytes = Buffer.from(base64ByPath.get(path), 'base64');
+    base64ByPath.set(outputPath, bytes.toString('base64', startOffset, endOffset));
+    return outputPath;
+  });
   BlobUtil.fs.stat.mockResolvedValue({ size: 4 });
   keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: `file://${copyPath}` }]);
   mockSelection(4);
@@ -75,6 +81,20 @@ describe('pickFile', () => {
     mockAndroidPlatform();
 
     expect(await (await fileStore.pickFile()).readBytes()).toEqual(BYTES);
+  });
+
+  it('reads only the first maxByteCount bytes', async () => {
+    expect(await (await fileStore.pickFile()).readBytes(2)).toEqual(new Uint8Array([0xff, 0xfe]));
+  });
+
+  it('copies a file once for two reads on Android', async () => {
+    mockAndroidPlatform();
+    const file = await fileStore.pickFile();
+
+    await file.readBytes(2);
+    await file.readBytes();
+
+    expect(keepLocalCopy).toHaveBeenCalledTimes(1);
   });
 
   it('moves the temporary copy of an unread file into the cache on iOS', async () => {

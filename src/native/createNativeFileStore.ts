@@ -53,19 +53,32 @@ async function copyToCache(uri: string): Promise<string> {
   return toFilePath(copy.localUri);
 }
 
-async function createPickedFile(response: DocumentPickerResponse): Promise<PickedFile> {
-  const { size, uri } = response;
-  const name = response.name ?? 'Selected file';
-  if (Platform.OS === 'android' && size !== null) {
-    // Copies on demand, so an oversized file is never copied. keepLocalCopy refuses an empty one.
-    const readBytes = async (): Promise<Bytes> =>
-      size === 0 ? new Uint8Array() : readFileBytes(await copyToCache(uri));
-    return { name, sizeBytes: size, readBytes };
+async function createPickedFile({ name, size, uri }: DocumentPickerResponse): Promise<PickedFile> {
+  let copyPath: string | undefined;
+  async function ensureCacheCopy(): Promise<string> {
+    copyPath ??= await copyToCache(uri);
+    return copyPath;
   }
-  // iOS has already made a temporary copy. keepLocalCopy moves it to where clearCache deletes it.
-  const path = await copyToCache(uri);
-  const { size: sizeBytes } = await BlobUtil.fs.stat(path);
-  return { name, sizeBytes, readBytes: () => readFileBytes(path) };
+
+  // Android copies on demand, so an oversized file is never copied. iOS has already made a
+  // temporary copy, which keepLocalCopy moves to where clearCache deletes it.
+  const sizeBytes =
+    Platform.OS === 'android' && size !== null
+      ? size
+      : (await BlobUtil.fs.stat(await ensureCacheCopy())).size;
+
+  async function readBytes(maxByteCount = sizeBytes): Promise<Bytes> {
+    // keepLocalCopy refuses an empty file on Android.
+    if (sizeBytes === 0) {
+      return new Uint8Array();
+    }
+    const path = await ensureCacheCopy();
+    if (maxByteCount >= sizeBytes) {
+      return readFileBytes(path);
+    }
+    return readFileBytes(await BlobUtil.fs.slice(path, `${path}-prefix`, 0, maxByteCount));
+  }
+  return { name: name ?? 'Selected file', sizeBytes, readBytes };
 }
 
 async function pickFile(): Promise<PickedFile | undefined> {

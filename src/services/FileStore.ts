@@ -4,7 +4,8 @@ export interface PickedFile {
   name: string;
   /** Known before the content is read, so that an oversized file is refused at once. */
   sizeBytes: number;
-  readBytes: () => Promise<Bytes>;
+  /** Reads the whole file, or its first `maxByteCount` bytes. */
+  readBytes: (maxByteCount?: number) => Promise<Bytes>;
 }
 
 export interface FileContent {

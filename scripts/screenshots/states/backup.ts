@@ -133,6 +133,14 @@ export const SCREEN_STATES: ScreenState[] = [
       await pressButtons(page, 'Back');
     },
   ),
+  defineState(
+    'ready-share-cancelled',
+    'didn’t confirm',
+    createStubStep('shareSheet.shareFiles', 'Promise.resolve("cancelled")'),
+    openBackup,
+    submitNewPassphrase,
+    (page) => pressButtons(page, 'Share'),
+  ),
   defineState('restore-file', 'Continue your story', openRestore),
   defineState('restore-wrong-file', 'isn’t a backup', openRestore, (page) =>
     chooseBackupFile(page, Buffer.from('Date,Weight')),

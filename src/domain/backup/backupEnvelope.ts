@@ -19,6 +19,8 @@ const NONCE_OFFSET = SALT_OFFSET + SALT_LENGTH;
 const HEADER_LENGTH = NONCE_OFFSET + NONCE_LENGTH;
 const TAG_LENGTH = 16;
 
+export const MIN_BACKUP_LENGTH = HEADER_LENGTH + TAG_LENGTH;
+
 export interface CipherParameters {
   iterationCount: number;
   salt: Uint8Array<ArrayBuffer>;
@@ -62,10 +64,10 @@ export function parseBackupEnvelope(bytes: Uint8Array<ArrayBuffer>): BackupEnvel
   if (SIGNATURE.some((byte, index) => bytes[index] !== byte)) {
     throw new BackupError('unknownFileType', 'bytes must start with the signature WJBACKUP');
   }
-  if (bytes.length < HEADER_LENGTH + TAG_LENGTH) {
+  if (bytes.length < MIN_BACKUP_LENGTH) {
     throw new BackupError(
       'truncatedFile',
-      `bytes.length must be at least ${HEADER_LENGTH + TAG_LENGTH}, got ${bytes.length}`,
+      `bytes.length must be at least ${MIN_BACKUP_LENGTH}, got ${bytes.length}`,
     );
   }
 

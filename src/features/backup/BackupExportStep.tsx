@@ -42,7 +42,13 @@ export function BackupExportStep({ backup, file }: BackupExportStepProps): React
   return (
     <Screen
       header={<ModalHeader title="Backup" />}
-      footer={<ExportButtons getFile={() => file} onCompleted={completeBackup} />}
+      footer={
+        <ExportButtons
+          getFile={() => file}
+          onCompleted={completeBackup}
+          cancelledShareHint="Your phone didn’t confirm that it was sent. To be sure, use Save to Files."
+        />
+      }
     >
       <ScreenHeading
         overline={formatFileName(file.name)}

@@ -22,7 +22,7 @@ export function BackupReminder(): ReactNode {
     isVisible && (
       <Notice
         icon={ShieldCheck}
-        tone="primary"
+        tone="neutral"
         title="A good time for a backup"
         message="A month or more of your journal is only on this phone."
         action={{ label: 'Back up now', onPress: () => openModal({ name: 'backup' }) }}

@@ -37,6 +37,16 @@ describe('Backup', () => {
     },
   );
 
+  it('suggests Save to Files after a share that is reported as cancelled', async () => {
+    const { services } = await renderApp();
+    services.fileStore.state.exportOutcome = 'cancelled';
+    await createBackupFile();
+
+    await pressButtons('Share');
+
+    expect(screen.getByText(/use Save to Files/)).toBeOnTheScreen();
+  });
+
   it('asks before leaving a backup that was not saved', async () => {
     await renderApp();
     await createBackupFile();

@@ -177,6 +177,16 @@ describe('pickBackupFile', () => {
     ).rejects.toMatchObject({ code: 'oversizedFile' });
   });
 
+  it('rejects a file of another kind after reading only 60 bytes', async () => {
+    const readBytes = jest.fn(async (maxByteCount) => new Uint8Array(maxByteCount));
+
+    await expect(
+      pickFile(new Uint8Array(), { sizeBytes: 150_000_000, readBytes }),
+    ).rejects.toMatchObject({ code: 'unknownFileType' });
+
+    expect(readBytes.mock.calls).toEqual([[60]]);
+  });
+
   it('accepts a file of 200 MB', async () => {
     expect(await pickFile(backupBytes, { sizeBytes: 200_000_000 })).toMatchObject({
       name: 'backup',

@@ -1,5 +1,6 @@
 import {
   assertBackupSize,
+  MIN_BACKUP_LENGTH,
   parseBackupEnvelope,
   type BackupEnvelope,
 } from '../../domain/backup/backupEnvelope';
@@ -29,12 +30,14 @@ export async function writeBackupFile(
   return file;
 }
 
-/** Resolves to undefined when the user cancels. An oversized file is refused without being read. */
+/** Resolves to undefined when the user cancels. */
 export async function pickBackupFile(fileStore: FileStore): Promise<PickedBackupFile | undefined> {
   const file = await fileStore.pickFile();
   if (!file) {
     return undefined;
   }
+  // Reading all of a large file of another kind, such as a video, can exhaust the heap on Android.
   assertBackupSize(file.sizeBytes);
+  parseBackupEnvelope(await file.readBytes(MIN_BACKUP_LENGTH));
   return { name: file.name, envelope: parseBackupEnvelope(await file.readBytes()) };
 }
