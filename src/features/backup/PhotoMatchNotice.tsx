@@ -29,9 +29,16 @@ function MatchProgress(): ReactNode {
   );
 }
 
-function MatchCounts({ matchedCount, totalCount }: PhotoMatchCounts): ReactNode {
+interface MatchCountsProps extends PhotoMatchCounts {
+  isAccessLimited: boolean;
+}
+
+function MatchCounts({ matchedCount, totalCount, isAccessLimited }: MatchCountsProps): ReactNode {
   const { formatCount, formatInteger } = useFormatter();
   const isComplete = matchedCount === totalCount;
+  const causeText = isAccessLimited
+    ? 'Photo access is limited.'
+    : 'Your library may still be syncing.';
   return (
     <Notice
       icon={Images}
@@ -40,13 +47,13 @@ function MatchCounts({ matchedCount, totalCount }: PhotoMatchCounts): ReactNode 
       message={
         isComplete
           ? 'Everything is linked to your photo library.'
-          : 'Every link is kept. To relink a missing photo, tap it on the Timeline.'
+          : `${causeText} To relink a photo, tap it on the Timeline.`
       }
     />
   );
 }
 
-function MatchStatus(): ReactNode {
+function MatchStatus({ isAccessLimited }: { isAccessLimited: boolean }): ReactNode {
   const database = useDatabase();
   const { photoLibrary } = useServices();
   const { value, hasFailed, reloadValue } = useDeviceQuery(
@@ -63,7 +70,7 @@ function MatchStatus(): ReactNode {
       />
     );
   }
-  return value ? <MatchCounts {...value} /> : <MatchProgress />;
+  return value ? <MatchCounts {...value} isAccessLimited={isAccessLimited} /> : <MatchProgress />;
 }
 
 /** Matches the journal's photos with the library as soon as it is readable, and shows the count. */
@@ -71,7 +78,9 @@ export function PhotoMatchNotice(): ReactNode {
   const photoAccess = usePhotoPermission();
   return (
     <>
-      {canReadPhotos(photoAccess.permission) && <MatchStatus />}
+      {canReadPhotos(photoAccess.permission) && (
+        <MatchStatus isAccessLimited={photoAccess.permission === 'limited'} />
+      )}
       <PhotoAccessNotice
         {...photoAccess}
         requestMessage="A backup links to the photos in your library. Allow access to find them again."

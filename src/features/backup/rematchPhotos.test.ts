@@ -12,8 +12,8 @@ const WEIGH_INS = [OLDEST_PHOTO, NEWEST_PHOTO].map((photo) =>
   buildWeighIn({ measuredAt: photo.takenAt, photos: [photo], updatedAt: EARLIER }),
 );
 
-async function openWithLibrary(libraryPhotos: PhotoReference[]) {
-  const { clock, database } = await openTestDatabase({ weighIns: WEIGH_INS });
+async function openWithLibrary(libraryPhotos: PhotoReference[], weighIns = WEIGH_INS) {
+  const { clock, database } = await openTestDatabase({ weighIns });
   const photoLibrary = createFakePhotoLibrary(clock);
   photoLibrary.state.photos = libraryPhotos;
   return { database, photoLibrary };
@@ -50,5 +50,15 @@ describe('detectStaleAssetIds', () => {
     const { database, photoLibrary } = await openWithLibrary(libraryPhotos);
 
     expect(await detectStaleAssetIds(database, photoLibrary)).toBe(expected);
+  });
+
+  it('returns true when only the oldest of 20 photos has a new id', async () => {
+    const newerPhotos = Array.from({ length: 19 }, () => buildPhoto());
+    const { database, photoLibrary } = await openWithLibrary(
+      [RENUMBERED_PHOTO, ...newerPhotos],
+      [WEIGH_INS[0], buildWeighIn({ photos: newerPhotos })],
+    );
+
+    expect(await detectStaleAssetIds(database, photoLibrary)).toBe(true);
   });
 });

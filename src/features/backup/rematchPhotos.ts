@@ -78,7 +78,11 @@ export async function detectStaleAssetIds(
 ): Promise<boolean> {
   const references = listReferences(database).reverse();
   const sampleInterval = Math.ceil(references.length / SAMPLE_COUNT);
-  for (const reference of references.filter((_, index) => index % sampleInterval === 0)) {
+  // The sample includes the oldest photo, which a library that is still syncing can receive last.
+  const sample = references.filter(
+    (_, index) => index % sampleInterval === 0 || index === references.length - 1,
+  );
+  for (const reference of sample) {
     const { assetId, isMatched } = await matchSinglePhoto(photoLibrary, reference);
     if (assetId !== reference.assetId || (!isMatched && reference === references[0])) {
       return true;
