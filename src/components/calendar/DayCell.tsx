@@ -9,7 +9,7 @@ import { useTheme } from '../../theme/useTheme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-const SELECTED_TEXT_COLORS = { primary: 'onPrimary', dose: 'onDose' } as const;
+export const SELECTED_TEXT_COLORS = { primary: 'onPrimary', dose: 'onDose' } as const;
 
 export type CalendarTone = keyof typeof SELECTED_TEXT_COLORS;
 
@@ -68,7 +68,7 @@ export function DayCell({
       >
         <Text
           preset="label"
-          maxScale={1.3}
+          maxScale={1.2}
           color={selectedColor ?? (marking?.isHighlighted ? foreground : 'text')}
         >
           {formatEpochDay(day, 'D')}
@@ -84,11 +84,9 @@ export function DayCell({
 }
 
 const styles = StyleSheet.create({
-  // Seven columns of the minimum touch width do not fit a 320-point screen.
-  target: { minWidth: 0, alignItems: 'center', justifyContent: 'center' },
+  target: { alignItems: 'center', justifyContent: 'center' },
   circle: {
-    width: '100%',
-    maxWidth: 40,
+    width: 40,
     height: 40,
     alignItems: 'center',
     justifyContent: 'center',
@@ -96,7 +94,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
-  markers: { position: 'absolute', bottom: 3, flexDirection: 'row', gap: 3 },
+  markers: { position: 'absolute', bottom: 3, flexDirection: 'row', gap: 2 },
   dot: { width: 5, height: 5, borderRadius: RADII.pill },
   diamond: { width: 5, height: 5, transform: [{ rotate: '45deg' }] },
 });

@@ -9,9 +9,11 @@ import {
   type EpochDay,
 } from '../../domain/dates/epochDay';
 import { useRegion } from '../../services/useFormatter';
-import { SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { Text } from '../Text';
 import { DayCell, type CalendarTone, type DayMarking } from './DayCell';
+
+export const MIN_DAY_GRID_WIDTH = DAYS_PER_WEEK * MIN_TOUCH_SIZE;
 
 export interface DayGridProps {
   month: DayRange;
@@ -41,7 +43,7 @@ export function DayGrid({
   );
 
   return (
-    <View>
+    <View style={styles.grid}>
       <View aria-hidden style={[styles.week, styles.weekdayLabels]}>
         {listWeekDays(gridStartDay).map((day) => (
           <Text
@@ -79,6 +81,8 @@ export function DayGrid({
 }
 
 const styles = StyleSheet.create({
+  // In a narrower parent, the grid extends equally into the padding on both sides.
+  grid: { width: '100%', minWidth: MIN_DAY_GRID_WIDTH, alignSelf: 'center' },
   week: { flexDirection: 'row' },
   weekdayLabels: { paddingVertical: SPACING.xs },
   column: { flex: 1 },

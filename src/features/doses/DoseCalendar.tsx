@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { DayMarker, type DayMarkerProps, type DayMarking } from '../../components/calendar/DayCell';
+import { MIN_DAY_GRID_WIDTH } from '../../components/calendar/DayGrid';
 import { MonthCalendar } from '../../components/calendar/MonthCalendar';
 import { Card } from '../../components/Card';
 import { useSheet } from '../../components/sheets/SheetHost';
@@ -16,6 +18,8 @@ import { SPACING } from '../../theme/tokens';
 import { DaySheet } from './DaySheet';
 import { Legend, LegendItem } from './Legend';
 
+/** On a narrower screen the day grid needs the page margins, so the card spans the screen. */
+const MIN_WIDTH_WITH_MARGINS = MIN_DAY_GRID_WIDTH + 2 * SPACING.xl;
 const INJECTION_MARKER: DayMarkerProps = { shape: 'dot', color: 'dose' };
 const SIDE_EFFECT_MARKER: DayMarkerProps = { shape: 'diamond', color: 'notice' };
 
@@ -26,6 +30,7 @@ export function DoseCalendar(): ReactNode {
   const { formatCount } = useFormatter();
   const { openModal } = useNavigation();
   const showSheet = useSheet();
+  const isFullWidth = useSafeAreaFrame().width < MIN_WIDTH_WITH_MARGINS;
 
   function getDayMarking(day: EpochDay): DayMarking {
     const injectionCount = getInjectionsOnDay(injections, day).length;
@@ -52,7 +57,7 @@ export function DoseCalendar(): ReactNode {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isFullWidth && styles.fullWidthCard]}>
       <MonthCalendar
         // The tab stays mounted, so the key moves it to each new month.
         key={getMonthRange(today).startDay}
@@ -75,4 +80,11 @@ export function DoseCalendar(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingTop: SPACING.xs },
+  fullWidthCard: {
+    marginHorizontal: -SPACING.xl,
+    paddingHorizontal: SPACING.xl,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
 });

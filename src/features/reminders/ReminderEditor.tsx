@@ -57,7 +57,7 @@ export function ReminderEditor({ reminderId }: ModalProps<'reminderEditor'>): Re
         )}
         {scheduleType === 'doseInterval' && (
           <Text preset="detail" color="textMuted">
-            Counts from your last shot, at the interval in Settings or your taper plan.
+            Counts from your last shot, and follows your shot schedule or taper plan.
           </Text>
         )}
       </Section>
