@@ -54,12 +54,14 @@ describe('getUsualDose', () => {
 });
 
 describe('the interval field', () => {
-  const earlierDateTime = { day: TODAY - 8, time: '08:00', isDateOnly: false };
+  const earlierDate = { day: TODAY - 8, time: '08:00', isDateOnly: false };
+  const earlierTime = { day: TODAY - 7, time: '07:59', isDateOnly: false };
 
   it.each([
     ['the latest drug', {}],
     ['a name that is not typed yet', { drug: '' }],
-    ['another drug on an earlier date', { drug: 'Saxenda', dateTime: earlierDateTime }],
+    ['another drug on an earlier date', { drug: 'Saxenda', dateTime: earlierDate }],
+    ['another drug earlier on the latest date', { drug: 'Saxenda', dateTime: earlierTime }],
   ])('is hidden for %s', (_, changes) => {
     expect(getIntervalInput(buildValues(changes), buildContext())).toBeUndefined();
   });

@@ -1,5 +1,5 @@
 import type { EpochDay } from '../../domain/dates/epochDay';
-import type { TimeZone } from '../../domain/dates/timestamp';
+import { compareTimestamps, type TimeZone } from '../../domain/dates/timestamp';
 import {
   createDoseInput,
   resolveDoseInput,
@@ -65,22 +65,34 @@ export function createInjectionValues({
   return { drug, dose: createDoseInput(doseMg, formatter), dateTime, site, note };
 }
 
+function changesLatestDrug(
+  { drug, dateTime }: InjectionValues,
+  { initialInjection, injections, timeZone }: InjectionFormContext,
+): boolean {
+  const lastInjection = injections.at(-1);
+  if (!lastInjection) {
+    return true;
+  }
+  const injectedAt = resolveDateTimeInput(dateTime, initialInjection.injectedAt, timeZone);
+  const isLatest = compareTimestamps(injectedAt, lastInjection.injectedAt) >= 0;
+  return isLatest && !isSameDrug(drug, lastInjection.drug);
+}
+
 /**
  * Returns the text of the interval field. Returns undefined, which hides the field, unless
  * `values` change the drug of the journal's latest injection.
  */
 export function getIntervalInput(
-  { drug, dateTime, typedInterval }: InjectionValues,
-  { injections, doseIntervalDays }: InjectionFormContext,
+  values: InjectionValues,
+  context: InjectionFormContext,
 ): string | undefined {
-  const lastInjection = injections.at(-1);
-  const changesLatestDrug =
-    !lastInjection ||
-    (dateTime.day >= getInjectionDay(lastInjection) && !isSameDrug(drug, lastInjection.drug));
-  if (drug.trim() === '' || !changesLatestDrug || doseIntervalDays === undefined) {
+  const { drug, typedInterval } = values;
+  const { injections, doseIntervalDays } = context;
+  if (drug.trim() === '' || doseIntervalDays === undefined || !changesLatestDrug(values, context)) {
     return undefined;
   }
-  const change = { previousDrug: lastInjection?.drug, drug, currentIntervalDays: doseIntervalDays };
+  const previousDrug = injections.at(-1)?.drug;
+  const change = { previousDrug, drug, currentIntervalDays: doseIntervalDays };
   return typedInterval ?? String(getIntervalAfterDrugChange(change));
 }
 
