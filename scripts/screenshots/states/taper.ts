@@ -67,13 +67,17 @@ function defineState(
 
 export const SCREEN_STATES: ScreenState[] = [
   ...Object.entries(TAPER_SCENARIOS).flatMap(([name, scenario]) => [
-    { name: `home-${name}`, scenario, height: 1500 },
-    { ...defineState(`screen-${name}`, scenario), height: 1500 },
+    { name: `home-${name}`, scenario, height: 1000 },
+    { ...defineState(`screen-${name}`, scenario), height: 1900 },
   ]),
   defineState('empty', 'glp1'),
+  { ...defineState('plan-deleted', 'taper', 'Edit plan', 'Delete plan', 'Delete'), height: 1100 },
+  defineState('plan-cancellation', 'taper', 'Cancel this plan'),
   defineState('plan-new', 'glp1', 'Create a plan'),
   { ...defineState('plan-invalid', 'glp1', 'Create a plan', 'Add a step', 'Save'), height: 1200 },
   { ...defineState('plan-edit', 'taper', 'Edit plan'), height: 1200 },
+  defineState('check-in-incomplete', 'taper', 'Save check-in'),
+  defineState('check-in-date', 'taper', 'Add an earlier day'),
   defineState('check-in-list', 'taper', 'See all check-ins'),
   defineState('check-in-edit', 'taper', /^Wednesday, January 6/),
   {

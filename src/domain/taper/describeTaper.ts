@@ -30,7 +30,7 @@ function describeStep(
   return {
     statusLabel,
     headline: `${doseText} until ${formatDate(endDay)}`,
-    detail: `Taper ${statusLabel.toLowerCase()} · ${intervalText}`,
+    detail: `Taper ${statusLabel.toLowerCase()}, ${intervalText}`,
   };
 }
 
@@ -63,7 +63,7 @@ export function describeTaper(
     case 'resumed':
       return {
         statusLabel: 'Shots resumed',
-        headline: 'Your story goes on',
+        headline: `Your story ${preventLineBreaks('goes on')}`,
         detail: `You logged a shot after ${formatDate(stopDay)}, so Home counts from your last shot again. Your plan and check-ins stay here.`,
       };
     default:

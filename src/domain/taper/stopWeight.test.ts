@@ -1,8 +1,14 @@
 import { buildFormatter, getTimestampDaysAgo, TODAY } from '../../../test/builders';
 import { computeWeightSeries } from '../weight/weightSeries';
-import { compareWithStopWeight, formatStopWeightChange, isRegain } from './stopWeight';
+import {
+  compareWithStopWeight,
+  formatStopWeightChange,
+  formatStopWeightLabel,
+  isRegain,
+} from './stopWeight';
 
 const STOP_DAYS_AGO = 30;
+const STOP_DAY = TODAY - STOP_DAYS_AGO;
 
 /** The keys of `weightsKg` are days relative to the stop date. */
 function compareWeights(weightsKg: Record<number, number>, unit = 'kg') {
@@ -10,7 +16,7 @@ function compareWeights(weightsKg: Record<number, number>, unit = 'kg') {
     measuredAt: getTimestampDaysAgo(STOP_DAYS_AGO - Number(dayOffset)),
     weightKg,
   }));
-  return compareWithStopWeight(computeWeightSeries(weighIns), TODAY - STOP_DAYS_AGO, unit);
+  return compareWithStopWeight(computeWeightSeries(weighIns), STOP_DAY, unit);
 }
 
 describe('compareWithStopWeight', () => {
@@ -30,6 +36,16 @@ describe('compareWithStopWeight', () => {
   it('has no change without a later weigh-in', () => {
     expect(compareWeights({ '-9': 85, 0: 80 }).change).toBeUndefined();
   });
+});
+
+it.each([
+  [-1, 'At stopping · Dec 8'],
+  [0, 'At stopping · Dec 9'],
+  [1, 'After stopping · Dec 10'],
+])('labels a stop weight %i days from the stop date "%s"', (dayOffset, expectedLabel) => {
+  const { stopWeight } = compareWeights({ [dayOffset]: 80 });
+
+  expect(formatStopWeightLabel(stopWeight, STOP_DAY, buildFormatter())).toBe(expectedLabel);
 });
 
 it.each([

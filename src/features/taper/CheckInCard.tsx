@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
 import { NumberRadioGroup } from '../../components/doses/NumberRadioGroup';
 import { Field } from '../../components/form/Field';
 import { NoteField } from '../../components/form/NoteField';
@@ -32,12 +31,9 @@ export function CheckInCard({ form }: { form: CheckInForm }): ReactNode {
 
   return (
     <Card>
-      <View style={styles.header}>
-        <Text role="heading" preset="heading" style={styles.title}>
-          How was {dayText}?
-        </Text>
-        {form.isSaved && <Chip tone="dose" label="Saved" />}
-      </View>
+      <Text role="heading" preset="heading" style={styles.title}>
+        How was {dayText}?
+      </Text>
       <Field label="Hunger" error={errors.hunger}>
         <View style={styles.control}>
           <NumberRadioGroup
@@ -66,12 +62,6 @@ export function CheckInCard({ form }: { form: CheckInForm }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    marginBottom: -SPACING.sm,
-  },
-  title: { flex: 1 },
+  title: { marginBottom: -SPACING.sm },
   control: { flex: 1, gap: SPACING.sm },
 });

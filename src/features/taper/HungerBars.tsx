@@ -9,6 +9,7 @@ import { createThemedStyles } from '../../theme/useTheme';
 import { ScaleLabels } from './ScaleLabels';
 
 const CHART_HEIGHT = 60;
+const BAR_RADIUS = 5;
 
 function describeTrend({ buckets }: HungerTrend, formatter: Formatter): string {
   const bucketTexts = buckets.flatMap(({ meanHunger, ...range }) =>
@@ -25,20 +26,17 @@ export function HungerBars({ trend }: { trend: HungerTrend }): ReactNode {
   return (
     <View accessible role="img" aria-label={describeTrend(trend, formatter)} style={styles.chart}>
       <View style={styles.bars}>
-        {trend.buckets.map(({ endDay, meanHunger }) =>
-          meanHunger === undefined ? (
-            <View key={endDay} style={[styles.bar, styles.emptyBar]} />
-          ) : (
+        {trend.buckets.map(({ endDay, meanHunger = 0 }) => (
+          <View key={endDay} style={styles.track}>
             <View
-              key={endDay}
               style={[
                 styles.bar,
                 endDay < trend.endDay && styles.earlierBar,
                 { height: (CHART_HEIGHT * meanHunger) / MAX_HUNGER },
               ]}
             />
-          ),
-        )}
+          </View>
+        ))}
       </View>
       <ScaleLabels startLabel={formatter.formatDateWithoutYear(trend.startDay)} endLabel="Today" />
     </View>
@@ -47,8 +45,13 @@ export function HungerBars({ trend }: { trend: HungerTrend }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   chart: { gap: SPACING.sm },
-  bars: { height: CHART_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
-  bar: { flex: 1, borderRadius: 5, backgroundColor: colors.dose },
+  bars: { height: CHART_HEIGHT, flexDirection: 'row', gap: 6 },
+  track: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    borderRadius: BAR_RADIUS,
+    backgroundColor: colors.background,
+  },
+  bar: { borderRadius: BAR_RADIUS, backgroundColor: colors.dose },
   earlierBar: { opacity: 0.4 },
-  emptyBar: { height: 4, backgroundColor: colors.surfaceMuted },
 }));

@@ -7,6 +7,7 @@ import { ModalHeader } from '../../components/ModalHeader';
 import { SceneFan } from '../../components/photos/SceneFan';
 import { Screen } from '../../components/Screen';
 import { useNavigation } from '../../navigation/useNavigation';
+import { RecentCheckIns } from './RecentCheckIns';
 
 export function NoPlanScreen(): ReactNode {
   const { openModal } = useNavigation();
@@ -28,6 +29,7 @@ export function NoPlanScreen(): ReactNode {
         title="The plan is yours"
         message="The journal records the plan you made with your provider. It doesn’t suggest steps or doses."
       />
+      <RecentCheckIns canAdd={false} />
     </Screen>
   );
 }

@@ -34,7 +34,7 @@ function getBarColor(step: TaperStep, taper: CurrentTaper, today: EpochDay): Col
     return 'dose';
   }
   const isFinished = taper.status !== 'cancelled' && toEpochDay(step.startDate) <= today;
-  return isFinished ? 'doseMuted' : 'surfaceMuted';
+  return isFinished || taper.status === 'planned' ? 'doseMuted' : 'surfaceMuted';
 }
 
 function ColumnText(textProps: TextProps): ReactNode {

@@ -8,13 +8,14 @@ import type { EpochDay } from '../../domain/dates/epochDay';
 import {
   compareWithStopWeight,
   formatStopWeightChange,
+  formatStopWeightLabel,
   isRegain,
   type StopWeightComparison,
 } from '../../domain/taper/stopWeight';
 import { getDailyMeans } from '../../domain/weight/weightSeries';
 import { useFormatter } from '../../services/useFormatter';
 
-function getMessage(comparison: StopWeightComparison | undefined): string | undefined {
+function getComparisonMessage(comparison: StopWeightComparison | undefined): string | undefined {
   if (!comparison) {
     return 'A weigh-in within two weeks of your stop date gives you a weight to compare with.';
   }
@@ -29,14 +30,10 @@ function getMessage(comparison: StopWeightComparison | undefined): string | unde
 export function StopWeightCard({ stopDay }: { stopDay: EpochDay }): ReactNode {
   const series = useWeightSeries();
   const formatter = useFormatter();
-  const { getWeightParts, formatDateWithoutYear, formatRelativeDate } = formatter;
+  const { getWeightParts, formatRelativeDate } = formatter;
   const comparison = compareWithStopWeight(series, stopDay, formatter.unit);
   const change = comparison?.change;
-  const message = getMessage(comparison);
-
-  function formatStopWeightLabel(day: EpochDay): string {
-    return `${day > stopDay ? 'After' : 'At'} stopping · ${formatDateWithoutYear(day)}`;
-  }
+  const message = getComparisonMessage(comparison);
 
   return (
     <Card>
@@ -46,7 +43,7 @@ export function StopWeightCard({ stopDay }: { stopDay: EpochDay }): ReactNode {
       {comparison && (
         <StatRow>
           <Stat
-            label={formatStopWeightLabel(comparison.stopWeight.day)}
+            label={formatStopWeightLabel(comparison.stopWeight, stopDay, formatter)}
             value={getWeightParts(comparison.stopWeight.weightKg)}
           />
           {change && (

@@ -20,7 +20,7 @@ export function TaperCheckInEditor(route: ModalProps<'taperCheckInEditor'>): Rea
   const form = useCheckInForm(day, useCurrentModal().closeModal);
   const { storedRecord } = useEditedRecord('taperCheckIns', toLocalDate(day));
   const writeAndClose = useEditorWrite();
-  if (!taper) {
+  if (!taper && !storedRecord) {
     return <NoPlanScreen />;
   }
 

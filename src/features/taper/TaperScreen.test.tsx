@@ -35,7 +35,7 @@ describe('Home', () => {
     ['planned', ['Log shot', 'Day 3 since last shot', 'Taper starts Jan 15']],
     [
       'active',
-      ['Log shot', 'Log taper day', 'Day 3 since last shot', 'Taper step 1 of 2 · every 10 days'],
+      ['Log shot', 'Log taper day', 'Day 3 since last shot', 'Taper step 1 of 2, every 10 days'],
     ],
     [
       'endingToday',
@@ -184,13 +184,29 @@ describe('a check-in', () => {
     expect((await readStoredJournal()).taperCheckIns).toMatchObject([{ date: '2027-01-08' }]);
   });
 
-  it('is not discarded without a question', async () => {
+  it('requires a confirmation to be discarded', async () => {
     await openTaper(HISTORIES.active);
     await fillCheckIn();
 
     await pressButtons('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('stays saved when its rating is selected again', async () => {
+    await openTaper({ ...HISTORIES.active, taperCheckIns: [buildCheckIn(0, 2)] });
+
+    await pressControl('radio', 'Hunger 2 of 5');
+
+    expect(screen.getByRole('button', { name: 'Saved for today' })).toBeOnTheScreen();
+  });
+
+  it('can be opened without a plan', async () => {
+    await openTaper({ taperCheckIns: [buildCheckIn(1, 2)] });
+
+    await pressButtons(/^Thursday, January 7/);
+
+    expect(screen.getByLabelText('Hunger 2 of 5')).toBeChecked();
   });
 
   it('is deleted from the full list', async () => {

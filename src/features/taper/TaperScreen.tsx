@@ -20,6 +20,7 @@ import { useDiscardConfirmation, useNavigation } from '../../navigation/useNavig
 import { useToday } from '../../services/useToday';
 import { CancelPlanButton } from './CancelPlanButton';
 import { CheckInCard } from './CheckInCard';
+import { CheckInFooter } from './CheckInFooter';
 import { HungerCard } from './HungerCard';
 import { NoPlanScreen } from './NoPlanScreen';
 import { RecentCheckIns } from './RecentCheckIns';
@@ -52,15 +53,8 @@ function PlanScreen({ taper }: { taper: CurrentTaper }): ReactNode {
       onPress={() => openModal({ name: 'taperPlanEditor', planId: taper.plan.id })}
     />
   );
-  const saveButton = hasCheckIn && !form.isSaved && (
-    <Button
-      label="Save check-in"
-      variant="dose"
-      isBusy={form.isSubmitting}
-      onPress={form.submitForm}
-    />
-  );
-  const footer = isPlanInEffect(taper) ? saveButton : <NewPlanButton variant="dose" />;
+  const checkInFooter = hasCheckIn && <CheckInFooter form={form} />;
+  const footer = isPlanInEffect(taper) ? checkInFooter : <NewPlanButton variant="dose" />;
 
   return (
     <Screen header={<ModalHeader title="Taper" action={editButton} />} footer={footer}>

@@ -8,6 +8,8 @@ import { findDailyLog } from '../../domain/doses/dayRecords';
 import type { FormErrors } from '../../domain/forms/FormErrors';
 import type { TaperCheckIn } from '../../domain/records/taperCheckIn';
 
+const FIELD_NAMES = ['day', 'hunger', 'stability', 'note'] as const;
+
 interface CheckInValues extends Partial<Pick<TaperCheckIn, 'hunger' | 'stability'>> {
   day: EpochDay;
   note: string;
@@ -43,8 +45,15 @@ export function useCheckInForm(day: EpochDay, onSave: () => void): CheckInForm {
   const storedCheckIn = findDailyLog(useMedicationRecords('taperCheckIns'), day);
   const [editedValues, setEditedValues] = useState<CheckInValues>();
   const [showsErrors, setShowsErrors] = useState(false);
-  const values = editedValues ?? { day, note: '', ...storedCheckIn };
+  const initialValues: CheckInValues = { day, note: '', ...storedCheckIn };
+  const values = editedValues ?? initialValues;
   const errors = showsErrors ? validateValues(values) : {};
+
+  function updateValues(changes: Partial<CheckInValues>): void {
+    const nextValues = { ...values, ...changes };
+    const isChanged = FIELD_NAMES.some((name) => nextValues[name] !== initialValues[name]);
+    setEditedValues(isChanged ? nextValues : undefined);
+  }
 
   async function saveValues(): Promise<void> {
     const { hunger, stability, note } = values;
@@ -67,7 +76,7 @@ export function useCheckInForm(day: EpochDay, onSave: () => void): CheckInForm {
     isDirty: editedValues !== undefined,
     isSaved: editedValues === undefined && storedCheckIn !== undefined,
     isSubmitting: isRunning,
-    updateValues: (changes) => setEditedValues({ ...values, ...changes }),
+    updateValues,
     submitForm: () => runTask(saveValues),
   };
 }
