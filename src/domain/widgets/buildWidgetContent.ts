@@ -40,9 +40,10 @@ function buildWidgetWeight(
   }
   const formatter = createFormatter(region, profile.unit, day);
   const trend = computeRecentWeeklyTrend(series, day, region.firstWeekday);
+  // After westward travel, the weigh-in's local date can be later than `day`.
+  const weighInDay = Math.min(getWeighInDay(latestWeighIn), day);
   const base = {
-    // After westward travel, the weigh-in's local date can be later than `day`.
-    caption: formatter.formatRelativeDate(Math.min(getWeighInDay(latestWeighIn), day)),
+    caption: formatter.formatRelativeDate(weighInDay),
     isDetailHighlighted: false,
     trendCurves: buildTrendPath(getWidgetTrendWeights(series), UNIT_SQUARE)?.curves ?? [],
   };
@@ -58,7 +59,11 @@ function buildWidgetWeight(
 
   const headline = formatter.getWeightParts(latestWeighIn.weightKg);
   if (!trend) {
-    return { ...base, headline, detail: 'Tap to weigh in' };
+    return {
+      ...base,
+      headline,
+      detail: weighInDay === day ? 'Latest weigh-in' : 'Tap to weigh in',
+    };
   }
   const weekName = trend.isCurrentWeek ? 'this week' : 'last week';
   return {

@@ -110,6 +110,15 @@ describe('weekly change', () => {
     expect(weight.detail).toBe(expectedDetail);
   });
 
+  it.each([
+    [0, 'Latest weigh-in'],
+    [1, 'Tap to weigh in'],
+  ])('is replaced %i days after the only weigh-in by "%s"', (dayCount, expectedDetail) => {
+    const { weight } = getContent(buildSource({ weighIns: [buildWeighIn()] }), TODAY + dayCount);
+
+    expect(weight.detail).toBe(expectedDetail);
+  });
+
   it('is still current on Sunday in Germany', () => {
     const { weight } = getContent(buildSource({ weighIns }, {}, GERMAN_SETTINGS), TODAY + 2);
 

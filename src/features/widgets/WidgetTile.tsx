@@ -7,7 +7,7 @@ import { SPACING, type ColorName } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 interface WidgetTileProps {
-  /** What a screen reader says in place of the children. */
+  /** The accessible name. It replaces the text of `children`. */
   label: string;
   size: 'small' | 'medium';
   background?: ColorName;

@@ -46,7 +46,7 @@ export function WidgetsHelpScreen(): ReactNode {
       {hasFailed && (
         <Notice
           icon={CircleAlert}
-          title="Your widgets could not be updated"
+          title="Couldn’t update your widgets"
           message="They still show what they showed before. Your journal is safe. Check that this phone has free storage."
           action={{ label: 'Try again', onPress: retryUpdate }}
         />

@@ -181,7 +181,7 @@ describe('help', () => {
   it('reports a failed write', async () => {
     await renderWidgetsHelp({ configureServices: failWidgetWrites });
 
-    expect(screen.getByText('Your widgets could not be updated')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t update your widgets')).toBeOnTheScreen();
   });
 
   it('writes the snapshot on a retry', async () => {
