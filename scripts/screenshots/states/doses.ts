@@ -70,6 +70,8 @@ export const SCREEN_STATES: ScreenState[] = [
   defineState('tab-single', buildSingleInjectionScenario),
   { ...defineState('tab-crowded', buildCrowdedDosesScenario), height: 1400 },
   { ...defineState('tab-off-glp1', 'off-glp1'), height: 1400 },
+  { ...defineState('tab-daily', 'ten-years', 'Previous month'), height: 1400 },
+  defineState('tab-month-jump', 'glp1', /choose month and year/),
   defineState('day', 'glp1', /^Thursday, January 7/),
   defineState('day-empty', 'glp1', /^Friday, January 8/),
   defineState('day-crowded', buildCrowdedDosesScenario, /^Wednesday, January 6/),
@@ -85,6 +87,7 @@ export const SCREEN_STATES: ScreenState[] = [
   ),
   { name: 'editor', scenario: 'glp1', reachState: (page) => chooseOption(page, /least recent/) },
   defineState('editor-invalid', buildEmptyScenario, 'Log shot', 'Save'),
+  defineState('editor-date', 'glp1', 'Log shot', /^Date/),
   defineState('editor-products', 'glp1', 'Log shot', /^Medication/),
   {
     name: 'editor-daily-product',

@@ -33,11 +33,8 @@ export function DatedRow({ title, value, detail, ...buttonProps }: DatedRowProps
   const detailText = [needsYear && getYear(day), detail].filter(Boolean).join(' · ');
   return (
     <View style={styles.row}>
-      <EntryButton
-        description={[title, value, detailText].filter(Boolean).join(', ')}
-        {...buttonProps}
-      >
-        <View>
+      <EntryButton description={[title, value, detail].filter(Boolean).join(', ')} {...buttonProps}>
+        <View style={styles.text}>
           <View style={styles.titleLine}>
             <Text preset="bodyStrong" style={styles.title}>
               {title}
@@ -57,12 +54,14 @@ export function DatedRow({ title, value, detail, ...buttonProps }: DatedRowProps
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
+  text: { gap: 2 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
   },
   title: { flexShrink: 1 },
 }));

@@ -5,7 +5,7 @@ import { useConfirmation } from '../sheets/useConfirmation';
 
 type DrugDose = Pick<Injection, 'drug' | 'doseMg'>;
 
-/** `storedDoses` were accepted earlier, so they cause no question. */
+/** `storedDoses` were accepted earlier, so they need no confirmation. */
 type ConfirmDose = (dose: DrugDose, storedDoses: readonly DrugDose[]) => Promise<boolean>;
 
 /** Returns a function that asks whether a dose above its product's largest is in milligrams. */

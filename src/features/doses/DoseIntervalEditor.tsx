@@ -1,20 +1,20 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { ChipButton, ChipRow } from '../../components/Chip';
 import { IntervalField } from '../../components/doses/IntervalField';
 import { useCurrentTaper } from '../../components/doses/useCurrentTaper';
 import { EditorScreen } from '../../components/form/EditorScreen';
 import { useEditorWrite } from '../../components/form/useEditorWrite';
 import { useForm } from '../../components/form/useForm';
 import { Notice } from '../../components/Notice';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { updateProfile } from '../../database/operations/profileOperations';
 import { useProfile } from '../../database/useJournal';
 import { resolveIntervalInput, validateIntervalInput } from '../../domain/doses/doseInput';
 import { formatInterval } from '../../domain/doses/doseText';
 
-const PRESETS = [
-  { label: 'Daily', interval: '1' },
-  { label: 'Weekly', interval: '7' },
+const PRESET_OPTIONS = [
+  { value: '1', label: 'Daily' },
+  { value: '7', label: 'Weekly' },
 ];
 
 export function DoseIntervalEditor(): ReactNode {
@@ -31,20 +31,15 @@ export function DoseIntervalEditor(): ReactNode {
 
   return (
     <EditorScreen title="Shot schedule" tone="dose" form={form}>
+      <SegmentedControl
+        label="Usual schedules"
+        options={PRESET_OPTIONS}
+        {...form.getFieldProps('interval')}
+      />
       <IntervalField
         hint="Your own schedule. The journal counts these days from your last shot to show the next date."
         {...form.getFieldProps('interval')}
       />
-      <ChipRow>
-        {PRESETS.map(({ label, interval }) => (
-          <ChipButton
-            key={label}
-            label={label}
-            tone={interval === form.values.interval ? 'dose' : 'neutral'}
-            onPress={() => form.updateValues({ interval })}
-          />
-        ))}
-      </ChipRow>
       {currentStep && (
         <Notice
           icon={Info}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressRing, type ProgressRingProps } from '../../components/doses/ProgressRing';
 import { Text } from '../../components/Text';
+import { useIsCompactLayout } from '../../components/useIsCompactLayout';
 import { formatDrugAndDose } from '../../domain/doses/doseText';
 import type { Formatter } from '../../domain/format/createFormatter';
 import { getInjectionDay } from '../../domain/records/injection';
@@ -13,7 +14,7 @@ import type { DoseStatus } from './useDoseStatus';
 
 interface SummaryContent extends ProgressRingProps {
   title: string;
-  detail: string;
+  details: (string | undefined)[];
 }
 
 function getSummaryContent(status: DoseStatus, formatter: Formatter): SummaryContent {
@@ -22,18 +23,19 @@ function getSummaryContent(status: DoseStatus, formatter: Formatter): SummaryCon
     const detail = lastInjection
       ? `Last shot on ${formatter.formatDate(getInjectionDay(lastInjection))}`
       : 'Your taper is complete';
-    return { icon: Sunrise, fraction: 1, title: counterText, detail };
+    return { icon: Sunrise, fraction: 1, title: counterText, details: [detail] };
   }
   return {
     icon: Syringe,
     fraction: status.intervalFraction,
     title: formatDrugAndDose(lastInjection, formatter),
-    detail: [counterText, nextInjectionText].filter(Boolean).join(' · '),
+    details: [counterText, nextInjectionText],
   };
 }
 
 export function DoseSummary({ status }: { status: DoseStatus }): ReactNode {
-  const { title, detail, ...ringProps } = getSummaryContent(status, useFormatter());
+  const { title, details, ...ringProps } = getSummaryContent(status, useFormatter());
+  const separator = useIsCompactLayout() ? ',\n' : ' · ';
   return (
     <View style={styles.summary}>
       <ProgressRing {...ringProps} />
@@ -42,7 +44,7 @@ export function DoseSummary({ status }: { status: DoseStatus }): ReactNode {
           {title}
         </Text>
         <Text preset="detail" color="textMuted">
-          {detail}
+          {details.filter(Boolean).join(separator)}
         </Text>
       </View>
     </View>

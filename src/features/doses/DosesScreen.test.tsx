@@ -14,6 +14,7 @@ import {
   pressControl,
   runAndSettle,
 } from '../../../test/screenActions';
+import { MS_PER_MINUTE } from '../../domain/dates/timestamp';
 
 const INJECTIONS = [buildInjectionDaysAgo(2, { site: 'Left arm' })];
 const SIDE_EFFECT_LOGS = [buildSideEffectLog(1, { 'glp1-fatigue': 0, 'glp1-nausea': 2 })];
@@ -55,6 +56,23 @@ describe('the Doses tab', () => {
     await pressButtons('Monday, January 4', 'Log shot', 'Save');
 
     expect(screen.getByLabelText('Monday, January 4, 1 shot')).toBeOnTheScreen();
+  });
+
+  it('moves the calendar to a new month at midnight', async () => {
+    const { services } = await openDoses({ now: '2027-01-31T23:59:00+00:00' });
+
+    await runAndSettle(() => services.clock.advanceTime(MS_PER_MINUTE));
+
+    expect(screen.getByRole('button', { name: 'Monday, February 1' })).toBeEnabled();
+  });
+
+  it('shows the year only on a row older than 180 days', async () => {
+    await openDoses({ injections: [buildInjectionDaysAgo(181), buildInjectionDaysAgo(180)] });
+
+    const [newerDetail, olderDetail] = screen.getAllByText(/8:00 AM/);
+
+    expect(newerDetail).toHaveTextContent('8:00 AM');
+    expect(olderDetail).toHaveTextContent('2026 · 8:00 AM');
   });
 
   it('lists all injections by month, newest first', async () => {

@@ -13,7 +13,15 @@ import { Legend, LegendItem } from './Legend';
 
 const MIN_OPACITY = 0.14;
 const MAX_INLINE_LABEL_FONT_SCALE = 1;
+const MAX_INLINE_LABEL_LENGTH = 12;
 const LEGEND_SEVERITIES = [0, MAX_SEVERITY, undefined];
+
+interface GridRowProps {
+  label: ReactNode;
+  cells: ReactNode[];
+  /** False moves the label above the cells. */
+  isInline: boolean;
+}
 
 function describeRow({ tag, meanSeverities }: SeverityRow, { formatDecimal }: Formatter): string {
   const dayTexts = meanSeverities.flatMap((severity, dayIndex) =>
@@ -31,11 +39,8 @@ function SeverityFill({ severity }: { severity: number | undefined }): ReactNode
   return <View style={[styles.fill, styles.loggedFill, { opacity }]} />;
 }
 
-/** The label moves above the cells when there is too little width for both. */
-function GridRow({ label, cells }: { label: ReactNode; cells: ReactNode[] }): ReactNode {
+function GridRow({ label, cells, isInline }: GridRowProps): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useTheme();
-  const isInline = cells.length <= DAYS_PER_WEEK && fontScale <= MAX_INLINE_LABEL_FONT_SCALE;
   return (
     <View style={isInline ? styles.cells : styles.stackedRow}>
       <View style={isInline && styles.inlineLabel}>{label}</View>
@@ -44,12 +49,13 @@ function GridRow({ label, cells }: { label: ReactNode; cells: ReactNode[] }): Re
   );
 }
 
-function HeaderRow({ dayCount }: { dayCount: number }): ReactNode {
+function HeaderRow({ dayCount, isInline }: { dayCount: number; isInline: boolean }): ReactNode {
   const styles = useStyles();
   const dayNumbers = Array.from({ length: dayCount }, (_, dayIndex) => dayIndex + 1);
   return (
     <View aria-hidden>
       <GridRow
+        isInline={isInline}
         label={
           <Text preset="caption" color="textMuted">
             Shot is day 1
@@ -80,14 +86,20 @@ export function SeverityGrid({
 }: Pick<SeverityByDay, 'dayCount' | 'rows'>): ReactNode {
   const styles = useStyles();
   const formatter = useFormatter();
+  const { fontScale } = useTheme();
+  const isInline =
+    dayCount <= DAYS_PER_WEEK &&
+    fontScale <= MAX_INLINE_LABEL_FONT_SCALE &&
+    rows.every(({ tag }) => tag.label.length <= MAX_INLINE_LABEL_LENGTH);
 
   return (
     <>
       <View style={styles.grid}>
-        <HeaderRow dayCount={dayCount} />
+        <HeaderRow dayCount={dayCount} isInline={isInline} />
         {rows.map((row) => (
           <View key={row.tag.id} accessible role="img" aria-label={describeRow(row, formatter)}>
             <GridRow
+              isInline={isInline}
               label={<Text preset="label">{row.tag.label}</Text>}
               cells={row.meanSeverities.map((severity, dayIndex) => (
                 <View key={dayIndex} style={styles.cell}>
