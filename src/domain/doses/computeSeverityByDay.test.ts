@@ -2,9 +2,12 @@ import { buildInjectionDaysAgo, buildSideEffectLog } from '../../../test/doseBui
 import { BUILT_IN_TAGS } from '../tags/builtInTags';
 import { computeSeverityByDay } from './computeSeverityByDay';
 
-function computeTable(injectionDaysAgo: number[], sideEffectLogs) {
+function computeTable(injectionDaysAgo: number[], sideEffectLogs, doseIntervalDays = 7) {
   const injections = injectionDaysAgo.map((dayCount) => buildInjectionDaysAgo(dayCount));
-  return computeSeverityByDay({ injections, sideEffectLogs, tags: BUILT_IN_TAGS });
+  return computeSeverityByDay(
+    { injections, sideEffectLogs, tags: BUILT_IN_TAGS },
+    doseIntervalDays,
+  );
 }
 
 function buildNauseaLog(daysAgo: number, severity: number) {
@@ -53,4 +56,13 @@ it.each([
   [15, 7],
 ])('with a log on day %d has %d columns', (dayNumber, expectedDayCount) => {
   expect(computeTable([dayNumber - 1], [buildNauseaLog(0, 1)]).dayCount).toBe(expectedDayCount);
+});
+
+it.each([
+  [1, 1],
+  [10, 7],
+])('with an interval of %d days has %d columns', (doseIntervalDays, expectedDayCount) => {
+  const { dayCount } = computeTable([0], [buildNauseaLog(0, 1)], doseIntervalDays);
+
+  expect(dayCount).toBe(expectedDayCount);
 });

@@ -18,7 +18,7 @@ export interface SeverityRow {
 
 export interface SeverityByDay {
   injectionCount: number;
-  /** The length of each row: 7, or up to 14 if later days have logs. */
+  /** The length of each row: the lesser of 7 and the interval, or up to 14 to cover every log. */
   dayCount: number;
   rows: SeverityRow[];
 }
@@ -53,14 +53,14 @@ function computeMeanSeverity(logs: IndexedLog[], tag: Tag, dayIndex: number): nu
 }
 
 /** Averages each logged symptom by the number of days since an injection, over the last 12. */
-export function computeSeverityByDay({
-  injections,
-  sideEffectLogs,
-  tags,
-}: SeverityRecords): SeverityByDay {
+export function computeSeverityByDay(
+  { injections, sideEffectLogs, tags }: SeverityRecords,
+  doseIntervalDays: number,
+): SeverityByDay {
   const recentInjections = injections.slice(-RECENT_INJECTION_COUNT);
   const logs = indexLogs(recentInjections, sideEffectLogs);
-  const dayCount = Math.max(DAYS_PER_WEEK, ...logs.map(({ dayIndex }) => dayIndex + 1));
+  const minDayCount = Math.min(doseIntervalDays, DAYS_PER_WEEK);
+  const dayCount = Math.max(minDayCount, ...logs.map(({ dayIndex }) => dayIndex + 1));
   const rows = listSymptomTags(tags)
     .map((tag) => ({
       tag,

@@ -95,7 +95,7 @@ export function SeverityGrid({
   return (
     <>
       <View style={styles.grid}>
-        <HeaderRow dayCount={dayCount} isInline={isInline} />
+        {dayCount > 1 && <HeaderRow dayCount={dayCount} isInline={isInline} />}
         {rows.map((row) => (
           <View key={row.tag.id} accessible role="img" aria-label={describeRow(row, formatter)}>
             <GridRow
