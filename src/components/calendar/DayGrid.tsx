@@ -21,7 +21,7 @@ export interface DayGridProps {
   selectedDay?: EpochDay;
   onSelectDay: (day: EpochDay) => void;
   getDayMarking?: (day: EpochDay) => DayMarking | undefined;
-  tone?: CalendarTone;
+  tone: CalendarTone;
 }
 
 function listWeekDays(startDay: EpochDay): EpochDay[] {
@@ -34,7 +34,7 @@ export function DayGrid({
   selectedDay,
   onSelectDay,
   getDayMarking,
-  tone = 'primary',
+  tone,
 }: DayGridProps): ReactNode {
   const gridStartDay = getWeekStart(month.startDay, useRegion().firstWeekday);
   const weekCount = Math.ceil((month.endDay - gridStartDay + 1) / DAYS_PER_WEEK);

@@ -15,6 +15,7 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import type { CalendarTone } from './DayCell';
 import { DayGrid, type DayGridProps } from './DayGrid';
 import { MonthGrid, MONTHS_PER_YEAR } from './MonthGrid';
 
@@ -23,12 +24,13 @@ const MAX_CALENDAR_HEIGHT = 340;
 
 export interface MonthCalendarProps extends Pick<
   DayGridProps,
-  'selectedDay' | 'onSelectDay' | 'getDayMarking' | 'tone'
+  'selectedDay' | 'onSelectDay' | 'getDayMarking'
 > {
   /** The day whose month opens when no day is selected. Defaults to today. */
   initialDay?: EpochDay;
   minDay?: EpochDay;
   maxDay?: EpochDay;
+  tone?: CalendarTone;
   /** Keeps the header in one position in a bottom sheet, whatever the month's number of weeks. */
   hasFixedHeight?: boolean;
 }
@@ -38,6 +40,7 @@ export function MonthCalendar({
   initialDay,
   minDay = toEpochDay(MIN_DATE),
   maxDay = Infinity,
+  tone = 'primary',
   hasFixedHeight = false,
   ...dayGridProps
 }: MonthCalendarProps): ReactNode {
@@ -101,10 +104,16 @@ export function MonthCalendar({
         <MonthGrid
           visibleDay={visibleDay}
           selectableRange={selectableRange}
+          tone={tone}
           onSelectMonth={showMonth}
         />
       ) : (
-        <DayGrid {...dayGridProps} month={page.range} selectableRange={selectableRange} />
+        <DayGrid
+          {...dayGridProps}
+          month={page.range}
+          selectableRange={selectableRange}
+          tone={tone}
+        />
       )}
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   addMonths,
   formatEpochDay,
@@ -15,24 +15,27 @@ import {
 } from '../../domain/dates/epochDay';
 import { useFormatter } from '../../services/useFormatter';
 import { RADII, SPACING } from '../../theme/tokens';
-import { createThemedStyles } from '../../theme/useTheme';
+import { useTheme } from '../../theme/useTheme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { SELECTED_TEXT_COLORS, type CalendarTone } from './DayCell';
 
 export const MONTHS_PER_YEAR = 12;
 
 interface MonthGridProps {
   visibleDay: EpochDay;
   selectableRange: DayRange;
+  tone: CalendarTone;
   onSelectMonth: (firstDay: EpochDay) => void;
 }
 
 export function MonthGrid({
   visibleDay,
   selectableRange,
+  tone,
   onSelectMonth,
 }: MonthGridProps): ReactNode {
-  const styles = useStyles();
+  const { colors } = useTheme();
   const { formatMonth } = useFormatter();
   const yearStartDay = getYearRange(getYear(visibleDay)).startDay;
   const months = Array.from({ length: MONTHS_PER_YEAR }, (_, index) =>
@@ -49,9 +52,12 @@ export function MonthGrid({
             aria-label={formatMonth(month.startDay)}
             disabled={!doRangesOverlap(month, selectableRange)}
             onPress={() => onSelectMonth(month.startDay)}
-            style={[styles.month, isVisibleMonth && styles.visibleMonth]}
+            style={[
+              styles.month,
+              { backgroundColor: colors[isVisibleMonth ? tone : 'surfaceMuted'] },
+            ]}
           >
-            <Text preset="label" color={isVisibleMonth ? 'background' : 'text'}>
+            <Text preset="label" color={isVisibleMonth ? SELECTED_TEXT_COLORS[tone] : 'text'}>
               {formatEpochDay(month.startDay, 'MMM')}
             </Text>
           </Touchable>
@@ -61,7 +67,7 @@ export function MonthGrid({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingTop: SPACING.sm },
   month: {
     flexBasis: '30%',
@@ -70,7 +76,5 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.field,
-    backgroundColor: colors.surfaceMuted,
   },
-  visibleMonth: { backgroundColor: colors.text },
-}));
+});

@@ -3,13 +3,5 @@ import { TextField } from '../form/TextField';
 import type { FieldProps } from '../form/useForm';
 
 export function IntervalField(field: FieldProps<string> & { hint?: string }): ReactNode {
-  return (
-    <TextField
-      selectTextOnFocus
-      label="Days between shots"
-      inputMode="numeric"
-      suffix={field.value === '1' ? 'day' : 'days'}
-      {...field}
-    />
-  );
+  return <TextField selectTextOnFocus label="Days between shots" inputMode="numeric" {...field} />;
 }

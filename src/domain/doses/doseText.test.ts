@@ -3,8 +3,8 @@ import { formatInterval, formatNextInjection, formatTimeAndSite } from './doseTe
 
 it.each([
   [-1, undefined],
-  [0, 'next today'],
-  [1, 'next tomorrow'],
+  [0, 'next one today'],
+  [1, 'next one tomorrow'],
   [2, 'next Jan 10'],
 ])('formats a next injection in %d days as %s', (dayCount, expectedText) => {
   expect(formatNextInjection(TODAY + dayCount, TODAY, buildFormatter())).toBe(expectedText);

@@ -33,7 +33,7 @@ export function formatTimeAndSite(
   return [timeText, site].filter(Boolean).join(' · ');
 }
 
-/** `next Jan 13` or `next today`. Undefined once `nextDay` has passed: no dose is called late. */
+/** `next Jan 13` or `next one today`. Undefined after `nextDay`: no dose is called late. */
 export function formatNextInjection(
   nextDay: EpochDay | undefined,
   today: EpochDay,
@@ -43,5 +43,5 @@ export function formatNextInjection(
     return undefined;
   }
   const dateText = formatter.formatRelativeDate(nextDay);
-  return `next ${nextDay <= today + 1 ? dateText.toLowerCase() : dateText}`;
+  return nextDay <= today + 1 ? `next one ${dateText.toLowerCase()}` : `next ${dateText}`;
 }

@@ -79,7 +79,7 @@ export function DoseCalendar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingTop: SPACING.xs },
+  card: { gap: SPACING.sm, paddingTop: SPACING.xs },
   fullWidthCard: {
     marginHorizontal: -SPACING.xl,
     paddingHorizontal: SPACING.xl,

@@ -82,7 +82,7 @@ describe('a new injection', () => {
     await pressControl('radio', '0.6 mg');
     await pressButtons('Save');
 
-    expect(screen.getByText('0.6 mg · next tomorrow')).toBeOnTheScreen();
+    expect(screen.getByText('0.6 mg · next one tomorrow')).toBeOnTheScreen();
   });
 
   it('follows the interval typed with a new drug', async () => {

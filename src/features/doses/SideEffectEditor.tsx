@@ -24,7 +24,7 @@ function validateValues({ symptoms, note }: SideEffectValues): FormErrors<SideEf
 
 export function SideEffectEditor(route: ModalProps<'sideEffectEditor'>): ReactNode {
   const today = useToday();
-  // An editor that stays open past midnight keeps its date.
+  // Unsaved changes keep their date past midnight.
   const [day] = useState(route.day ?? today);
   const date = toLocalDate(day);
   const { formatDateWithWeekday } = useFormatter();

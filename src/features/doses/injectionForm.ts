@@ -65,7 +65,7 @@ export function createInjectionValues({
   return { drug, dose: createDoseInput(doseMg, formatter), dateTime, site, note };
 }
 
-function changesLatestDrug(
+function isLatestDrugChanged(
   { drug, dateTime }: InjectionValues,
   { initialInjection, injections, timeZone }: InjectionFormContext,
 ): boolean {
@@ -88,7 +88,11 @@ export function getIntervalInput(
 ): string | undefined {
   const { drug, typedInterval } = values;
   const { injections, doseIntervalDays } = context;
-  if (drug.trim() === '' || doseIntervalDays === undefined || !changesLatestDrug(values, context)) {
+  if (
+    drug.trim() === '' ||
+    doseIntervalDays === undefined ||
+    !isLatestDrugChanged(values, context)
+  ) {
     return undefined;
   }
   const previousDrug = injections.at(-1)?.drug;

@@ -56,7 +56,6 @@ function StepCard({
               selectTextOnFocus
               label="Dose in mg"
               inputMode="decimal"
-              suffix="mg"
               value={step.dose}
               error={errors?.dose}
               onChange={(dose) => onChange({ dose })}
@@ -71,7 +70,7 @@ function StepCard({
           </View>
         </View>
         <PlanDateRow
-          title={stepNumber === 1 ? 'Start date' : `Step ${stepNumber} starts`}
+          title={`Step ${stepNumber} starts`}
           previousDate={previousDate}
           value={step.startDate}
           error={errors?.startDate}

@@ -15,7 +15,7 @@ import { useCheckInForm } from './useCheckInForm';
 export function TaperCheckInEditor(route: ModalProps<'taperCheckInEditor'>): ReactNode {
   const taper = useCurrentTaper();
   const today = useToday();
-  // An editor that stays open past midnight keeps its date.
+  // Unsaved changes keep their date past midnight.
   const [day] = useState(route.day ?? today);
   const form = useCheckInForm(day, useCurrentModal().closeModal);
   const { storedRecord } = useEditedRecord('taperCheckIns', toLocalDate(day));
