@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressRing, type ProgressRingProps } from '../../components/doses/ProgressRing';
 import { Text } from '../../components/Text';
-import { useIsCompactLayout } from '../../components/useIsCompactLayout';
 import { formatDrugAndDose } from '../../domain/doses/doseText';
 import type { Formatter } from '../../domain/format/createFormatter';
 import { getInjectionDay } from '../../domain/records/injection';
@@ -14,7 +13,7 @@ import type { DoseStatus } from './useDoseStatus';
 
 interface SummaryContent extends ProgressRingProps {
   title: string;
-  details: (string | undefined)[];
+  detail: string;
 }
 
 function getSummaryContent(status: DoseStatus, formatter: Formatter): SummaryContent {
@@ -23,19 +22,18 @@ function getSummaryContent(status: DoseStatus, formatter: Formatter): SummaryCon
     const detail = lastInjection
       ? `Last shot on ${formatter.formatDate(getInjectionDay(lastInjection))}`
       : 'Your taper is complete';
-    return { icon: Sunrise, fraction: 1, title: counterText, details: [detail] };
+    return { icon: Sunrise, fraction: 1, title: counterText, detail };
   }
   return {
     icon: Syringe,
     fraction: status.intervalFraction,
     title: formatDrugAndDose(lastInjection, formatter),
-    details: [counterText, nextInjectionText],
+    detail: [counterText, nextInjectionText].filter(Boolean).join(', '),
   };
 }
 
 export function DoseSummary({ status }: { status: DoseStatus }): ReactNode {
-  const { title, details, ...ringProps } = getSummaryContent(status, useFormatter());
-  const separator = useIsCompactLayout() ? ',\n' : ' · ';
+  const { title, detail, ...ringProps } = getSummaryContent(status, useFormatter());
   return (
     <View style={styles.summary}>
       <ProgressRing {...ringProps} />
@@ -44,7 +42,7 @@ export function DoseSummary({ status }: { status: DoseStatus }): ReactNode {
           {title}
         </Text>
         <Text preset="detail" color="textMuted">
-          {details.filter(Boolean).join(separator)}
+          {detail}
         </Text>
       </View>
     </View>

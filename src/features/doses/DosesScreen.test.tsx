@@ -39,7 +39,7 @@ describe('the Doses tab', () => {
     await enterText('Days between shots', '10');
     await pressButtons('Save');
 
-    expect(screen.getByText('Day 3 since last shot · next Jan 16')).toBeOnTheScreen();
+    expect(screen.getByText('Day 3 since last shot, next Jan 16')).toBeOnTheScreen();
   });
 
   it('opens an injection from its calendar day', async () => {
