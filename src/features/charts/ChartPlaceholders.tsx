@@ -14,11 +14,11 @@ const EMPTY_TEXTS: Record<ChartMetric, { title: string; message: string }> = {
       'One weigh-in draws the first point. A few more add your average, weekly trend and pace.',
   },
   bodyFatPct: {
-    title: 'No body fat logged yet',
+    title: 'No body fat logged',
     message: 'A weigh-in can include your body fat. Add one to start this chart.',
   },
   leanKg: {
-    title: 'No lean mass logged yet',
+    title: 'No lean mass logged',
     message: 'A weigh-in can include your lean mass. Add one to start this chart.',
   },
 };

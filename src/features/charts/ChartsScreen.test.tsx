@@ -112,7 +112,7 @@ describe('the line chart', () => {
 
     await chooseMetric(/^Body fat/);
 
-    expect(screen.getByText('No body fat logged yet')).toBeOnTheScreen();
+    expect(screen.getByText('No body fat logged')).toBeOnTheScreen();
   });
 });
 

@@ -14,7 +14,7 @@ export function ChartLegend({ layout }: { layout: CoachChartLayout }): ReactNode
   const entries = [
     { label: 'Weigh-ins', markerStyle: styles.dot, isShown: layout.dots.length > 0 },
     { label: '7-day average', markerStyle: styles.line, isShown: layout.isAverageLine },
-    { label: 'Dose', markerStyle: styles.band, isShown: layout.doseBands.length > 0 },
+    { label: 'Dose in mg', markerStyle: styles.band, isShown: layout.doseBands.length > 0 },
   ].filter(({ isShown }) => isShown);
 
   return (

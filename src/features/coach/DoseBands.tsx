@@ -9,7 +9,7 @@ import { createThemedStyles } from '../../theme/useTheme';
 const BAND_HEIGHT = 20;
 const BAND_GAP = 1.5;
 /** An upper bound for the caption preset, including a margin. */
-const CHARACTER_WIDTH = 9;
+const CHARACTER_WIDTH = 8;
 
 /** One band per dose period, beneath the plot. Its label is the longest that fits, if any. */
 export function DoseBands({ bands }: { bands: CoachChartLayout['doseBands'] }): ReactNode {
