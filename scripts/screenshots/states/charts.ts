@@ -80,6 +80,14 @@ export const SCREEN_STATES: ScreenState[] = [
   { name: 'off-glp1', scenario: 'off-glp1', reachState: (page) => openCharts(page, '6M') },
   { name: 'ten-years', scenario: 'ten-years', reachState: openAllRange },
   {
+    name: 'every-third-day',
+    scenario: createScenario({
+      daysAgo: listDaysAgo(120).filter((daysAgo) => daysAgo % 3 === 0),
+      getWeightKg: (daysAgo) => 82 + daysAgo * 0.06,
+    }),
+    reachState: openCharts,
+  },
+  {
     name: 'gap',
     scenario: createScenario({
       daysAgo: [...listDaysAgo(260, 170), ...listDaysAgo(40)],

@@ -49,14 +49,20 @@ describe('buildChartFrame', () => {
   });
 
   it('breaks the average where it is undefined', () => {
-    const weighIns = buildWeighInSequence([80, 80, 80, ...Array(10), 81, 81, 81]);
+    const weighIns = buildWeighInSequence([80, 80, 80, ...Array(10), 81, 81, 81, 81]);
 
-    const { segments } = buildFrame({ weighIns }, buildViewport(-15, 0)).average;
+    const { segments } = buildFrame({ weighIns }, buildViewport(-16, 0)).average;
 
     expect(segments.map((segment) => segment.map(({ day }) => day - TODAY))).toEqual([
-      [-13, -12, -11, -10, -9],
-      [0],
+      [-14, -13, -12, -11, -10],
+      [-1, 0],
     ]);
+  });
+
+  it('has no average line for a weigh-in every third day', () => {
+    const weighIns = buildWeighInSequence([84, 83, 82, 81, 80], 3);
+
+    expect(buildFrame({ weighIns }, buildViewport(-12, 0)).average.segments).toEqual([]);
   });
 
   it('takes the axis of an empty range from the weigh-ins around it', () => {

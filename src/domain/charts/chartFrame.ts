@@ -64,6 +64,12 @@ function fitAxisWithGoal(values: number[], { goal }: ChartModel, axisUnit: AxisU
   return isNearAxis ? fitValueAxis([...values, lowKg, highKg], axisUnit) : axis;
 }
 
+/** Omits one-day segments, which would be drawn as dots among those of the weigh-ins. */
+function getVisibleAverage(model: ChartModel, viewport: Viewport): VisibleLine {
+  const { points, segments } = getVisibleLine(model.averageLine, viewport);
+  return { points, segments: segments.filter((segment) => segment.length > 1) };
+}
+
 function buildHeartRateOverlay(model: ChartModel, viewport: Viewport): ChartFrame['heartRate'] {
   const { segments } = getVisibleLine(model.heartRateLine, viewport);
   return segments.length > 0
@@ -75,11 +81,16 @@ export function buildChartFrame(
   model: ChartModel,
   { viewport, layers, axisUnit }: FrameOptions,
 ): ChartFrame {
-  const average = layers.average ? getVisibleLine(model.averageLine, viewport) : HIDDEN_LINE;
+  const average = layers.average ? getVisibleAverage(model, viewport) : HIDDEN_LINE;
   const showsWeighIns = layers.weighIns || average.segments.length === 0;
   const weighIns = showsWeighIns ? getVisibleLine(model.weighInLine, viewport) : HIDDEN_LINE;
   const projection = clipSegment(model.projectionSegment, viewport);
-  const visibleValues = listValues([...weighIns.segments, ...average.segments, projection]);
+  const visibleValues = listValues([
+    ...weighIns.segments,
+    ...average.segments,
+    average.points,
+    projection,
+  ]);
   const axisValues = visibleValues.length > 0 ? visibleValues : listNeighborValues(model, viewport);
   // A period covers the whole of its last day, which extends one day past `endDay` on the axis.
   const periodRange = { startDay: viewport.startDay - 1, endDay: viewport.endDay };

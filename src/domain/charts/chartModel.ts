@@ -22,7 +22,7 @@ import { MIN_VIEWPORT_DAYS } from './viewport';
 /** Monthly weigh-ins are joined by a line. A longer gap is left empty. */
 export const MAX_WEIGH_IN_GAP_DAYS = 45;
 /** The average breaks on every day on which it is undefined. */
-const MAX_AVERAGE_GAP_DAYS = 1;
+export const MAX_AVERAGE_GAP_DAYS = 1;
 const MAX_HEART_RATE_GAP_DAYS = DAYS_PER_WEEK;
 const UNDATED_PROJECTION_DAYS = 12 * DAYS_PER_WEEK;
 

@@ -55,6 +55,12 @@ describe('layoutCoachChart', () => {
     expect(linePath.match(/[ML]/g)).toEqual(['M', 'L', 'L', 'L', 'L', 'L']);
   });
 
+  it('joins weigh-ins on every third day instead of their averages, as Charts does', () => {
+    const records = buildCoachRecords({ weighIns: buildWeighInSequence(Array(10).fill(80), 3) });
+
+    expect(layoutCoachChart(records, OPTIONS).isAverageLine).toBe(false);
+  });
+
   it.each([
     ['dots', 'weights'],
     ['doseBands', 'doses'],

@@ -1,6 +1,11 @@
-import { buildChartLine, getVisibleLine, type LineSegment } from '../charts/chartLine';
+import {
+  buildChartLine,
+  getVisibleLine,
+  joinSegments,
+  type LineSegment,
+} from '../charts/chartLine';
 import { getMetricFormat } from '../charts/chartMetrics';
-import { MAX_WEIGH_IN_GAP_DAYS } from '../charts/chartModel';
+import { MAX_AVERAGE_GAP_DAYS, MAX_WEIGH_IN_GAP_DAYS } from '../charts/chartModel';
 import { isAverageDominant } from '../charts/isAverageDominant';
 import { listTimeTicks } from '../charts/listTimeTicks';
 import { toChartPoint } from '../charts/metricSeries';
@@ -55,7 +60,7 @@ export function layoutCoachChart(
     range,
   );
   const average = getVisibleLine(
-    buildChartLine(averages.map(toChartPoint), DAYS_PER_WEEK, MAX_POINT_COUNT),
+    buildChartLine(averages.map(toChartPoint), MAX_AVERAGE_GAP_DAYS, MAX_POINT_COUNT),
     range,
   );
   const axis = fitValueAxis(
@@ -76,7 +81,7 @@ export function layoutCoachChart(
     })),
   ];
   const isAverageLine = isAverageDominant(average, weights);
-  const { segments } = isAverageLine ? average : weights;
+  const segments = isAverageLine ? joinSegments(average.segments, DAYS_PER_WEEK) : weights.segments;
 
   return {
     plotWidth,
