@@ -146,8 +146,12 @@ export const SCREEN_STATES: ScreenState[] = [
     chooseBackupFile(page, Buffer.from('Date,Weight')),
   ),
   defineState('restore-passphrase', 'Unlock your backup', ...FILE_STEPS),
-  defineState('restore-wrong-passphrase', 'Could not decrypt', ...FILE_STEPS, (page) =>
-    unlockBackup(page, 'another passphrase'),
+  defineState(
+    'restore-wrong-passphrase',
+    'Could not decrypt',
+    ...FILE_STEPS,
+    (page) => unlockBackup(page, 'another passphrase'),
+    (page) => pressButtons(page, 'Show passphrase'),
   ),
   defineState('restore-preview', 'Inside this backup', ...PREVIEW_STEPS),
   defineState(

@@ -15,6 +15,16 @@ describe('Backup', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('The two passphrases don’t match.');
   });
 
+  it('reveals the passphrase on request', async () => {
+    await renderApp();
+    await openTab('Settings', /^Backup/);
+    expect(screen.getByLabelText('Passphrase')).toHaveProp('secureTextEntry', true);
+
+    await pressButtons('Show passphrase');
+
+    expect(screen.getByLabelText('Passphrase')).toHaveProp('secureTextEntry', false);
+  });
+
   it.each(['Save to Files', 'Share'])('is dated in Settings after %s succeeds', async (label) => {
     await renderApp();
     await createBackupFile();
