@@ -32,7 +32,9 @@ async function createStorageInstance<Document>(
   const changes = new Subject<
     EventBulk<RxStorageChangeEvent<Document>, RxStorageDefaultCheckpoint>
   >();
-  const table = await enqueueTask(() => openDocumentTable(driver, collectionName, primaryPath));
+  const table = await enqueueTask(() =>
+    openDocumentTable<Document>(driver, collectionName, primaryPath),
+  );
 
   function getId(document: RxDocumentData<Document>): string {
     return String(document[primaryPath]);
