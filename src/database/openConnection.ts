@@ -57,6 +57,9 @@ export async function openConnection({
 
   try {
     await driver.executeStatement('PRAGMA secure_delete = ON');
+    // A large write would otherwise copy pages to a temporary file, for which op-sqlite sets no
+    // directory on Android.
+    await driver.executeStatement('PRAGMA temp_store = MEMORY');
     await driver.executeStatement(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     await driver.executeStatement('BEGIN');
     await ensureFormatVersion(driver);
