@@ -12,9 +12,12 @@ function toElement(view: unknown): HTMLElement {
 
 /** Leaves the focus in an input that the new screen has focused itself. */
 export function focusElement(view: unknown): void {
-  if (!document.activeElement?.matches('input, textarea')) {
-    toElement(view).focus({ preventScroll: true });
-  }
+  // The MutationObserver in makeHiddenScreensInert must run first.
+  queueMicrotask(() => {
+    if (!document.activeElement?.matches(':is(input, textarea):not([inert] *)')) {
+      toElement(view).focus({ preventScroll: true });
+    }
+  });
 }
 
 export async function captureElement(view: unknown, size: PixelSize): Promise<Bytes> {

@@ -18,10 +18,11 @@ export function useFocusRestoration(): void {
   const [openerView] = useState(() => lastPressedViewRef.current);
   useEffect(
     () => () => {
+      lastPressedViewRef.current = openerView;
       if (openerView?.isConnected) {
         screenReader.focusView(openerView);
       }
     },
-    [openerView, screenReader],
+    [lastPressedViewRef, openerView, screenReader],
   );
 }
