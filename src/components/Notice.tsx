@@ -40,7 +40,7 @@ export function Notice({
         <Text preset="detail">{message}</Text>
         {action && (
           <View style={styles.action}>
-            <TextButton {...action} color={foreground} />
+            <TextButton {...action} color={tone === 'neutral' ? 'primary' : foreground} />
           </View>
         )}
       </View>
