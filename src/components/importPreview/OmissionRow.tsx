@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, type ColorName } from '../../theme/tokens';
-import { Icon } from '../Icon';
+import { InlineIcon } from '../InlineIcon';
 import { Text } from '../Text';
 import { PreviewRow } from './PreviewRow';
 
@@ -22,7 +22,7 @@ export function OmissionRow({
 }: OmissionRowProps): ReactNode {
   return (
     <PreviewRow accessibilityLabel={`${title}: ${message}`} style={styles.row}>
-      <Icon icon={icon} color={color} />
+      <InlineIcon icon={icon} color={color} preset="bodyStrong" />
       <View style={styles.text}>
         <Text preset="bodyStrong">{title}</Text>
         <Text preset="detail" color="textMuted">

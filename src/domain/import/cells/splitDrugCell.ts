@@ -24,5 +24,7 @@ export function isDrugCell(cell: string): boolean {
 }
 
 export function parseDrugName(cell: string): string {
-  return parseText(cell).replace(/[®™]/g, '').trim();
+  return parseText(cell)
+    .replace(/[®™]|\.$/g, '')
+    .trim();
 }

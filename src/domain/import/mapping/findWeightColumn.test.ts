@@ -18,6 +18,7 @@ it.each([
   ['an unknown qualifier beside an average', 'Date,Average weight (kg),Aim weight (kg)'],
   ['an unknown qualifier above a unit', ',Aim,\nDate,kg,Me'],
   ['an unknown qualifier below the title', 'Date,Weight (kg),\n,Aim,Me'],
+  ['a weight beside an actual value', 'Date,Weight (kg),Actual (kg)'],
   ['only a table of goals', 'Goals\nDate,Weight (kg),Waist'],
 ])('asks for the weight column with %s', async (_, header) => {
   expect(await runPipeline([header, '2026-03-14,80.5,91.4'])).toEqual({ questions: ['columns'] });

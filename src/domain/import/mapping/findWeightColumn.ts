@@ -5,6 +5,7 @@ import { getNameRank, hasRole, hasWordFrom, type Column, type Label } from '../t
 import { findColumn, sampleColumn, type Table } from '../table/table';
 import { MASS_UNITS, toMassUnit } from '../vocabulary/unitNames';
 import {
+  ACTUAL_WORDS,
   DAY_PART_WORDS,
   DERIVED_WEIGHT_WORDS,
   FILLER_WORDS,
@@ -77,9 +78,10 @@ function findUnnamedWeightColumn(table: Table): Column | undefined {
   return otherColumn || isDescribedByRow ? undefined : column;
 }
 
-/** Returns undefined for a tie or an unknown qualifier, so that the user chooses. */
+/** Returns undefined unless the titles settle it, so that the user chooses. */
 export function findWeightColumn(table: Table): Column | undefined {
-  const [best, secondBest] = listWeightColumns(table);
+  const candidates = listWeightColumns(table);
+  const [best, secondBest] = candidates;
   if (!best) {
     return findUnnamedWeightColumn(table);
   }
@@ -88,5 +90,6 @@ export function findWeightColumn(table: Table): Column | undefined {
     getWeightRank(best) === getWeightRank(secondBest) &&
     (best.unit === secondBest.unit || best.coreName !== secondBest.coreName);
   const hasUnknownQualifier = getWeightRank(best) === QUALIFIED_RANK && hasQualifier(best);
-  return isTied || hasUnknownQualifier ? undefined : best;
+  const actualColumn = candidates.find((column) => hasWordFrom(column, ACTUAL_WORDS)) ?? best;
+  return isTied || hasUnknownQualifier || actualColumn !== best ? undefined : best;
 }

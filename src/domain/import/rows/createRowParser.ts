@@ -49,7 +49,7 @@ export function createRowParser(
   /** A day without a weight is no error, but a line that was not split into cells is one. */
   function parseRowWithoutWeight(row: Row): ParsedRow {
     const cell = row.cells.length === 1 ? row.cells.join().trim() : getCell(row, columns.date);
-    return isBlankCell(cell) || isDateCell(cell) || isMonthTitle(cell) || isSummaryRow(row)
+    return isBlankCell(cell) || isDateCell(cell) || isMonthTitle(cell)
       ? {}
       : { error: createDateError(cell) };
   }
@@ -61,7 +61,7 @@ export function createRowParser(
     }
     const time = readTimestamp(row, getCell(row, columns.date), getCell(row, columns.time));
     if (isCellError(time)) {
-      return isSummaryRow(row) ? {} : { error: time };
+      return { error: time };
     }
     if (isCellError(weight)) {
       return { error: weight };
@@ -84,6 +84,16 @@ export function createRowParser(
     return { weighIn, weighInTime: time.recordTime, hasInvalidComposition: hasInvalidValue };
   }
 
+  function addInjections(row: Row, parsedRow: ParsedRow): void {
+    for (const result of readInjections(row, columns, readTimestamp)) {
+      if (isCellError(result)) {
+        parsedRow.error ??= result;
+      } else {
+        (parsedRow.injections ??= []).push(result);
+      }
+    }
+  }
+
   return (rawRow) => {
     const row = alignRow(rawRow, table, columns.note);
     if (isCellError(row)) {
@@ -93,16 +103,9 @@ export function createRowParser(
       return {};
     }
     const parsedRow = parseWeighIn(row);
-    if (!columns.drug) {
-      return parsedRow;
+    if (columns.drug) {
+      addInjections(row, parsedRow);
     }
-    for (const result of readInjections(row, columns, readTimestamp)) {
-      if (isCellError(result)) {
-        parsedRow.error ??= result;
-      } else {
-        (parsedRow.injections ??= []).push(result);
-      }
-    }
-    return parsedRow;
+    return parsedRow.error && isSummaryRow(row) ? {} : parsedRow;
   };
 }

@@ -3,6 +3,7 @@ import { previewFile } from '../../../../test/importFiles';
 it.each([
   ['Medication,Dose', 'Wegovy,0.25'],
   ['Medikament,Dosis (mg)', 'Wegovy®,"0,25"'],
+  ['Drug,Dose', 'Wegovy.,0.25'],
   ['Drug,mg', 'Wegovy,.25'],
   ['Drug,Dose', 'Wegovy,250 µg'],
   ['Drug,Amount,Unit', 'Wegovy,250,mcg'],
@@ -47,6 +48,12 @@ it('reads an injection from a table with one metric per row', async () => {
   ]);
 
   expect(injections).toMatchObject([{ drug: 'Zepbound', doseMg: 2.5 }]);
+});
+
+it('reports no error for the dose in a totals row', async () => {
+  const { rowErrors } = await previewFile(['Date,Drug,Dose', '2026-03-14,Zepbound,5', 'Total,,5']);
+
+  expect(rowErrors).toEqual([]);
 });
 
 it('reads a dose column for each drug', async () => {

@@ -10,6 +10,8 @@ function buildLines(titles: string, ...rows: string[]) {
 describe.each([
   ['a body fat column', buildLines('Kg,Body fat', '91,4')],
   ['a column with larger values', buildLines('Kg,Body fat', '91,4', '91.6,31.2')],
+  ['a column with smaller values', buildLines('Kg,Body fat', '91,40', '91.6,34.9')],
+  ['a note column as grams', buildLines('Kg,Note', '91,400')],
   ['a column with erratic values', buildLines('Kg,Body fat', '91,40', '91,34')],
   ['an unread column', buildLines('Kg,Waist', '91,4', '91.6,101')],
   ['a note column', buildLines('Kg,Note', '91,40', '91.6,tired')],
@@ -28,7 +30,7 @@ describe.each([
 
 it.each([
   ['steady two-digit values', buildLines('Kg,Body fat', '91,35', '90,30')],
-  ['a value like those of other rows', buildLines('Kg,Body fat', '91,31', '91.6,31.2')],
+  ['a value like those of other rows', buildLines('Kg,Body fat', '91,40', '91.6,35.0')],
   ['a digit like those of other rows', buildLines('Kg,Mood', '91,3', '91.6,7')],
   ['a zero', buildLines('Kg,Body fat', '91,0')],
   ['a space', buildLines('Kg,Mood', '91, 4')],

@@ -7,9 +7,12 @@ import { isCellError } from '../rows/cellError';
 import { hasRole, type Column } from './columns';
 import { getCell, joinWithNextCell, listColumns, type Row, type Table } from './table';
 
+const QUANTITY_ROLES = ['bodyFat', 'fatMass', 'ambiguousFat', 'leanMass', 'dose'] as const;
 const INTEGER_PART_PATTERN = /^\s*\d{1,3}$/;
-const FRACTION_PART_PATTERN = /^\d{1,2}(?: ?(?:kg|lbs?|mg|%))?\s*$/i;
+const FRACTION_PART_PATTERN = /^\d{1,3}(?: ?(?:kg|lbs?|mg|%))?\s*$/i;
 const MIN_TWO_DIGIT_AMOUNT = 10;
+/** Three decimals are rare, so such an amount is plausible in any numeric column. */
+const MIN_THREE_DIGIT_AMOUNT = 100;
 /** Body fat, BMI or a girth changes by at most this much between rows. Decimal digits do not. */
 const MAX_MEASUREMENT_STEP = 5;
 
@@ -49,7 +52,7 @@ function listQuantityColumns(table: Table): readonly Column[] {
       column === weight ||
       column.unit === 'mg' ||
       column.words.some(findProduct) ||
-      hasRole(column, 'bodyFat', 'fatMass', 'ambiguousFat', 'leanMass', 'dose'),
+      (hasRole(column, ...QUANTITY_ROLES) && column.unit !== 'g'),
   );
 }
 
@@ -69,15 +72,23 @@ function holdsSecondMeasurement(table: Table, column: Column, pairRows: readonly
   );
 }
 
-/** Returns the lowest amount that is plausible in the next column, or Infinity if none is. */
-function computeMinPlausibleAmount(table: Table, column: Column, pairRows: readonly Row[]): number {
+/** Returns a test of whether an amount belongs in the next column, judging by the other rows. */
+function createPlausibilityTest(
+  table: Table,
+  column: Column,
+  pairRows: readonly Row[],
+): (amount: number) => boolean {
   const otherRows = table.rows.filter((row) => !hasNumberPair(row, column));
   const amounts = listNextAmounts(otherRows, column);
   if (amounts.length === 0) {
-    return holdsSecondMeasurement(table, column, pairRows) ? 0 : Infinity;
+    const isPlausible = holdsSecondMeasurement(table, column, pairRows);
+    return () => isPlausible;
   }
   const minAmount = amounts.reduce((first, second) => Math.min(first, second));
-  return minAmount < MIN_TWO_DIGIT_AMOUNT ? 0 : minAmount / 2;
+  const maxAmount = amounts.reduce((first, second) => Math.max(first, second));
+  return (amount) =>
+    amount >= MIN_THREE_DIGIT_AMOUNT ||
+    (amount >= minAmount - MAX_MEASUREMENT_STEP && amount <= maxAmount + MAX_MEASUREMENT_STEP);
 }
 
 /** Returns the rows whose cell after `column` is implausible in its column, or is one too many. */
@@ -86,12 +97,12 @@ function listSplitRows(table: Table, column: Column): Row[] {
   if (pairRows.length === 0) {
     return [];
   }
-  const minAmount = computeMinPlausibleAmount(table, column, pairRows);
+  const isPlausible = createPlausibilityTest(table, column, pairRows);
   const hasExtraCells = ({ cells }: Row): boolean => cells.length > table.columns.length;
   const hasTrailingDelimiters = table.rows.every(hasExtraCells);
   return pairRows.filter(
     (row) =>
-      parseFloat(getNextCell(row, column)) < minAmount ||
+      !isPlausible(parseFloat(getNextCell(row, column))) ||
       (hasExtraCells(row) && !hasTrailingDelimiters),
   );
 }

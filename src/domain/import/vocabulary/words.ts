@@ -11,6 +11,8 @@ export const FILLER_WORDS = createWordSet(
 );
 
 export const WEIGHT_WORDS = createWordSet('weight bodyweight gewicht poids peso');
+/** Beside a column with one of these, a column named `Weight` can be the plan. */
+export const ACTUAL_WORDS = createWordSet('actual ist reel real werkelijk');
 export const UNIT_WORDS = createWordSet('unit units einheit unite unidad eenheid');
 export const UTC_WORDS = createWordSet('utc gmt');
 
