@@ -93,6 +93,10 @@ describe('weight milestones', () => {
     expect(listWeightTitles([90, 62, 62.1, 90])).toEqual([]);
   });
 
+  it('counts the weigh-ins that follow an implausibly high one', () => {
+    expect(listWeightTitles([120, 150, 117.5, 115])).toEqual(['2.5 kg down', '5 kg down']);
+  });
+
   it('dates a milestone by the first weigh-in that reached it', () => {
     const weighIns = buildWeighInSequence([100, 97.5, 99, 97]);
 

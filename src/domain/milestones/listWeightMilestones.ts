@@ -30,7 +30,15 @@ interface ReachedThreshold {
   weighIn: WeighIn;
 }
 
-/** Returns each plausible weigh-in after `start` that is further in `direction` than all before. */
+function isImplausibleJump(previous: WeighIn, weighIn: WeighIn): boolean {
+  const day = getWeighInDay(weighIn);
+  return findImplausibleNeighbor([previous], { ...weighIn, day }) !== undefined;
+}
+
+/**
+ * Returns each plausible weigh-in after `start` that is further in `direction` than all before.
+ * It is checked against the previous weigh-in, unless that one was itself an implausible jump.
+ */
 function listBestWeighIns(
   weighIns: readonly WeighIn[],
   start: WeighIn,
@@ -39,15 +47,19 @@ function listBestWeighIns(
   const bestWeighIns: WeighIn[] = [];
   let bestKg = start.weightKg;
   let previous = start;
+  let secondPrevious = start;
   for (const weighIn of weighIns.slice(weighIns.indexOf(start) + 1)) {
-    const { id, weightKg } = weighIn;
-    if ((weightKg - bestKg) * direction > 0) {
-      if (findImplausibleNeighbor([previous], { id, weightKg, day: getWeighInDay(weighIn) })) {
+    if ((weighIn.weightKg - bestKg) * direction > 0) {
+      if (isImplausibleJump(secondPrevious, previous)) {
+        previous = secondPrevious;
+      }
+      if (isImplausibleJump(previous, weighIn)) {
         continue;
       }
       bestWeighIns.push(weighIn);
-      bestKg = weightKg;
+      bestKg = weighIn.weightKg;
     }
+    secondPrevious = previous;
     previous = weighIn;
   }
   return bestWeighIns;
