@@ -96,9 +96,9 @@ function expectOnlyCardTexts(expectedTexts: string[]) {
 
 describe('Acceptance check 12: a share card without exact weight shows only the change', () => {
   describe.each([
-    { theme: 'Wellness', medicationTexts: [], expectedTags: 'Walk' },
-    { theme: 'Journal', medicationTexts: [], expectedTags: 'Walk' },
-    { theme: 'GLP-1', medicationTexts: ['2 shots'], expectedTags: 'Walk · Nausea' },
+    { theme: 'Wellness', medicationTexts: [], expectedTags: ['Walk'] },
+    { theme: 'Journal', medicationTexts: [], expectedTags: ['Walk'] },
+    { theme: 'GLP-1', medicationTexts: ['2 shots'], expectedTags: ['Walk', 'Nausea'] },
   ])('in the $theme theme', ({ theme, medicationTexts, expectedTags }) => {
     it.each(CARDS)('a $kind card reveals no weight', async ({ optionNames, expectedTexts }) => {
       await renderApp(JOURNAL);
@@ -115,7 +115,7 @@ describe('Acceptance check 12: a share card without exact weight shows only the 
       await openShareCard(/^Year/);
       await pressControl('radio', theme);
 
-      expectOnlyCardTexts([...YEAR_TEXTS, expectedTags, ...medicationTexts]);
+      expectOnlyCardTexts([...YEAR_TEXTS, ...expectedTags, ...medicationTexts]);
     });
   });
 

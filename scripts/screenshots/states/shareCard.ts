@@ -1,24 +1,44 @@
 import type { Page } from '@playwright/test';
+import { buildGlp1Scenario } from '../../../dev/scenarios/buildGlp1Scenario';
+import type { Scenario } from '../../../dev/scenarios/scenarios';
 import { pressButtons } from '../../browser/openPreview';
 import { buildCrowdedScenario, buildSingleWeighInScenario } from '../sampleJournals';
 import type { ScreenState } from '../ScreenState';
 import { denyPhotoAccess } from '../storyJournals';
 
-interface CardExample extends Pick<ScreenState, 'name' | 'scenario'> {
+interface CardSettings {
   /** The options to choose in the subject sheets. Without them it is the latest weigh-in. */
   choices?: RegExp[];
   switchNames?: string[];
 }
 
-const CARD_EXAMPLES: CardExample[] = [
+/** One photo, and the longest built-in tag labels. */
+const buildOnePhotoYearScenario: Scenario = (context) => {
+  const seed = buildGlp1Scenario(context);
+  const weighIns = seed.weighIns?.map((weighIn, index) => ({
+    ...weighIn,
+    photos: index === 0 ? weighIn.photos : [],
+    tagIds: ['glp1-injection-site-reaction', 'meals-home-cooked', 'meals-high-protein'],
+  }));
+  return { ...seed, weighIns };
+};
+
+const CARD_EXAMPLES: (CardSettings & Pick<ScreenState, 'name' | 'scenario'>)[] = [
   { name: 'weigh-in' },
   { name: 'weigh-in-photo', switchNames: ['Show photo'] },
   { name: 'first-weigh-in', scenario: buildSingleWeighInScenario },
   { name: 'milestone', choices: [/^Milestone/, /^Halfway/], switchNames: ['Show exact weight'] },
   { name: 'milestone-stones', scenario: 'weekly', choices: [/^Milestone/, /^1½ st/] },
   { name: 'first-shot', choices: [/^Milestone/, /^First shot/] },
+  { name: 'hundredth-shot', scenario: 'ten-years', choices: [/^Milestone/, /^100 shots/] },
   { name: 'comparison', choices: [/^Comparison/], switchNames: ['Show photos'] },
   { name: 'year', choices: [/^Year/, /^2026/] },
+  {
+    name: 'year-one-photo',
+    scenario: buildOnePhotoYearScenario,
+    choices: [/^Year/, /^2026/],
+    switchNames: ['Show exact weight', 'Show photo'],
+  },
   {
     name: 'year-full',
     scenario: buildCrowdedScenario,
@@ -27,7 +47,7 @@ const CARD_EXAMPLES: CardExample[] = [
   },
 ];
 
-async function buildCard(page: Page, { choices, switchNames = [] }: CardExample): Promise<void> {
+async function buildCard(page: Page, { choices, switchNames = [] }: CardSettings): Promise<void> {
   await pressButtons(page, 'Share card');
   if (choices) {
     await pressButtons(page, /^Weigh-in, /);
@@ -72,6 +92,11 @@ export const SCREEN_STATES: ScreenState[] = [
     name: 'subjects',
     scenario: 'glp1',
     reachState: (page) => pressButtons(page, 'Share card', /^Weigh-in, /),
+  },
+  {
+    name: 'milestone-list',
+    scenario: 'glp1',
+    reachState: (page) => buildCard(page, { choices: [/^Milestone/] }),
   },
   {
     name: 'missing-photo',

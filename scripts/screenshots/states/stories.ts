@@ -1,4 +1,5 @@
 import { generateWeighIns } from '../../../dev/scenarios/generateWeighIns';
+import { listDaysAgo } from '../../../dev/scenarios/scenarioContext';
 import type { Scenario } from '../../../dev/scenarios/scenarios';
 import { getButton, pressButtons } from '../../browser/openPreview';
 import { buildCrowdedScenario, buildSingleWeighInScenario } from '../sampleJournals';
@@ -15,6 +16,20 @@ const buildSparseGainScenario: Scenario = (context) => ({
     getWeightKg: (daysAgo) => 88 - daysAgo / 70,
   }),
 });
+
+/** Months of gain and of loss. The best is November, the widest name for its length. */
+const buildMixedYearScenario: Scenario = (context) => ({
+  weighIns: generateWeighIns(context, {
+    daysAgo: listDaysAgo(372, 0, 3),
+    getWeightKg: (daysAgo) => 88 + (3 - daysAgo / 200) * Math.sin((daysAgo - 53) / 30),
+    noiseKg: 0,
+  }),
+});
+
+const buildCrowdedScenarioWithoutPhotos: Scenario = (context) => {
+  const seed = buildCrowdedScenario(context);
+  return { ...seed, weighIns: seed.weighIns?.map((weighIn) => ({ ...weighIn, photos: [] })) };
+};
 
 function listPageTurns(count: number): string[] {
   return Array<string>(count).fill('Next page');
@@ -44,6 +59,11 @@ export const SCREEN_STATES: ScreenState[] = [
   { name: 'page-daily', scenario: 'taper', reachState: openStory(2) },
   { name: 'page-single', scenario: buildSingleWeighInScenario, reachState: openStory(0) },
   { name: 'page-crowded', scenario: buildCrowdedScenario, reachState: openStory(2) },
+  {
+    name: 'page-crowded-no-photo',
+    scenario: buildCrowdedScenarioWithoutPhotos,
+    reachState: openStory(3),
+  },
   { name: 'page-blurred', scenario: buildBlurredScenario, reachState: openStory(0) },
   { name: 'page-ten-years', scenario: 'ten-years', reachState: openStory(5) },
   { name: 'chapters', scenario: 'taper', reachState: openStory(1, /choose a chapter$/) },
@@ -58,6 +78,7 @@ export const SCREEN_STATES: ScreenState[] = [
     reachState: openRecap(pageIndex),
   })),
   { name: 'recap-stones', scenario: 'weekly', reachState: openRecap(1) },
+  { name: 'recap-mixed-months', scenario: buildMixedYearScenario, reachState: openRecap(2) },
   { name: 'recap-gain-change', scenario: buildSparseGainScenario, reachState: openRecap(1) },
   { name: 'recap-gain-weigh-ins', scenario: buildSparseGainScenario, reachState: openRecap(2) },
   { name: 'recap-gain-summary', scenario: buildSparseGainScenario, reachState: openRecap(3) },

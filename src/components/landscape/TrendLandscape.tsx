@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { buildTrendPath } from '../../domain/weight/buildTrendPath';
 import type { DailyWeight } from '../../domain/weight/weightSeries';
 import { buildDotsPath } from '../buildDotsPath';
 import { Gradient } from '../Gradient';
 import type { LandscapePalette } from './landscapePalettes';
+
+/** In points. It prevents a seam where the scene ends between two pixels. */
+const GROUND_OVERLAP = 2;
 
 // Coordinates are in a view box of 100 by 100.
 const FAR_RIDGE = 'M0,46 C10,43 20,35 33,36 S56,46 70,46 S90,41 100,42';
@@ -15,6 +18,7 @@ const REAR_HILL_BOTTOM = 95;
 const TREND_TOP = 56;
 const TREND_BOX = { width: 100, height: 21, inset: 0 };
 const RIDGE_WITHOUT_TREND = 'M0,14 C18,14 30,5 50,6 S82,16 100,12';
+const HORIZON_Y = 50;
 const SUN_Y = 39;
 const SUN_DISCS = [
   { radius: 21, opacity: 0.12 },
@@ -55,71 +59,104 @@ function Hill({ ridge, color, bottomY = REAR_HILL_BOTTOM }: HillProps): ReactNod
 interface TrendLandscapeProps {
   weights: readonly DailyWeight[];
   palette: LandscapePalette;
-  /** Extends the nearest hill downward, as a background for text. */
-  groundHeight?: DimensionValue;
-  hasSun?: boolean;
+  /** Extends the ground downward, as a background for text. */
+  groundHeight?: number;
+  /** Scales the height of the hills, from 0 to 1. */
+  hillScale?: number;
+  /** Pass false to omit the sun, the trees and the trend where content would partly cover them. */
+  hasDetails?: boolean;
+}
+
+/** The gradient eases in, so a flat area of the top color joins it without a visible edge. */
+function Sky({ colors: [top, middle, horizon] }: { colors: LandscapePalette['sky'] }): ReactNode {
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: top }]}>
+      <Gradient
+        stops={[
+          { offset: 0, color: middle, opacity: 0 },
+          { offset: 0.1, color: middle, opacity: 0.07 },
+          { offset: 0.24, color: middle, opacity: 0.28 },
+          { offset: 0.6, color: middle },
+          { offset: 1, color: horizon },
+        ]}
+      />
+    </View>
+  );
+}
+
+function Sun({ x, y, color }: { x: number; y: number; color: string }): ReactNode {
+  return SUN_DISCS.map(({ radius, opacity }) => (
+    <Circle key={radius} cx={x} cy={y} r={radius} fill={color} fillOpacity={opacity} />
+  ));
+}
+
+function TrendHill({
+  weights,
+  palette,
+}: Pick<TrendLandscapeProps, 'weights' | 'palette'>): ReactNode {
+  const trendRidge = buildTrendPath(weights, TREND_BOX)?.pathData;
+  return (
+    <G transform={`translate(0 ${TREND_TOP})`}>
+      <Hill
+        ridge={trendRidge ?? RIDGE_WITHOUT_TREND}
+        color={palette.hills[2]}
+        bottomY={REAR_HILL_BOTTOM - TREND_TOP}
+      />
+      {trendRidge !== undefined && (
+        <Path
+          d={trendRidge}
+          fill="none"
+          stroke={palette.sun}
+          strokeWidth={0.7}
+          strokeLinecap="square"
+        />
+      )}
+    </G>
+  );
 }
 
 /** Fills its parent with a landscape in which the outlined ridge is the trend of `weights`. */
 export function TrendLandscape({
   weights,
-  palette: { sky, sun, sunX, hills, hasStars },
+  palette,
   groundHeight = 0,
-  hasSun = true,
+  hillScale = 1,
+  hasDetails = true,
 }: TrendLandscapeProps): ReactNode {
-  const trendRidge = buildTrendPath(weights, TREND_BOX)?.pathData;
+  const { sky, sun, sunX, hills, ground, hasStars } = palette;
+  const hillOffsetY = 100 * (1 - hillScale);
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: hills[3] }]}>
-      <View style={styles.aboveGround}>
-        <View style={styles.sky}>
-          <Gradient stops={[{ color: sky[0] }, { color: sky[1], offset: 0.66 }]} />
+    <View aria-hidden style={styles.frame}>
+      <View
+        style={[styles.ground, { height: groundHeight + GROUND_OVERLAP, backgroundColor: ground }]}
+      />
+      <View style={[styles.aboveGround, { marginBottom: groundHeight }]}>
+        {/* The margin is relative to the width, so the sky ends just behind the far ridge. */}
+        <View style={[styles.sky, { marginBottom: `${(100 - HORIZON_Y) * hillScale}%` }]}>
+          <Sky colors={sky} />
         </View>
         <View style={styles.scene}>
           <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
             {hasStars && <Path d={STARS_PATH} fill={sun} fillOpacity={0.7} />}
-            {hasSun &&
-              SUN_DISCS.map(({ radius, opacity }) => (
-                <Circle
-                  key={radius}
-                  cx={sunX}
-                  cy={SUN_Y}
-                  r={radius}
-                  fill={sun}
-                  fillOpacity={opacity}
-                />
-              ))}
-            <Hill ridge={FAR_RIDGE} color={hills[0]} />
-            <Hill ridge={MIDDLE_RIDGE} color={hills[1]} />
-            <G transform={`translate(0 ${TREND_TOP})`}>
-              <Hill
-                ridge={trendRidge ?? RIDGE_WITHOUT_TREND}
-                color={hills[2]}
-                bottomY={REAR_HILL_BOTTOM - TREND_TOP}
-              />
-              {trendRidge !== undefined && (
-                <Path
-                  d={trendRidge}
-                  fill="none"
-                  stroke={sun}
-                  strokeWidth={0.7}
-                  strokeLinecap="square"
-                />
-              )}
+            {hasDetails && <Sun x={sunX} y={hillOffsetY + SUN_Y * hillScale} color={sun} />}
+            <G transform={`translate(0 ${hillOffsetY}) scale(1 ${hillScale})`}>
+              <Hill ridge={FAR_RIDGE} color={hills[0]} />
+              <Hill ridge={MIDDLE_RIDGE} color={hills[1]} />
+              <TrendHill weights={hasDetails ? weights : []} palette={palette} />
+              {hasDetails && <Path d={TREES_PATH} fill={ground} />}
+              <Hill ridge={NEAR_RIDGE} color={ground} bottomY={100} />
             </G>
-            <Path d={TREES_PATH} fill={hills[3]} />
-            <Hill ridge={NEAR_RIDGE} color={hills[3]} bottomY={100} />
           </Svg>
         </View>
       </View>
-      <View style={{ height: groundHeight }} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  ground: { position: 'absolute', bottom: 0, width: '100%' },
   aboveGround: { flex: 1 },
-  // The margin prevents a seam of sky where the scene ends between two pixels.
-  sky: { flex: 1, marginBottom: 4 },
+  sky: { flex: 1, minHeight: '56%' },
   scene: { position: 'absolute', bottom: 0, width: '100%', aspectRatio: 1 },
 });

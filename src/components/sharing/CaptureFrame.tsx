@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   frame: {
     width: '100%',
     borderRadius: RADII.field,
-    boxShadow: '0 6px 18px rgba(31, 36, 33, 0.16)',
+    boxShadow: '0 10px 16px -6px rgba(31, 36, 33, 0.3)',
   },
   clip: { flex: 1, borderRadius: RADII.field, overflow: 'hidden' },
   scaledLayer: { position: 'absolute', width: CARD_WIDTH, transformOrigin: 'top left' },

@@ -58,6 +58,16 @@ describe('computeRecap', () => {
     expect(computeRecapOf2026(weighIns).change?.trend).toBe(expectedTrend);
   });
 
+  it.each([
+    [79.7, 'towardGoal'],
+    [79.8, 'steady'],
+    [80.9, 'steady'],
+  ])('classifies 80 kg to %d kg in two weeks as %s', (endKg, expectedTrend) => {
+    const weighIns = [buildWeighInOn('2026-01-01', 80), buildWeighInOn('2026-01-15', endKg)];
+
+    expect(computeRecapOf2026(weighIns).change?.trend).toBe(expectedTrend);
+  });
+
   it('counts the chapters with a weigh-in in the year', () => {
     expect(computeRecapOf2026(WEIGH_INS).chapterCount).toBe(3);
   });
@@ -81,7 +91,11 @@ describe('computeRecap', () => {
 
     const { topTags } = computeRecapOf2026(weighIns);
 
-    expect(topTags.map(({ label }) => label)).toEqual(['Walk', 'Proud', 'Calm']);
+    expect(topTags).toMatchObject([
+      { tag: { label: 'Walk' }, weighInCount: 4 },
+      { tag: { label: 'Proud' }, weighInCount: 3 },
+      { tag: { label: 'Calm' }, weighInCount: 2 },
+    ]);
   });
 
   it.each([

@@ -17,6 +17,7 @@ import { getDailyMeans, type DailyWeight, type WeightSeries } from '../weight/we
 
 const TOP_TAG_COUNT = 3;
 const MAX_STEADY_CHANGE_KG = 1;
+const MAX_STEADY_KG_PER_WEEK = 0.125;
 
 export interface RecapSource extends Pick<
   Journal,
@@ -42,6 +43,11 @@ export interface YearChange extends PeriodChange {
   trend: YearTrend;
 }
 
+export interface TagUsage {
+  tag: Tag;
+  weighInCount: number;
+}
+
 export interface Recap {
   year: number;
   range: DayRange;
@@ -57,7 +63,8 @@ export interface Recap {
   photoCount: number;
   /** One element per injection. */
   injectionDays: EpochDay[];
-  topTags: Tag[];
+  /** Most used first. */
+  topTags: TagUsage[];
   /** Up to three: from the start, the middle and the end of the year. */
   featuredPhotos: PhotoReference[];
 }
@@ -83,11 +90,27 @@ function findBestMonth(
     .sort((first, second) => (second.changeKg - first.changeKg) * direction)[0];
 }
 
-function classifyChange(changeKg: number, direction: GoalDirection): YearTrend {
+/** The rate counts too, because a year may hold only a few weeks of weigh-ins. */
+function classifyChange(
+  { changeKg, kgPerWeek = changeKg }: PeriodChange,
+  direction: GoalDirection,
+): YearTrend {
+  if (kgPerWeek * direction > MAX_STEADY_KG_PER_WEEK) {
+    return 'towardGoal';
+  }
   if (Math.abs(changeKg) <= MAX_STEADY_CHANGE_KG + EPSILON) {
     return 'steady';
   }
   return changeKg * direction > 0 ? 'towardGoal' : 'awayFromGoal';
+}
+
+function listTopTags(tags: readonly Tag[], weighIns: readonly WeighIn[]): TagUsage[] {
+  return rankTagsByUsage(tags, weighIns)
+    .slice(0, TOP_TAG_COUNT)
+    .map((tag) => ({
+      tag,
+      weighInCount: weighIns.filter(({ tagIds }) => tagIds.includes(tag.id)).length,
+    }));
 }
 
 function selectFeaturedPhotos(weighIns: readonly WeighIn[]): PhotoReference[] {
@@ -109,7 +132,7 @@ export function computeRecap(source: RecapSource, year: number): Recap {
     year,
     range,
     dailyMeans: getDailyMeans(series, range),
-    change: change && { ...change, trend: classifyChange(change.changeKg, direction) },
+    change: change && { ...change, trend: classifyChange(change, direction) },
     months,
     bestMonth: findBestMonth(months, direction),
     weighInCount: weighIns.length,
@@ -118,7 +141,7 @@ export function computeRecap(source: RecapSource, year: number): Recap {
     ).length,
     photoCount: weighIns.reduce((count, { photos }) => count + photos.length, 0),
     injectionDays: sliceByDayRange(source.injections, range, getInjectionDay).map(getInjectionDay),
-    topTags: rankTagsByUsage(source.tags, weighIns).slice(0, TOP_TAG_COUNT),
+    topTags: listTopTags(source.tags, weighIns),
     featuredPhotos: selectFeaturedPhotos(weighIns),
   };
 }

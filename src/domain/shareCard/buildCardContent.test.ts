@@ -86,29 +86,29 @@ describe('a milestone card', () => {
 });
 
 describe('a year card', () => {
-  function getTagsLabel(tag: Tag, theme: CardTheme) {
+  function listTagLabels(tag: Tag, theme: CardTheme) {
     const source = buildCardSource({ tags: [tag], weighIns: [{ ...FIRST, tagIds: [tag.id] }] });
-    return buildContent(YEAR_SUBJECT, source, { theme })?.tagsLabel;
+    return buildContent(YEAR_SUBJECT, source, { theme })?.tagLabels;
   }
 
   it.each([
-    ['wellness', undefined],
-    ['journal', undefined],
-    ['glp1', 'Nausea'],
-  ] as const)('in the %s theme shows a symptom tag as %s', (theme, expectedLabel) => {
+    ['wellness', []],
+    ['journal', []],
+    ['glp1', ['Nausea']],
+  ] as const)('in the %s theme shows a symptom tag as %j', (theme, expectedLabels) => {
     const tag = buildTag({ category: 'glp1', label: 'Nausea', builtIn: true });
 
-    expect(getTagsLabel(tag, theme)).toBe(expectedLabel);
+    expect(listTagLabels(tag, theme)).toEqual(expectedLabels);
   });
 
   it('omits a tag that the user created', () => {
-    expect(getTagsLabel(buildTag({ label: 'Under 95 kg' }), 'glp1')).toBeUndefined();
+    expect(listTagLabels(buildTag({ label: 'Under 95 kg' }), 'glp1')).toEqual([]);
   });
 
   it('omits a built-in tag that the user renamed', () => {
     const tag = buildTag({ id: 'training-walk', label: 'Shot day walk', builtIn: true });
 
-    expect(getTagsLabel(tag, 'wellness')).toBeUndefined();
+    expect(listTagLabels(tag, 'wellness')).toEqual([]);
   });
 
   it('leads with the year when it has one day of data', () => {

@@ -22,10 +22,6 @@ function isTagShareable(tag: Tag, theme: CardTheme): boolean {
   return hasBuiltInLabel && (tag.category !== 'glp1' || theme === 'glp1');
 }
 
-function joinLabels(labels: readonly string[], separator: string): string | undefined {
-  return labels.length > 0 ? labels.join(separator) : undefined;
-}
-
 /** Maps each day to 0 at the start of the trend line and 1 at its end, and omits the others. */
 function computePositions(days: readonly EpochDay[], weights: readonly DailyWeight[]): number[] {
   const first = weights[0];
@@ -49,7 +45,6 @@ export function buildCardContent(
   const theme = summary.isAboutMedication ? 'glp1' : options.theme;
   const weights = getDailyMeans(source.series, range);
   const exactWeightsKg = options.hasExactWeight ? summary.exactWeightsKg : [];
-  const tagLabels = tags.filter((tag) => isTagShareable(tag, theme)).map(({ label }) => label);
   const injections =
     theme === 'glp1' ? sliceByDayRange(source.injections, range, getInjectionDay) : [];
   const hasInjectionLabel = injections.length > 0 && !summary.isAboutMedication;
@@ -60,12 +55,12 @@ export function buildCardContent(
     headline,
     caption,
     dateLabel,
-    exactWeightLabel: joinLabels(exactWeightsKg.map(formatter.formatWeight), ' to '),
+    exactWeightLabel: exactWeightsKg.map(formatter.formatWeight).join(' to ') || undefined,
     injectionLabel: hasInjectionLabel
       ? formatter.formatCount(injections.length, 'shot')
       : undefined,
     stats,
-    tagsLabel: joinLabels(tagLabels, ' · '),
+    tagLabels: tags.filter((tag) => isTagShareable(tag, theme)).map(({ label }) => label),
     brandLabel: options.hasBranding ? 'Weight Journal' : undefined,
     weights,
     injectionPositions: computePositions(injections.map(getInjectionDay), weights),

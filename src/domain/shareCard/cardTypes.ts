@@ -40,7 +40,7 @@ export interface CardContent {
   exactWeightLabel: string | undefined;
   injectionLabel: string | undefined;
   stats: CardStat[];
-  tagsLabel: string | undefined;
+  tagLabels: string[];
   dateLabel: string;
   brandLabel: string | undefined;
   /** Drawn without axes. */

@@ -85,7 +85,7 @@ function summarizeYear(year: number, source: CardSource, formatter: Formatter): 
       ...bestMonthStats,
       { label: 'Weigh-ins', value: formatter.formatInteger(recap.weighInCount) },
     ],
-    tags: recap.topTags,
+    tags: recap.topTags.map(({ tag }) => tag),
   };
 }
 

@@ -1,7 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip } from '../../components/Chip';
 import { LANDSCAPE_PALETTES } from '../../components/landscape/landscapePalettes';
 import { TrendLandscape } from '../../components/landscape/TrendLandscape';
@@ -19,10 +19,10 @@ import {
 import { clampValue } from '../../domain/math';
 import { getDailyMeans } from '../../domain/weight/weightSeries';
 import { RADII, SPACING } from '../../theme/tokens';
-import { PhotoBlend, type BlendMode } from './PhotoBlend';
+import { OverlayPhotoStack, SliderPhotoStack } from './PhotoStack';
 import { WeightCaptions } from './WeightCaptions';
 
-type CompareMode = 'sideBySide' | BlendMode;
+type CompareMode = 'sideBySide' | 'slider' | 'overlay';
 
 const MODE_OPTIONS: readonly Option<CompareMode>[] = [
   { value: 'sideBySide', label: 'Side by side' },
@@ -30,9 +30,12 @@ const MODE_OPTIONS: readonly Option<CompareMode>[] = [
   { value: 'overlay', label: 'Overlay' },
 ];
 
-/** The height of the header, the controls, the change and the footer. */
-const RESERVED_HEIGHT = 455;
-const MIN_FRAME_HEIGHT = 240;
+/** The height of the header, the dates, the change and the footer. */
+const RESERVED_HEIGHT = 316;
+/** The height of the mode control, and of the visible part of the body composition. */
+const OPTIONAL_ROW_HEIGHT = 55;
+const GROUND_HEIGHT = 60;
+const MIN_FRAME_HEIGHT = 256;
 const MIN_FRAME_ASPECT_RATIO = 0.85;
 const SIDE_PALETTES = { before: LANDSCAPE_PALETTES.dusk, after: LANDSCAPE_PALETTES.sunrise };
 
@@ -40,31 +43,34 @@ interface PicturesProps {
   comparison: Comparison;
 }
 
-function useFrameHeight(): number {
+function useFrameHeight(optionalRowCount: number): number {
   const { width, height } = useSafeAreaFrame();
+  const { top, bottom } = useSafeAreaInsets();
+  const reservedHeight = top + bottom + RESERVED_HEIGHT + optionalRowCount * OPTIONAL_ROW_HEIGHT;
   const maxHeight = (width - 2 * SPACING.xl) / MIN_FRAME_ASPECT_RATIO;
-  return clampValue(height - RESERVED_HEIGHT, MIN_FRAME_HEIGHT, maxHeight);
+  return clampValue(height - reservedHeight, MIN_FRAME_HEIGHT, maxHeight);
 }
 
 function SidePane({ comparison, side }: PicturesProps & { side: ComparisonSide }): ReactNode {
   const { isPhotoMissing } = usePhotoState();
   const { photo } = comparison[side];
+  const hasPhoto = photo !== undefined && !isPhotoMissing(photo);
   return (
     <View style={styles.pane}>
-      {photo && !isPhotoMissing(photo) ? (
+      {hasPhoto ? (
         <>
           <Photo photo={photo} style={StyleSheet.absoluteFill} />
           <RevealPhotosButton photos={[photo]} />
         </>
       ) : (
         <>
-          <TrendLandscape weights={[]} palette={SIDE_PALETTES[side]} groundHeight="22%" />
+          <TrendLandscape weights={[]} palette={SIDE_PALETTES[side]} groundHeight={GROUND_HEIGHT} />
           <View style={styles.status}>
             <Chip icon={ImageOff} label={photo ? 'Missing' : 'No photo'} />
           </View>
         </>
       )}
-      <WeightCaptions comparison={comparison} sides={[side]} />
+      <WeightCaptions comparison={comparison} sides={[side]} isOnPhoto={hasPhoto} />
     </View>
   );
 }
@@ -74,8 +80,12 @@ function TrendPane({ comparison }: PicturesProps): ReactNode {
   const weights = getDailyMeans(useWeightSeries(), range);
   return (
     <View style={styles.pane}>
-      <TrendLandscape weights={weights} palette={LANDSCAPE_PALETTES.sunrise} groundHeight="12%" />
-      <WeightCaptions comparison={comparison} />
+      <TrendLandscape
+        weights={weights}
+        palette={LANDSCAPE_PALETTES.sunrise}
+        groundHeight={GROUND_HEIGHT}
+      />
+      <WeightCaptions comparison={comparison} isOnPhoto={false} />
     </View>
   );
 }
@@ -83,27 +93,34 @@ function TrendPane({ comparison }: PicturesProps): ReactNode {
 /** The two photos in the chosen mode, or the trend between the dates when neither has a photo. */
 export function ComparisonPictures({ comparison }: PicturesProps): ReactNode {
   const { isPhotoMissing, permission, requestPermission } = usePhotoState();
-  const height = useFrameHeight();
   const [mode, setMode] = useState<CompareMode>('sideBySide');
   const linkedPhotos = COMPARISON_SIDES.flatMap((side) => comparison[side].photo ?? []);
   const photos = linkedPhotos.filter((photo) => !isPhotoMissing(photo));
   const [beforePhoto, afterPhoto] = photos;
+  const hasBothPhotos = beforePhoto !== undefined && afterPhoto !== undefined;
+  const hasComposition = (comparison.bodyFatPct ?? comparison.leanKg) !== undefined;
+  const height = useFrameHeight(Number(hasBothPhotos) + Number(hasComposition));
 
-  function renderPanes(): ReactNode {
-    if (linkedPhotos.length === 0) {
-      return <TrendPane comparison={comparison} />;
+  function renderPictures(): ReactNode {
+    if (!hasBothPhotos || mode === 'sideBySide') {
+      return (
+        <View style={[styles.frame, { height }]}>
+          {linkedPhotos.length === 0 ? (
+            <TrendPane comparison={comparison} />
+          ) : (
+            COMPARISON_SIDES.map((side) => (
+              <SidePane key={side} comparison={comparison} side={side} />
+            ))
+          )}
+        </View>
+      );
     }
-    if (!beforePhoto || !afterPhoto || mode === 'sideBySide') {
-      return COMPARISON_SIDES.map((side) => (
-        <SidePane key={side} comparison={comparison} side={side} />
-      ));
-    }
+    const PhotoStack = mode === 'slider' ? SliderPhotoStack : OverlayPhotoStack;
     return (
-      <View style={styles.pane}>
-        <PhotoBlend key={mode} mode={mode} beforePhoto={beforePhoto} afterPhoto={afterPhoto} />
+      <PhotoStack beforePhoto={beforePhoto} afterPhoto={afterPhoto}>
+        <WeightCaptions isOnPhoto comparison={comparison} />
         <RevealPhotosButton photos={photos} />
-        <WeightCaptions comparison={comparison} />
-      </View>
+      </PhotoStack>
     );
   }
 
@@ -116,10 +133,10 @@ export function ComparisonPictures({ comparison }: PicturesProps): ReactNode {
           requestMessage="The journal needs your permission to show these photos."
         />
       )}
-      {beforePhoto && afterPhoto && (
+      {hasBothPhotos && (
         <SegmentedControl label="View" options={MODE_OPTIONS} value={mode} onChange={setMode} />
       )}
-      <View style={[styles.frame, { height }]}>{renderPanes()}</View>
+      {renderPictures()}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Scrim } from '../../components/photos/Scrim';
+import { PictureCaption } from '../../components/landscape/PictureCaption';
 import { Quantity } from '../../components/Quantity';
 import { Text } from '../../components/Text';
 import {
@@ -15,17 +15,19 @@ import { SPACING } from '../../theme/tokens';
 interface WeightCaptionsProps {
   comparison: Comparison;
   sides?: readonly ComparisonSide[];
+  isOnPhoto: boolean;
 }
 
 /** The weight of each side, along the bottom of a picture. */
 export function WeightCaptions({
   comparison,
   sides = COMPARISON_SIDES,
+  isOnPhoto,
 }: WeightCaptionsProps): ReactNode {
   const { getWeightParts } = useFormatter();
   return (
     <View style={styles.layer}>
-      <Scrim fadeHeight={44} style={styles.row}>
+      <PictureCaption isOnPhoto={isOnPhoto} style={styles.row}>
         {sides.map((side, index) => (
           <View key={side} style={[styles.caption, index > 0 && styles.trailingCaption]}>
             <Text preset="caption" color="onScrim" maxScale={1.3}>
@@ -34,7 +36,7 @@ export function WeightCaptions({
             <Quantity color="onScrim" parts={getWeightParts(comparison[side].weighIn.weightKg)} />
           </View>
         ))}
-      </Scrim>
+      </PictureCaption>
     </View>
   );
 }

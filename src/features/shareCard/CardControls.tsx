@@ -6,6 +6,7 @@ import { Notice } from '../../components/Notice';
 import { SegmentedControl, type Option } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { CardTheme } from '../../domain/shareCard/cardTypes';
+import { useFormatter } from '../../services/useFormatter';
 import { SubjectRows } from './SubjectRows';
 import type { ShareCard } from './useShareCard';
 
@@ -35,18 +36,17 @@ function ThemeControl({ card }: CardControlsProps): ReactNode {
 }
 
 function PhotoRow({ card }: CardControlsProps): ReactNode {
+  const { formatCount } = useFormatter();
   const { photos } = card.summary;
   if (photos.length === 0) {
     return <ListRow title="Photo" value="None for this card" />;
   }
-  if (photos.every(card.source.isPhotoMissing)) {
-    return <ListRow title="Photo" value="Couldn’t be loaded" />;
-  }
+  const missingCount = photos.filter(card.source.isPhotoMissing).length;
   return (
     <SwitchRow
       title={photos.length === 1 ? 'Show photo' : 'Show photos'}
       subtitle={
-        photos.some(card.source.isPhotoMissing) ? 'Missing photos are left out.' : undefined
+        missingCount > 0 ? `${formatCount(missingCount, 'photo')} couldn’t be loaded` : undefined
       }
       isOn={card.options.hasPhoto}
       onToggle={(hasPhoto) => card.updateOptions({ hasPhoto })}

@@ -76,6 +76,16 @@ describe('the share card builder', () => {
 
     expect(JSON.stringify(getCard().toJSON(), ['type', 'children'])).toBe(cardWithoutPhoto);
   });
+
+  it('reports a photo that fails to load', async () => {
+    const { services } = await renderBuilder();
+    services.photoLibrary.deletePhoto(PHOTO.assetId);
+
+    await pressControl('switch', 'Show photo');
+    await loadImages();
+
+    expect(screen.getByText('1 photo couldn’t be loaded')).toBeOnTheScreen();
+  });
 });
 
 describe('sharing a card', () => {

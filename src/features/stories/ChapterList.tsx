@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.xl,
-    paddingVertical: 6,
+    paddingVertical: SPACING.sm,
   },
   thumbnail: { width: 52, height: 64, borderRadius: RADII.thumbnail, overflow: 'hidden' },
   text: { flex: 1 },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type DimensionValue } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getLandscapePalette } from '../../components/landscape/landscapePalettes';
 import { TrendLandscape } from '../../components/landscape/TrendLandscape';
 import { Photo } from '../../components/photos/Photo';
@@ -9,7 +9,7 @@ import type { Chapter } from '../../domain/records/chapter';
 
 interface ChapterPictureProps {
   chapter: Chapter;
-  groundHeight?: DimensionValue;
+  groundHeight?: number;
 }
 
 /** Fills its parent with the cover photo, or without one with a landscape of the chapter's trend. */

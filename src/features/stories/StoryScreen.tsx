@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gradient } from '../../components/Gradient';
+import { getLandscapePalette } from '../../components/landscape/landscapePalettes';
+import { Photo } from '../../components/photos/Photo';
 import { RevealPhotosButton } from '../../components/photos/RevealPhotosButton';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useSheet } from '../../components/sheets/SheetHost';
@@ -13,7 +15,6 @@ import { useCloseWhenMissing, useCurrentModal } from '../../navigation/useNaviga
 import { useTheme } from '../../theme/useTheme';
 import { ChapterList } from './ChapterList';
 import { ChapterPage } from './ChapterPage';
-import { ChapterPicture } from './ChapterPicture';
 import { StoryPager } from './StoryPager';
 
 const HEADER_TEXT_BOTTOM = 52;
@@ -42,12 +43,18 @@ function HeaderScrim(): ReactNode {
   );
 }
 
+function CoverPhoto({ chapter }: { chapter: Chapter }): ReactNode {
+  const { coverPhoto } = useChapterSummary(chapter);
+  return coverPhoto && <Photo photo={coverPhoto} style={StyleSheet.absoluteFill} />;
+}
+
 function ChapterStory({ chapter, onChapterChange }: ChapterStoryProps): ReactNode {
   const chapters = useRecords('chapters');
   const summary = useChapterSummary(chapter);
   const showSheet = useSheet();
   const { requestClose } = useCurrentModal();
   const pageIndex = chapters.indexOf(chapter);
+  const palette = getLandscapePalette(pageIndex);
   const showPage = (index: number): void => onChapterChange(chapters[index]?.id);
 
   async function chooseChapter(): Promise<void> {
@@ -59,11 +66,11 @@ function ChapterStory({ chapter, onChapterChange }: ChapterStoryProps): ReactNod
     showPage(chosenIndex ?? pageIndex);
   }
 
-  // The next chapter's picture loads beneath the current one, so a page turn shows no blank frame.
-  const pictures = chapters
+  // The next chapter's photo loads beneath the current one, so a page turn shows no blank frame.
+  const photos = chapters
     .slice(pageIndex, pageIndex + 2)
     .reverse()
-    .map((item) => <ChapterPicture key={item.id} chapter={item} groundHeight="24%" />);
+    .map((item) => <CoverPhoto key={item.id} chapter={item} />);
 
   return (
     <StoryPager
@@ -75,13 +82,17 @@ function ChapterStory({ chapter, onChapterChange }: ChapterStoryProps): ReactNod
       onFinish={requestClose}
       background={
         <>
-          {pictures}
-          {summary.coverPhoto && <HeaderScrim />}
+          {photos}
+          {summary.coverPhoto ? (
+            <HeaderScrim />
+          ) : (
+            <View style={[StyleSheet.absoluteFill, { backgroundColor: palette.sky[0] }]} />
+          )}
         </>
       }
       overlay={summary.coverPhoto && <RevealPhotosButton photos={[summary.coverPhoto]} />}
     >
-      <ChapterPage chapter={chapter} summary={summary} />
+      <ChapterPage chapter={chapter} summary={summary} palette={palette} />
     </StoryPager>
   );
 }

@@ -9,30 +9,31 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useYearPicker } from '../../components/sheets/useYearPicker';
 import { Text } from '../../components/Text';
+import { useChapterSummary } from '../../components/useChapterSummary';
 import { useRecords, useWeightSeries } from '../../database/useJournal';
 import { listRecapYears } from '../../domain/recap/listRecapYears';
+import type { Chapter } from '../../domain/records/chapter';
 import { useNavigation } from '../../navigation/useNavigation';
 import { useFormatter } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
 import { ChapterPicture } from './ChapterPicture';
 import { StoryTile } from './StoryTile';
 
-const TILE_GROUND_HEIGHT = 44;
+const TILE_GROUND_HEIGHT = 52;
 
-function PlayStoryTile(): ReactNode {
+function PlayStoryTile({ firstChapter }: { firstChapter: Chapter }): ReactNode {
   const { openModal } = useNavigation();
   const { formatCount } = useFormatter();
-  const chapters = useRecords('chapters');
-  const [firstChapter] = chapters;
+  const { coverPhoto } = useChapterSummary(firstChapter);
+  const chapterCount = useRecords('chapters').length;
   return (
-    firstChapter && (
-      <StoryTile
-        title="From the start"
-        subtitle={formatCount(chapters.length, 'chapter')}
-        picture={<ChapterPicture chapter={firstChapter} groundHeight={TILE_GROUND_HEIGHT} />}
-        onPress={() => openModal({ name: 'story' })}
-      />
-    )
+    <StoryTile
+      title="From the start"
+      subtitle={formatCount(chapterCount, 'chapter')}
+      picture={<ChapterPicture chapter={firstChapter} groundHeight={TILE_GROUND_HEIGHT} />}
+      hasPhoto={coverPhoto !== undefined}
+      onPress={() => openModal({ name: 'story' })}
+    />
   );
 }
 
@@ -67,13 +68,14 @@ function RecapTile(): ReactNode {
 
 export function StorySection(): ReactNode {
   const { openModal } = useNavigation();
+  const [firstChapter] = useRecords('chapters');
   return (
     <>
       <Text role="heading" preset="heading" style={styles.heading}>
         Your story
       </Text>
       <View style={styles.tiles}>
-        <PlayStoryTile />
+        {firstChapter && <PlayStoryTile firstChapter={firstChapter} />}
         <RecapTile />
       </View>
       <ListGroup>

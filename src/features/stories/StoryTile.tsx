@@ -1,7 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Scrim } from '../../components/photos/Scrim';
+import { PictureCaption } from '../../components/landscape/PictureCaption';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { COLORS_BY_SCHEME, RADII, SPACING } from '../../theme/tokens';
@@ -13,24 +13,31 @@ interface StoryTileProps {
   subtitle: string;
   /** Must fill its parent. */
   picture: ReactNode;
+  hasPhoto?: boolean;
   onPress: () => void;
 }
 
-export function StoryTile({ title, subtitle, picture, onPress }: StoryTileProps): ReactNode {
+export function StoryTile({
+  title,
+  subtitle,
+  picture,
+  hasPhoto = false,
+  onPress,
+}: StoryTileProps): ReactNode {
   return (
     <Touchable aria-label={`${title}, ${subtitle}`} onPress={() => onPress()} style={styles.tile}>
       {picture}
       <View aria-hidden style={styles.badge}>
         <Play size={14} color={BADGE_ICON_COLOR} fill={BADGE_ICON_COLOR} />
       </View>
-      <Scrim fadeHeight={44} style={styles.text}>
+      <PictureCaption isOnPhoto={hasPhoto} style={styles.text}>
         <Text preset="bodyStrong" color="onScrim" maxScale={1.2}>
           {title}
         </Text>
         <Text preset="caption" color="onScrim" maxScale={1.4}>
           {subtitle}
         </Text>
-      </Scrim>
+      </PictureCaption>
     </Touchable>
   );
 }

@@ -43,7 +43,7 @@ async function openRecapSummary(options: RenderOptions = {}) {
 }
 
 describe('StoryScreen', () => {
-  it('starts with the first chapter’s title, weight, change and reflection', async () => {
+  it('starts with the summary of the first chapter', async () => {
     await openStory();
 
     for (const expectedText of ['Autumn walks', '97.0 kg', '−3.0 kg', 'The hill got shorter.']) {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CardContent } from '../../../domain/shareCard/cardTypes';
 import { CardText } from './CardText';
 
@@ -7,39 +7,34 @@ interface CardStatsProps {
   content: CardContent;
   valueColor: string;
   labelColor: string;
-  isCentered?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
-/** The labeled figures and the tags. Renders nothing without a figure. */
+/** The labeled figures, beside the tags. Renders nothing without a figure. */
 export function CardStats({
-  content: { stats, tagsLabel },
+  content: { stats, tagLabels },
   valueColor,
   labelColor,
-  isCentered,
-  style,
 }: CardStatsProps): ReactNode {
-  const alignment = isCentered && styles.centered;
   return (
     stats.length > 0 && (
-      <View style={[styles.block, alignment, style]}>
-        <View style={styles.row}>
-          {stats.map(({ label, value }) => (
-            <View key={label} style={alignment}>
-              <CardText variant="label" color={labelColor} text={label} />
-              <CardText variant="value" color={valueColor} text={value} />
-            </View>
+      <View style={styles.row}>
+        {stats.map(({ label, value }) => (
+          <View key={label}>
+            <CardText variant="label" color={labelColor} text={label} />
+            <CardText variant="value" color={valueColor} text={value} />
+          </View>
+        ))}
+        <View style={styles.tags}>
+          {tagLabels.map((label) => (
+            <CardText key={label} variant="tag" color={valueColor} align="right" text={label} />
           ))}
         </View>
-        <CardText variant="caption" color={labelColor} text={tagsLabel} style={styles.tags} />
       </View>
     )
   );
 }
 
 const styles = StyleSheet.create({
-  block: { gap: 4 },
-  row: { flexDirection: 'row', gap: 44 },
-  centered: { alignItems: 'center' },
-  tags: { fontSize: 20, lineHeight: 28 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 30 },
+  tags: { flex: 1 },
 });

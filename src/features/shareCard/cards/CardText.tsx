@@ -13,6 +13,7 @@ const VARIANTS = {
   caption: { preset: 'reflection', fontSize: 28, lineHeight: 38 },
   value: { preset: 'heading', fontSize: 30, lineHeight: 38 },
   detail: { preset: 'label', fontSize: 21, lineHeight: 30, marginTop: 6 },
+  tag: { preset: 'reflection', fontSize: 19, lineHeight: 24 },
   label: { preset: 'label', fontSize: 18, lineHeight: 26 },
 } as const;
 

@@ -1,4 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sprout from 'lucide-react-native/icons/sprout';
 import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,23 +7,28 @@ import Svg, { Circle } from 'react-native-svg';
 import { Gradient } from '../../../components/Gradient';
 import { LargeQuantity } from '../../../components/LargeQuantity';
 import { CARD_WIDTH, MIN_CARD_HEIGHT } from '../../../components/sharing/useCardCapture';
+import { TrendArea } from '../../../components/TrendArea';
 import type { CardContent } from '../../../domain/shareCard/cardTypes';
 import { RADII } from '../../../theme/tokens';
 import { CardFooter } from './CardFooter';
 import { CardPhoto } from './CardPhoto';
 import { CardStats } from './CardStats';
 import { CardText } from './CardText';
-import { DoseChart } from './DoseChart';
-import { GLP1_COLORS as COLORS } from './glp1Colors';
+import { InjectionDots } from './InjectionDots';
 
+const COLORS = { top: '#7351BC', bottom: '#2A1B55', text: '#FFFFFF', textMuted: '#DDD0FA' };
 const PADDING_X = 42;
 const PADDING_TOP = 36;
 const RING_CENTER = { cx: 480, cy: 54 };
-const RING_RADII = [56, 120, 196, 284, 384];
+const RING_RADII = [120, 196, 284, 384];
 const PHOTO_FADE_STOPS = [0, 0.1, 0.36, 0.7, 0.92, 1, 1].map((opacity) => ({
   color: COLORS.bottom,
   opacity,
 }));
+
+interface CardProps {
+  content: CardContent;
+}
 
 function RingBackground(): ReactNode {
   return (
@@ -45,7 +51,7 @@ function RingBackground(): ReactNode {
   );
 }
 
-function PhotoBanner({ photos }: Pick<CardContent, 'photos'>): ReactNode {
+function PhotoBanner({ content: { photos } }: CardProps): ReactNode {
   return (
     <View style={styles.banner}>
       {photos.map((photo) => (
@@ -53,7 +59,7 @@ function PhotoBanner({ photos }: Pick<CardContent, 'photos'>): ReactNode {
           key={photo.assetId}
           photo={photo}
           fit={photos.length === 1 ? 'banner' : 'cover'}
-          style={styles.photo}
+          style={styles.fill}
         />
       ))}
       <View style={styles.bannerFade}>
@@ -63,7 +69,7 @@ function PhotoBanner({ photos }: Pick<CardContent, 'photos'>): ReactNode {
   );
 }
 
-function Header({ overline, injectionLabel }: CardContent): ReactNode {
+function Header({ content: { overline, injectionLabel } }: CardProps): ReactNode {
   return (
     <View style={styles.header}>
       <CardText variant="overline" color={COLORS.text} text={overline} />
@@ -79,28 +85,52 @@ function Header({ overline, injectionLabel }: CardContent): ReactNode {
   );
 }
 
+/** The trend above one dot for each injection, or a seedling with fewer than two weights. */
+function Artwork({ content: { weights, injectionPositions } }: CardProps): ReactNode {
+  if (weights.length < 2) {
+    return (
+      <View aria-hidden style={styles.emblem}>
+        <View style={styles.outerDisc}>
+          <View style={styles.innerDisc}>
+            <Sprout color={COLORS.text} size={124} strokeWidth={0.9} />
+          </View>
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.chart}>
+      <TrendArea weights={weights} color={COLORS.text} style={styles.fill} />
+      {injectionPositions.length > 0 && (
+        <InjectionDots
+          positions={injectionPositions}
+          width={CARD_WIDTH - 2 * PADDING_X}
+          color={COLORS.textMuted}
+        />
+      )}
+    </View>
+  );
+}
+
 /** A violet poster, with the injections marked beneath the trend or with edge-to-edge photos. */
-export function Glp1Card({ content }: { content: CardContent }): ReactNode {
+export function Glp1Card({ content }: CardProps): ReactNode {
   const hasPhotos = content.photos.length > 0;
-  const hasChart = !hasPhotos && content.weights.length > 1;
   return (
     <View style={styles.card}>
-      {hasPhotos ? <PhotoBanner photos={content.photos} /> : <RingBackground />}
-      <Header {...content} />
-      <View style={[styles.heading, !hasPhotos && !hasChart && styles.headingWithoutArtwork]}>
-        <LargeQuantity
-          parts={content.headline}
-          fontSize={hasPhotos ? 92 : 108}
-          color={COLORS.text}
-        />
-        <CardText variant="caption" color={COLORS.text} text={content.caption} />
-        <CardText variant="detail" color={COLORS.textMuted} text={content.exactWeightLabel} />
-      </View>
-      {hasChart && (
-        <View style={styles.chart}>
-          <DoseChart {...content} />
+      {hasPhotos ? <PhotoBanner content={content} /> : <RingBackground />}
+      <View style={!hasPhotos && styles.spacedHeading}>
+        <Header content={content} />
+        <View>
+          <LargeQuantity
+            parts={content.headline}
+            fontSize={hasPhotos ? 88 : 108}
+            color={COLORS.text}
+          />
+          <CardText variant="caption" color={COLORS.text} text={content.caption} />
+          <CardText variant="detail" color={COLORS.textMuted} text={content.exactWeightLabel} />
         </View>
-      )}
+      </View>
+      {!hasPhotos && <Artwork content={content} />}
       <CardStats content={content} valueColor={COLORS.text} labelColor={COLORS.textMuted} />
       <CardFooter content={content} color={COLORS.textMuted} />
     </View>
@@ -110,12 +140,13 @@ export function Glp1Card({ content }: { content: CardContent }): ReactNode {
 const styles = StyleSheet.create({
   card: {
     flex: 1,
-    gap: 18,
+    gap: 20,
     paddingHorizontal: PADDING_X,
     paddingTop: PADDING_TOP,
     paddingBottom: 30,
     backgroundColor: COLORS.bottom,
   },
+  fill: { flex: 1 },
   banner: {
     flex: 1,
     flexDirection: 'row',
@@ -124,8 +155,8 @@ const styles = StyleSheet.create({
     marginTop: -PADDING_TOP,
     marginBottom: -76,
   },
-  photo: { flex: 1 },
   bannerFade: { position: 'absolute', left: 0, right: 0, bottom: -2, height: 180 },
+  spacedHeading: { gap: 12 },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   badge: {
     flexDirection: 'row',
@@ -134,9 +165,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 6,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.badge,
+    backgroundColor: COLORS.text,
   },
-  heading: { marginTop: -14 },
-  headingWithoutArtwork: { flex: 1, justifyContent: 'flex-end', paddingBottom: 48 },
-  chart: { flex: 1, marginVertical: 6 },
+  chart: { flex: 1, gap: 30, marginTop: 16, marginBottom: 4 },
+  emblem: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  outerDisc: {
+    padding: 30,
+    borderRadius: RADII.pill,
+    backgroundColor: 'rgba(221, 208, 250, 0.08)',
+  },
+  innerDisc: { padding: 44, borderRadius: RADII.pill, backgroundColor: COLORS.top },
 });

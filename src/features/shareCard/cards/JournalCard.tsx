@@ -54,7 +54,7 @@ export function JournalCard({ content }: { content: CardContent }): ReactNode {
         {photos.length > 0 ? <TapedPhotos photos={photos} /> : <TapedChart weights={weights} />}
       </View>
       <View>
-        <LargeQuantity parts={content.headline} fontSize={92} color={COLORS.ink} />
+        <LargeQuantity parts={content.headline} fontSize={88} color={COLORS.ink} />
         <CardText variant="caption" color={COLORS.ink} text={content.caption} />
         <CardText
           variant="detail"
@@ -74,24 +74,18 @@ export function JournalCard({ content }: { content: CardContent }): ReactNode {
 const styles = StyleSheet.create({
   card: {
     flex: 1,
-    gap: 12,
+    gap: 16,
     paddingLeft: SPINE_WIDTH + 36,
     paddingRight: 36,
-    paddingTop: 36,
+    paddingTop: 29,
     paddingBottom: 26,
     backgroundColor: COLORS.paper,
   },
-  prints: {
-    flex: 1,
-    flexDirection: 'row',
-    justifyContent: 'center',
-    marginTop: 22,
-    marginBottom: 4,
-  },
+  prints: { flex: 1, marginTop: 24 },
   exactWeight: {
     alignSelf: 'flex-start',
     paddingHorizontal: 8,
     backgroundColor: COLORS.tape,
   },
-  footer: { marginTop: 4, paddingTop: 12, borderTopWidth: 1.5, borderTopColor: COLORS.ink },
+  footer: { paddingTop: 12, borderTopWidth: 1.5, borderTopColor: COLORS.ink },
 });

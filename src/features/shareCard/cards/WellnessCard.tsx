@@ -9,9 +9,12 @@ import { CardFooter } from './CardFooter';
 import { CardPhoto } from './CardPhoto';
 import { CardStats } from './CardStats';
 import { CardText } from './CardText';
+import { useMaxFrameWidth } from './useMaxFrameWidth';
 
-const COLORS = { text: '#1B4334', surface: '#FFFBEE', footer: '#CFE0D0' };
-const MAX_ARCH_WIDTH = 270;
+const COLORS = { text: '#1B4334', surface: '#FFFBEE', onGround: '#CFE0D0' };
+/** The horizon is at the same height in both, beneath the heading. */
+const LANDSCAPE_WITHOUT_STATS = { groundHeight: 24, hillScale: 0.96 };
+const LANDSCAPE_WITH_STATS = { groundHeight: 134, hillScale: 0.64 };
 const PADDING_X = 38;
 const ARCH_GAP = 16;
 const ARCH_BORDER_WIDTH = 6;
@@ -26,10 +29,11 @@ function getArchCorners(width: number, inset: number): ViewStyle {
 }
 
 function PhotoArches({ photos }: Pick<CardContent, 'photos'>): ReactNode {
+  const { maxWidth, onLayout } = useMaxFrameWidth();
   const freeWidth = CARD_WIDTH - 2 * PADDING_X - (photos.length - 1) * ARCH_GAP;
-  const width = Math.min(freeWidth / photos.length, MAX_ARCH_WIDTH);
+  const width = Math.min(freeWidth / photos.length, maxWidth);
   return (
-    <View style={styles.arches}>
+    <View onLayout={onLayout} style={styles.arches}>
       {photos.map((photo) => (
         <View key={photo.assetId} style={[styles.arch, { width }, getArchCorners(width, 0)]}>
           <CardPhoto
@@ -49,8 +53,8 @@ export function WellnessCard({ content }: { content: CardContent }): ReactNode {
       <TrendLandscape
         weights={content.weights}
         palette={LANDSCAPE_PALETTES.sunrise}
-        groundHeight={24}
-        hasSun={content.photos.length === 0}
+        hasDetails={content.photos.length < 2}
+        {...(content.stats.length > 0 ? LANDSCAPE_WITH_STATS : LANDSCAPE_WITHOUT_STATS)}
       />
       <View style={styles.heading}>
         <CardText variant="overline" color={COLORS.text} text={content.overline} />
@@ -59,22 +63,15 @@ export function WellnessCard({ content }: { content: CardContent }): ReactNode {
         <CardText variant="detail" color={COLORS.text} text={content.exactWeightLabel} />
       </View>
       <PhotoArches photos={content.photos} />
-      <CardStats
-        isCentered
-        content={content}
-        valueColor={COLORS.text}
-        labelColor={COLORS.text}
-        style={styles.stats}
-      />
-      <CardFooter content={content} color={COLORS.footer} />
+      <CardStats content={content} valueColor={COLORS.surface} labelColor={COLORS.onGround} />
+      <CardFooter content={content} color={COLORS.onGround} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: 18, paddingHorizontal: PADDING_X, paddingTop: 46, paddingBottom: 28 },
+  card: { flex: 1, gap: 18, paddingHorizontal: PADDING_X, paddingTop: 42, paddingBottom: 28 },
   heading: { alignItems: 'center' },
-  stats: { padding: 14, borderRadius: ARCH_BOTTOM_RADIUS, backgroundColor: COLORS.surface },
   arches: { flex: 1, flexDirection: 'row', justifyContent: 'center', gap: ARCH_GAP },
   arch: { padding: ARCH_BORDER_WIDTH, backgroundColor: COLORS.surface },
   photo: { flex: 1 },

@@ -7,5 +7,6 @@ export const JOURNAL_COLORS = {
   inkMuted: '#675E4F',
   accent: '#94502F',
   line: '#1F5C4A',
+  shadow: 'rgba(103, 78, 40, 0.14)',
   tape: 'rgba(232, 196, 120, 0.72)',
 };

@@ -5,9 +5,9 @@ import { formatEpochDay } from '../../../domain/dates/calendar';
 import type { BestMonth, MonthChange } from '../../../domain/recap/computeRecap';
 import { useFormatter } from '../../../services/useFormatter';
 import { SPACING } from '../../../theme/tokens';
-import { RECAP_COLORS } from './RecapPage';
+import { RECAP_PALETTES } from './recapPalettes';
 
-const CHART_HEIGHT = 290;
+const CHART_HEIGHT = 280;
 const MIN_BAR_HEIGHT = 3;
 
 interface MonthBarsProps {
@@ -37,12 +37,7 @@ export function MonthBars({ months, bestMonth }: MonthBarsProps): ReactNode {
         };
         return (
           <View key={startDay} style={styles.column}>
-            <Text
-              preset="caption"
-              color={isBest ? 'text' : 'primary'}
-              align="center"
-              maxScale={1.3}
-            >
+            <Text preset="caption" align="center" maxScale={1.3}>
               {formatEpochDay(startDay, 'MMM').charAt(0)}
             </Text>
             <View style={[styles.bar, isBest && styles.bestBar, barPosition]} />
@@ -56,6 +51,6 @@ export function MonthBars({ months, bestMonth }: MonthBarsProps): ReactNode {
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: 6 },
   column: { flex: 1, gap: SPACING.md },
-  bar: { borderRadius: 8, backgroundColor: '#4A816B' },
-  bestBar: { backgroundColor: RECAP_COLORS.highlight },
+  bar: { borderRadius: 8, backgroundColor: '#BC7249' },
+  bestBar: { backgroundColor: RECAP_PALETTES.amber.highlight },
 });

@@ -6,26 +6,33 @@ import { Text } from '../../../components/Text';
 import type { QuantityPart } from '../../../domain/format/createWeightFormatter';
 import { SPACING } from '../../../theme/tokens';
 
-export const RECAP_COLORS = { highlight: '#CDEBD9', surface: 'rgba(255, 255, 255, 0.08)' };
+const DEFAULT_HEADLINE_SIZE = 84;
+/** Exceeds the mean character width of any headline, relative to the font size: 0.61 in "November". */
+const CHARACTER_WIDTH_RATIO = 0.64;
 
-const MAX_HEADLINE_SIZE = 84;
-/** An upper bound for the mean width of the headline's characters, relative to the font size. */
-const CHARACTER_WIDTH_RATIO = 0.6;
+interface Headline {
+  parts: readonly QuantityPart[];
+  color: string;
+  maxSize?: number;
+}
 
 interface RecapPageProps {
   title: string;
-  headline?: readonly QuantityPart[];
-  message: string;
+  headline?: Headline;
+  message?: string;
   /** The illustration beneath the text. */
-  children?: ReactNode;
+  children: ReactNode;
 }
 
-function computeHeadlineSize(parts: readonly QuantityPart[], maxWidth: number): number {
+function computeHeadlineSize(
+  { parts, maxSize = DEFAULT_HEADLINE_SIZE }: Headline,
+  maxWidth: number,
+): number {
   const characterCount = parts.reduce(
     (count, { value, unit = '' }) => count + value.length + unit.length / 2,
     0,
   );
-  return Math.min(maxWidth / (characterCount * CHARACTER_WIDTH_RATIO), MAX_HEADLINE_SIZE);
+  return Math.min(maxWidth / (characterCount * CHARACTER_WIDTH_RATIO), maxSize);
 }
 
 export function RecapPage({ title, headline, message, children }: RecapPageProps): ReactNode {
@@ -40,12 +47,12 @@ export function RecapPage({ title, headline, message, children }: RecapPageProps
         </Text>
         {headline && (
           <LargeQuantity
-            parts={headline}
+            parts={headline.parts}
             fontSize={computeHeadlineSize(headline, textWidth)}
-            color={RECAP_COLORS.highlight}
+            color={headline.color}
           />
         )}
-        <Text preset="reflection">{message}</Text>
+        {message !== undefined && <Text preset="reflection">{message}</Text>}
       </View>
       <View style={styles.illustration}>{children}</View>
     </View>
@@ -55,5 +62,5 @@ export function RecapPage({ title, headline, message, children }: RecapPageProps
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: SPACING.xl, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xxl },
   text: { gap: SPACING.xs },
-  illustration: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
+  illustration: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
 });

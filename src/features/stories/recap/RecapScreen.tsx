@@ -5,8 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
-import { LANDSCAPE_PALETTES } from '../../../components/landscape/landscapePalettes';
-import { TrendLandscape } from '../../../components/landscape/TrendLandscape';
 import { usePhotoState } from '../../../components/photos/PhotoStateProvider';
 import { useRecapSource } from '../../../components/useRecapSource';
 import { computeRecap, type Recap } from '../../../domain/recap/computeRecap';
@@ -44,22 +42,15 @@ export function RecapScreen({ year }: ModalProps<'recap'>): ReactNode {
   const recap = useMemo(() => computeRecap(source, year), [source, year]);
   const [pageIndex, setPageIndex] = useState(0);
   const pages = listRecapPages(recap);
+  const page = pages[pageIndex];
 
   return (
     <StoryPager
-      title="Year in review"
+      title={`Year in review · ${year}`}
       pageIndex={pageIndex}
       pageCount={pages.length}
       onPageChange={setPageIndex}
-      background={
-        pageIndex === 0 && (
-          <TrendLandscape
-            weights={recap.dailyMeans}
-            palette={LANDSCAPE_PALETTES.night}
-            groundHeight="10%"
-          />
-        )
-      }
+      background={page?.background}
       footer={pageIndex === pages.length - 1 && <SummaryActions recap={recap} />}
     >
       <Animated.View
@@ -67,7 +58,7 @@ export function RecapScreen({ year }: ModalProps<'recap'>): ReactNode {
         entering={FadeIn.duration(TRANSITION_DURATION_MS)}
         style={styles.page}
       >
-        {pages[pageIndex]}
+        {page?.content}
       </Animated.View>
     </StoryPager>
   );

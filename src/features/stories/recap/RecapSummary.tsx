@@ -13,13 +13,14 @@ import { clampValue } from '../../../domain/math';
 import type { Recap } from '../../../domain/recap/computeRecap';
 import { formatChapterCount } from '../../../domain/recap/formatChapterCount';
 import { useFormatter } from '../../../services/useFormatter';
+import { useInitialFocus } from '../../../services/useInitialFocus';
 import { RADII, SPACING } from '../../../theme/tokens';
-import { RECAP_COLORS } from './RecapPage';
+import { RECAP_PALETTES, RECAP_SURFACE_COLOR } from './recapPalettes';
 
 const MIN_FAN_WIDTH = 150;
-const MAX_FAN_WIDTH = 280;
+const MAX_FAN_WIDTH = 320;
 /** The window height at and below which the other content leaves no room for the fan. */
-const RESERVED_HEIGHT = 560;
+const RESERVED_HEIGHT = 500;
 
 /** Landscapes of the year's trend take the position of absent and missing photos. */
 function RecapFan({ recap }: { recap: Recap }): ReactNode {
@@ -55,6 +56,8 @@ function SummaryTile({ label, value }: { label: string; value: string }): ReactN
 
 export function RecapSummary({ recap }: { recap: Recap }): ReactNode {
   const { formatInteger, getWeightChangeParts } = useFormatter();
+  // The last page disables the "Next page" area, which had the focus.
+  const titleRef = useInitialFocus();
   const { year, chapterCount, change, bestMonth } = recap;
   const counts = [
     { label: 'Weigh-ins', count: recap.weighInCount },
@@ -66,14 +69,16 @@ export function RecapSummary({ recap }: { recap: Recap }): ReactNode {
     <View style={styles.page}>
       <View style={styles.heading}>
         <RecapFan recap={recap} />
-        <Text role="heading" preset="heading" align="center" style={styles.title}>
-          {year} in {chapterCount > 0 ? formatChapterCount(chapterCount) : 'review'}
-        </Text>
+        <View ref={titleRef} accessible role="heading" tabIndex={-1} style={styles.title}>
+          <Text preset="heading" align="center">
+            {year} in {chapterCount > 0 ? formatChapterCount(chapterCount) : 'review'}
+          </Text>
+        </View>
         {change && (
           <LargeQuantity
             parts={getWeightChangeParts(change.changeKg)}
             fontSize={68}
-            color={RECAP_COLORS.highlight}
+            color={RECAP_PALETTES.green.highlight}
           />
         )}
         {change?.trend !== 'towardGoal' && (
@@ -91,7 +96,7 @@ export function RecapSummary({ recap }: { recap: Recap }): ReactNode {
         ))}
       </View>
       <View style={styles.wrappingRow}>
-        {recap.topTags.map(({ id, label }) => (
+        {recap.topTags.map(({ tag: { id, label } }) => (
           <View key={id} style={styles.tag}>
             <Text preset="label">{label}</Text>
           </View>
@@ -124,14 +129,14 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingVertical: SPACING.md,
     borderRadius: RADII.card,
-    backgroundColor: RECAP_COLORS.surface,
+    backgroundColor: RECAP_SURFACE_COLOR,
   },
-  tileLabel: { color: RECAP_COLORS.highlight },
+  tileLabel: { color: RECAP_PALETTES.green.highlight },
   tag: {
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,
     paddingVertical: 7,
     borderRadius: RADII.card,
-    backgroundColor: RECAP_COLORS.surface,
+    backgroundColor: RECAP_SURFACE_COLOR,
   },
 });

@@ -9,10 +9,11 @@ import type { Recap } from '../../../domain/recap/computeRecap';
 import { useFormatter } from '../../../services/useFormatter';
 import { RADII, SPACING } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-import { RECAP_COLORS } from './RecapPage';
+import { RECAP_PALETTES, RECAP_SURFACE_COLOR } from './recapPalettes';
 
+const WEIGH_IN_COLOR = RECAP_PALETTES.blue.highlight;
 const COLUMN_WIDTH = 10;
-const ROW_HEIGHT = 26;
+const ROW_HEIGHT = 27;
 const GRID_WIDTH = 31 * COLUMN_WIDTH;
 const GRID_HEIGHT = 12 * ROW_HEIGHT;
 const DOT_RADIUS = 3.7;
@@ -57,22 +58,22 @@ export function YearGrid({ recap }: { recap: Recap }): ReactNode {
       <View aria-hidden style={styles.grid}>
         <View style={styles.monthLabels}>
           {months.map(({ startDay }) => (
-            <Text key={startDay} preset="caption" color="primary" maxScale={1.1}>
+            <Text key={startDay} preset="caption" maxScale={1.1}>
               {formatEpochDay(startDay, 'MMM')}
             </Text>
           ))}
         </View>
         <View style={styles.dots}>
           <Svg width="100%" height="100%" viewBox={`0 0 ${GRID_WIDTH} ${GRID_HEIGHT}`}>
-            <Path d={buildDotsPath(dots, DOT_RADIUS)} fill={RECAP_COLORS.surface} />
-            <Path d={buildDotsPath(weighInDots, DOT_RADIUS)} fill={RECAP_COLORS.highlight} />
+            <Path d={buildDotsPath(dots, DOT_RADIUS)} fill={RECAP_SURFACE_COLOR} />
+            <Path d={buildDotsPath(weighInDots, DOT_RADIUS)} fill={WEIGH_IN_COLOR} />
             <Path d={buildDotsPath(injectionDots, INJECTION_DOT_RADIUS)} fill={injectionColor} />
           </Svg>
         </View>
       </View>
       <View style={styles.legend}>
         <LegendItem
-          color={RECAP_COLORS.highlight}
+          color={WEIGH_IN_COLOR}
           label={`${formatCount(dailyMeans.length, 'day')} on the scale`}
         />
         {injectionDays.length > 0 && (

@@ -1,16 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gradient } from '../../../components/Gradient';
+import { Icon } from '../../../components/Icon';
+import { LANDSCAPE_PALETTES } from '../../../components/landscape/landscapePalettes';
+import { TrendLandscape } from '../../../components/landscape/TrendLandscape';
 import { Quantity } from '../../../components/Quantity';
 import { Text } from '../../../components/Text';
-import { TrendLine } from '../../../components/TrendLine';
+import { TrendArea } from '../../../components/TrendArea';
 import { formatEpochDay } from '../../../domain/dates/calendar';
 import type { BestMonth, Recap, YearChange, YearTrend } from '../../../domain/recap/computeRecap';
 import { useFormatter } from '../../../services/useFormatter';
 import { useToday } from '../../../services/useToday';
-import { RADII, SPACING } from '../../../theme/tokens';
+import { SPACING } from '../../../theme/tokens';
 import { MonthBars } from './MonthBars';
-import { RECAP_COLORS, RecapPage } from './RecapPage';
+import { RecapPage } from './RecapPage';
+import { RECAP_PALETTES, RECAP_SURFACE_COLOR, type RecapPalette } from './recapPalettes';
 import { RecapSummary } from './RecapSummary';
+import { TagRanking } from './TagRanking';
 import { YearGrid } from './YearGrid';
 
 const MAX_SPARSE_WEIGH_IN_COUNT = 11;
@@ -19,10 +26,17 @@ const TREND_TEXTS: Record<YearTrend, { title: string; message: string }> = {
   towardGoal: { title: 'How far you came', message: 'Ordinary days, added together.' },
   steady: { title: 'You held steady', message: 'Staying level is a story of its own.' },
   awayFromGoal: {
-    title: 'Where the year took you',
-    message: 'Bodies change as life does. A year holds far more than a number.',
+    title: 'Where the year led',
+    message: 'Bodies change as life does.\nA year holds more than a number.',
   },
 };
+
+const { green, amber, blue, indigo } = RECAP_PALETTES;
+
+interface PageLayers {
+  background: ReactNode;
+  content: ReactNode;
+}
 
 interface PageProps {
   recap: Recap;
@@ -33,31 +47,40 @@ function OpeningPage({ recap }: PageProps): ReactNode {
   return (
     <RecapPage
       title={isInProgress ? 'Your year so far' : 'This was your'}
-      headline={[{ value: String(recap.year) }]}
-      message="Tap to look back."
-    />
+      headline={{ parts: [{ value: String(recap.year) }], color: green.highlight, maxSize: 132 }}
+    >
+      <View style={styles.hint}>
+        <Text preset="reflection" maxScale={1.4}>
+          Tap to look back
+        </Text>
+        <Icon icon={ArrowRight} />
+      </View>
+    </RecapPage>
   );
 }
 
 function ChangePage({ recap, change }: PageProps & { change: YearChange }): ReactNode {
   const { formatDateWithoutYear, getWeightChangeParts, getWeightParts } = useFormatter();
+  const color = green.highlight;
   return (
-    <RecapPage {...TREND_TEXTS[change.trend]} headline={getWeightChangeParts(change.changeKg)}>
-      <View style={styles.panel}>
-        <TrendLine
-          hasEndDot
-          weights={recap.dailyMeans}
-          height={change.trend === 'towardGoal' ? 228 : 120}
-          strokeColor={RECAP_COLORS.highlight}
-        />
-        <View style={styles.endpoints}>
-          {[change.first, change.last].map(({ day, weightKg }, index) => (
-            <View key={day} style={[styles.endpoint, index > 0 && styles.lastEndpoint]}>
-              <Text preset="caption">{formatDateWithoutYear(day)}</Text>
-              <Quantity parts={getWeightParts(weightKg)} />
-            </View>
-          ))}
-        </View>
+    <RecapPage
+      {...TREND_TEXTS[change.trend]}
+      headline={{ parts: getWeightChangeParts(change.changeKg), color }}
+    >
+      <TrendArea
+        weights={recap.dailyMeans}
+        color={color}
+        style={[styles.chart, change.trend !== 'towardGoal' && styles.shallowChart]}
+      />
+      <View style={styles.endpoints}>
+        {[change.first, change.last].map(({ day, weightKg }, index) => (
+          <View key={day} style={[styles.endpoint, index > 0 && styles.lastEndpoint]}>
+            <Text preset="label" style={{ color }}>
+              {formatDateWithoutYear(day)}
+            </Text>
+            <Quantity parts={getWeightParts(weightKg)} />
+          </View>
+        ))}
       </View>
     </RecapPage>
   );
@@ -68,8 +91,11 @@ function BestMonthPage({ recap, bestMonth }: PageProps & { bestMonth: BestMonth 
   return (
     <RecapPage
       title="Your best month"
-      headline={[{ value: formatEpochDay(bestMonth.startDay, 'MMMM') }]}
-      message={`${formatWeightChange(bestMonth.changeKg)}, your biggest step of the year.`}
+      headline={{
+        parts: [{ value: formatEpochDay(bestMonth.startDay, 'MMMM') }],
+        color: amber.highlight,
+      }}
+      message={`${formatWeightChange(bestMonth.changeKg)}, your biggest step forward.`}
     >
       <MonthBars months={recap.months} bestMonth={bestMonth} />
     </RecapPage>
@@ -82,7 +108,10 @@ function WeighInsPage({ recap }: PageProps): ReactNode {
   return (
     <RecapPage
       title="You showed up"
-      headline={[{ value, unit: weighInCount === 1 ? 'time' : 'times' }]}
+      headline={{
+        parts: [{ value, unit: weighInCount === 1 ? 'time' : 'times' }],
+        color: blue.highlight,
+      }}
       message={
         weighInCount > MAX_SPARSE_WEIGH_IN_COUNT
           ? 'Each bright dot is time you gave yourself.'
@@ -96,44 +125,59 @@ function WeighInsPage({ recap }: PageProps): ReactNode {
 
 function TagsPage({ recap }: PageProps): ReactNode {
   return (
-    <RecapPage title="What your days were made of" message="The tags you reached for most.">
-      {recap.topTags.map(({ id, label }, index) => (
-        <View key={id} style={[styles.panel, index === 0 ? styles.firstTag : styles.otherTag]}>
-          <Text preset="reflection" color={index === 0 ? 'onPrimary' : 'text'}>
-            No. {index + 1}
-          </Text>
-          <Text preset="title" color={index === 0 ? 'onPrimary' : 'text'}>
-            {label}
-          </Text>
-        </View>
-      ))}
+    <RecapPage title="What filled your days" message="The tags you chose most.">
+      <TagRanking usages={recap.topTags} />
     </RecapPage>
   );
 }
 
+function addGradient({ background }: RecapPalette, content: ReactNode): PageLayers {
+  return { background: <Gradient stops={background.map((color) => ({ color }))} />, content };
+}
+
 /** Returns the pages in order, without those for which the year has no data. */
-export function listRecapPages(recap: Recap): ReactElement[] {
-  const { change, bestMonth, topTags } = recap;
+export function listRecapPages(recap: Recap): PageLayers[] {
+  const { change, bestMonth, dailyMeans, topTags } = recap;
   return [
-    <OpeningPage recap={recap} />,
-    change && <ChangePage recap={recap} change={change} />,
-    bestMonth && <BestMonthPage recap={recap} bestMonth={bestMonth} />,
-    <WeighInsPage recap={recap} />,
-    topTags.length > 0 ? <TagsPage recap={recap} /> : undefined,
-    <RecapSummary recap={recap} />,
+    {
+      background: (
+        <TrendLandscape weights={dailyMeans} palette={LANDSCAPE_PALETTES.night} groundHeight={96} />
+      ),
+      content: <OpeningPage recap={recap} />,
+    },
+    change && addGradient(green, <ChangePage recap={recap} change={change} />),
+    bestMonth && addGradient(amber, <BestMonthPage recap={recap} bestMonth={bestMonth} />),
+    addGradient(blue, <WeighInsPage recap={recap} />),
+    topTags.length > 0 ? addGradient(indigo, <TagsPage recap={recap} />) : undefined,
+    addGradient(green, <RecapSummary recap={recap} />),
   ].filter((page) => page !== undefined);
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    gap: SPACING.lg,
-    padding: SPACING.xl,
-    borderRadius: RADII.card,
-    backgroundColor: RECAP_COLORS.surface,
+  // On the right, because a tap on the left third turns back.
+  hint: {
+    alignSelf: 'flex-end',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: 'auto',
   },
-  endpoints: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
+  chart: {
+    flexGrow: 1,
+    minHeight: 120,
+    maxHeight: 320,
+    marginVertical: SPACING.xl,
+    marginRight: SPACING.sm,
+  },
+  shallowChart: { maxHeight: 140 },
+  endpoints: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingTop: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: RECAP_SURFACE_COLOR,
+  },
   endpoint: { flexShrink: 1 },
   lastEndpoint: { alignItems: 'flex-end' },
-  firstTag: { gap: 48, backgroundColor: RECAP_COLORS.highlight },
-  otherTag: { gap: SPACING.xs },
 });
