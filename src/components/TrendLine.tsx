@@ -11,16 +11,13 @@ const END_DOT_RADIUS = 5;
 interface TrendLineProps {
   weights: readonly DailyWeight[];
   height: number;
-  /** Defaults to the theme's primary color. */
-  strokeColor?: string;
   hasEndDot?: boolean;
 }
 
 /** A smoothed line without axes. It is decorative: the figures beside it carry the values. */
-export function TrendLine({ weights, height, strokeColor, hasEndDot }: TrendLineProps): ReactNode {
-  const { colors } = useTheme();
+export function TrendLine({ weights, height, hasEndDot }: TrendLineProps): ReactNode {
+  const color = useTheme().colors.primary;
   const { width, onLayout } = useLayoutSize();
-  const color = strokeColor ?? colors.primary;
   const path = buildTrendPath(weights, { width, height, inset: END_DOT_RADIUS });
 
   return (

@@ -3,20 +3,19 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useServices } from '../../services/useServices';
 import { Notice } from '../Notice';
-import type { PhotoAccess } from './PhotoStateProvider';
+import { usePhotoState } from './PhotoStateProvider';
 
-interface PhotoAccessNoticeProps extends PhotoAccess {
+interface PhotoAccessNoticeProps {
   /** Says why access is needed, before the system prompt has been shown. */
   requestMessage?: string;
 }
 
 /** Explains any photo permission other than full access. */
 export function PhotoAccessNotice({
-  permission,
-  requestPermission,
   requestMessage = 'Link a photo to your weigh-in. Photos stay in your library and are never copied.',
 }: PhotoAccessNoticeProps): ReactNode {
   const { linking } = useServices();
+  const { permission, requestPermission } = usePhotoState();
   const settingsAction = { label: 'Open Settings', onPress: linking.openSystemSettings };
 
   switch (permission) {

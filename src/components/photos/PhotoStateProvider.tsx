@@ -15,13 +15,10 @@ import { useServices } from '../../services/useServices';
 
 const NO_ASSET_IDS: ReadonlySet<string> = new Set();
 
-export interface PhotoAccess {
+interface PhotoState {
   /** Undefined until the first reply. */
   permission: PhotoPermission | undefined;
   requestPermission: () => Promise<PhotoPermission>;
-}
-
-interface PhotoState extends PhotoAccess {
   /** True once a load has failed. The stored reference is never dropped automatically. */
   isPhotoMissing: (photo: PhotoReference) => boolean;
   isPhotoBlurred: (photo: PhotoReference) => boolean;

@@ -14,7 +14,6 @@ export function RevealPhotosButton({ photos }: { photos: readonly PhotoReference
         <ChipButton
           label="Show"
           accessibilityLabel={photos.length === 1 ? 'Show photo' : 'Show photos'}
-
           icon={Eye}
           onPress={() => photos.forEach(revealPhoto)}
         />

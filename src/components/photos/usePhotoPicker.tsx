@@ -10,7 +10,7 @@ import { Sheet } from '../sheets/Sheet';
 import { useSheet } from '../sheets/SheetHost';
 import { LibraryGrid } from './LibraryGrid';
 import { PhotoAccessNotice } from './PhotoAccessNotice';
-import { usePhotoPermission } from './usePhotoPermission';
+import { usePhotoState } from './PhotoStateProvider';
 
 interface PhotoRequest {
   title: string;
@@ -23,7 +23,7 @@ interface PhotoPickerSheetProps extends PhotoRequest {
 }
 
 function PhotoPickerSheet({ title, initialSelection, onClose }: PhotoPickerSheetProps): ReactNode {
-  const photoAccess = usePhotoPermission();
+  const { permission } = usePhotoState();
   const foregroundCount = useForegroundCount();
   const [selectedPhotos, setSelectedPhotos] = useState(initialSelection ?? []);
 
@@ -43,9 +43,9 @@ function PhotoPickerSheet({ title, initialSelection, onClose }: PhotoPickerSheet
       footer={initialSelection && <Button label="Done" onPress={() => onClose(selectedPhotos)} />}
     >
       <View style={styles.notice}>
-        <PhotoAccessNotice {...photoAccess} />
+        <PhotoAccessNotice />
       </View>
-      {canReadPhotos(photoAccess.permission) && (
+      {canReadPhotos(permission) && (
         <LibraryGrid
           key={foregroundCount}
           selectedPhotos={selectedPhotos}

@@ -6,7 +6,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { PhotoAccessNotice } from '../../components/photos/PhotoAccessNotice';
-import { usePhotoPermission } from '../../components/photos/usePhotoPermission';
+import { usePhotoState } from '../../components/photos/PhotoStateProvider';
 import { useDatabase } from '../../database/useJournal';
 import { canReadPhotos } from '../../services/PhotoLibrary';
 import { useDeviceQuery } from '../../services/useDeviceQuery';
@@ -75,16 +75,11 @@ function MatchStatus({ isAccessLimited }: { isAccessLimited: boolean }): ReactNo
 
 /** Matches the journal's photos with the library as soon as it is readable, and shows the count. */
 export function PhotoMatchNotice(): ReactNode {
-  const photoAccess = usePhotoPermission();
+  const { permission } = usePhotoState();
   return (
     <>
-      {canReadPhotos(photoAccess.permission) && (
-        <MatchStatus isAccessLimited={photoAccess.permission === 'limited'} />
-      )}
-      <PhotoAccessNotice
-        {...photoAccess}
-        requestMessage="A backup links to the photos in your library. Allow access to find them again."
-      />
+      {canReadPhotos(permission) && <MatchStatus isAccessLimited={permission === 'limited'} />}
+      <PhotoAccessNotice requestMessage="A backup links to the photos in your library. Allow access to find them again." />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { usePhotoPermission } from '../../components/photos/usePhotoPermission';
+import { usePhotoState } from '../../components/photos/PhotoStateProvider';
 import { useDatabase } from '../../database/useJournal';
 import { canReadPhotos, type PhotoPermission } from '../../services/PhotoLibrary';
 import { useServices } from '../../services/useServices';
@@ -9,7 +9,7 @@ import { detectStaleAssetIds, rematchPhotos } from './rematchPhotos';
 export function usePhotoRematching(): void {
   const database = useDatabase();
   const { photoLibrary } = useServices();
-  const { permission } = usePhotoPermission();
+  const { permission } = usePhotoState();
   const previousPermissionRef = useRef<PhotoPermission>(undefined);
 
   useEffect(() => {

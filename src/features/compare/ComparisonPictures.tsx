@@ -92,7 +92,7 @@ function TrendPane({ comparison }: PicturesProps): ReactNode {
 
 /** The two photos in the chosen mode, or the trend between the dates when neither has a photo. */
 export function ComparisonPictures({ comparison }: PicturesProps): ReactNode {
-  const { isPhotoMissing, permission, requestPermission } = usePhotoState();
+  const { isPhotoMissing } = usePhotoState();
   const [mode, setMode] = useState<CompareMode>('sideBySide');
   const linkedPhotos = COMPARISON_SIDES.flatMap((side) => comparison[side].photo ?? []);
   const photos = linkedPhotos.filter((photo) => !isPhotoMissing(photo));
@@ -127,11 +127,7 @@ export function ComparisonPictures({ comparison }: PicturesProps): ReactNode {
   return (
     <>
       {linkedPhotos.some(isPhotoMissing) && (
-        <PhotoAccessNotice
-          permission={permission}
-          requestPermission={requestPermission}
-          requestMessage="The journal needs your permission to show these photos."
-        />
+        <PhotoAccessNotice requestMessage="The journal needs your permission to show these photos." />
       )}
       {hasBothPhotos && (
         <SegmentedControl label="View" options={MODE_OPTIONS} value={mode} onChange={setMode} />

@@ -1,10 +1,10 @@
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { PermissionRow } from '../../components/PermissionRow';
-import { usePhotoPermission } from '../../components/photos/usePhotoPermission';
+import { usePhotoState } from '../../components/photos/PhotoStateProvider';
 
 export function PhotoPermissionRow(): ReactNode {
-  const { permission = 'undetermined', requestPermission } = usePhotoPermission();
+  const { permission = 'undetermined', requestPermission } = usePhotoState();
   return (
     <PermissionRow
       icon={Images}

@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { PhotoAccessNotice } from '../../components/photos/PhotoAccessNotice';
 import { PhotoLoadFailure } from '../../components/photos/PhotoLoadFailure';
 import { SelectablePhoto } from '../../components/photos/SelectablePhoto';
-import { usePhotoPermission } from '../../components/photos/usePhotoPermission';
+import { usePhotoState } from '../../components/photos/PhotoStateProvider';
 import { usePhotoPicker } from '../../components/photos/usePhotoPicker';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -49,8 +49,8 @@ export function PhotoField({ day, value, onChange }: PhotoFieldProps): ReactNode
   const styles = useStyles();
   const pickPhotos = usePhotoPicker();
   const takePhoto = useCamera();
-  const photoAccess = usePhotoPermission();
-  const canRead = canReadPhotos(photoAccess.permission);
+  const { permission } = usePhotoState();
+  const canRead = canReadPhotos(permission);
   const suggestions = usePhotoSuggestions(day, canRead);
   // These lead the strip and stay in it when deselected, so toggling never moves a photo.
   const [pinnedPhotos, setPinnedPhotos] = useState(value);
@@ -112,7 +112,7 @@ export function PhotoField({ day, value, onChange }: PhotoFieldProps): ReactNode
         </ScrollView>
       )}
       {suggestions.hasFailed && <PhotoLoadFailure onRetry={suggestions.reloadValue} />}
-      <PhotoAccessNotice {...photoAccess} />
+      <PhotoAccessNotice />
     </Section>
   );
 }
