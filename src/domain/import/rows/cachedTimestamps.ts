@@ -14,13 +14,12 @@ export function createOffsetResolver(timeZone: TimeZone): (wallClockMs: number) 
   const getMidnightOffset = memoizeByKey((day: EpochDay) =>
     resolveOffsetMinutes(day * MS_PER_DAY, timeZone),
   );
-  return (wallClockMs) => {
-    const day = Math.floor(wallClockMs / MS_PER_DAY);
-    const offsetMinutes = getMidnightOffset(day);
-    return offsetMinutes === getMidnightOffset(day + 1)
-      ? offsetMinutes
-      : resolveOffsetMinutes(wallClockMs, timeZone);
-  };
+  const getConstantOffset = memoizeByKey((day: EpochDay) =>
+    getMidnightOffset(day) === getMidnightOffset(day + 1) ? getMidnightOffset(day) : undefined,
+  );
+  return (wallClockMs) =>
+    getConstantOffset(Math.floor(wallClockMs / MS_PER_DAY)) ??
+    resolveOffsetMinutes(wallClockMs, timeZone);
 }
 
 export function createTimestampFormatter(): (
@@ -36,11 +35,8 @@ export function createTimestampFormatter(): (
   return (wallClockMs, offsetMinutes) => {
     const day = Math.floor(wallClockMs / MS_PER_DAY);
     const secondOfDay = (wallClockMs - day * MS_PER_DAY) / 1000;
-    return [
-      getLocalDate(day),
-      getMinuteText(Math.floor(secondOfDay / 60)),
-      TWO_DIGIT_TEXTS[secondOfDay % 60],
-      getOffsetText(offsetMinutes),
-    ].join('');
+    const timeText =
+      getMinuteText(Math.floor(secondOfDay / 60)) + TWO_DIGIT_TEXTS[secondOfDay % 60];
+    return getLocalDate(day) + timeText + getOffsetText(offsetMinutes);
   };
 }

@@ -9,7 +9,3 @@ export interface CellError {
 export function createCellError(cell: string, predicate: string): CellError {
   return { message: `“${abbreviateCell(cell)}” ${predicate}` };
 }
-
-export function isCellError(value: unknown): value is CellError {
-  return typeof value === 'object' && value !== null && 'message' in value;
-}

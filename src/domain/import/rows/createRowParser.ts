@@ -8,7 +8,7 @@ import { getCell, type Row, type Table } from '../table/table';
 import { isMonthTitle } from '../table/tableTitles';
 import { SUMMARY_WORDS } from '../vocabulary/words';
 import { alignRow } from './alignRow';
-import { isCellError, type CellError } from './cellError';
+import type { CellError } from './cellError';
 import { createColumnReader } from './createColumnReader';
 import { createCompositionReader } from './createCompositionReader';
 import { createDateError, createTimestampReader, type TimeContext } from './createTimestampReader';
@@ -60,10 +60,10 @@ export function createRowParser(
       return parseRowWithoutWeight(row);
     }
     const time = readTimestamp(row, getCell(row, columns.date), getCell(row, columns.time));
-    if (isCellError(time)) {
+    if ('message' in time) {
       return { error: time };
     }
-    if (isCellError(weight)) {
+    if ('message' in weight) {
       return { error: weight };
     }
 
@@ -86,7 +86,7 @@ export function createRowParser(
 
   function addInjections(row: Row, parsedRow: ParsedRow): void {
     for (const result of readInjections(row, columns, readTimestamp)) {
-      if (isCellError(result)) {
+      if ('message' in result) {
         parsedRow.error ??= result;
       } else {
         (parsedRow.injections ??= []).push(result);
@@ -96,7 +96,7 @@ export function createRowParser(
 
   return (rawRow) => {
     const row = alignRow(rawRow, table, columns.note);
-    if (isCellError(row)) {
+    if ('message' in row) {
       return { error: row };
     }
     if (isExcluded(row)) {

@@ -8,7 +8,7 @@ import type { ImportedInjection } from '../importedRecords';
 import type { MappedColumns, MappedField } from '../mapping/mapping';
 import { getDoseUnitName } from '../table/columns';
 import { getCell, type Row } from '../table/table';
-import { createCellError, isCellError, type CellError } from './cellError';
+import { createCellError, type CellError } from './cellError';
 import type { ReadTimestamp } from './createTimestampReader';
 
 const MCG_PER_MG = 1000;
@@ -78,13 +78,13 @@ function readInjection(
     return undefined;
   }
   const drugAndDose = readDrugAndDose(getItem, columns);
-  if (!drugAndDose || isCellError(drugAndDose)) {
+  if (!drugAndDose || 'message' in drugAndDose) {
     return drugAndDose;
   }
   const { date, injectionDate, injectionTime } = columns;
   const timeCell = getItem(injectionTime || injectionDate ? 'injectionTime' : 'time');
   const time = readTimestamp(row, getCell(row, injectionDate ?? date), timeCell);
-  if (isCellError(time)) {
+  if ('message' in time) {
     return time;
   }
   const site = parseText(getItem('site'));

@@ -3,7 +3,6 @@ import { parseQuantity } from '../cells/parseQuantity';
 import { findDateColumn } from '../mapping/findDateColumn';
 import { findWeightColumn } from '../mapping/findWeightColumn';
 import { alignRow } from '../rows/alignRow';
-import { isCellError } from '../rows/cellError';
 import { hasRole, type Column } from './columns';
 import { getCell, joinWithNextCell, listColumns, type Row, type Table } from './table';
 
@@ -115,7 +114,7 @@ function findExample(table: Table, column: Column, splitRows: Row[]): SplitNumbe
   const exampleRow = splitRows
     .filter((row) => /\d/.test(getCell(row, dateColumn)))
     .filter((row) => parseFloat(getNextCell(row, column)) > 0)
-    .find((row) => !hasIntactDecimals || !isCellError(alignRow(row, table, noteColumn)));
+    .find((row) => !hasIntactDecimals || 'cells' in alignRow(row, table, noteColumn));
   return (
     exampleRow && {
       columnTitle: column.title,
