@@ -2,7 +2,7 @@ import { MS_PER_DAY, type EpochDay } from '../dates/epochDay';
 import { readTwoDigits, readWallClockMs } from '../dates/readWallClockMs';
 import { MS_PER_MINUTE, type Timestamp } from '../dates/timestamp';
 
-const MINUTES_PER_DAY = MS_PER_DAY / MS_PER_MINUTE;
+export const MINUTES_PER_DAY = MS_PER_DAY / MS_PER_MINUTE;
 
 /** A timestamp as the integers that the duplicate rules compare. Minutes count from 1970. */
 export interface RecordTime {
@@ -20,11 +20,10 @@ function getOffsetMinutes(timestamp: Timestamp): number {
 }
 
 export function createRecordTime(
-  wallClockMs: number,
+  localMinute: number,
   offsetMinutes: number,
   isDateOnly: boolean,
 ): RecordTime {
-  const localMinute = Math.floor(wallClockMs / MS_PER_MINUTE);
   const utcMinute = localMinute - offsetMinutes;
   const localDay = Math.floor(localMinute / MINUTES_PER_DAY);
   const minuteOfDay = localMinute - localDay * MINUTES_PER_DAY;
@@ -38,7 +37,8 @@ export function createRecordTime(
 }
 
 export function toRecordTime(timestamp: Timestamp, isDateOnly = false): RecordTime {
-  return createRecordTime(readWallClockMs(timestamp), getOffsetMinutes(timestamp), isDateOnly);
+  const localMinute = Math.floor(readWallClockMs(timestamp) / MS_PER_MINUTE);
+  return createRecordTime(localMinute, getOffsetMinutes(timestamp), isDateOnly);
 }
 
 /**

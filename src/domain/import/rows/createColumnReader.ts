@@ -10,10 +10,10 @@ export function createColumnReader<Value>(
   column: Column | undefined,
   parseCell: (cell: string) => Value,
 ): (row: Row) => Value {
-  if (!column) {
-    const emptyValue = parseCell('');
-    return () => emptyValue;
-  }
+  const emptyValue = parseCell('');
   const getValue = memoizeByKey((cell: string) => parseCell(cell.trim()));
-  return (row) => getValue(row.cells[column.index] ?? '');
+  return (row) => {
+    const cell = column && row.cells[column.index];
+    return cell ? getValue(cell) : emptyValue;
+  };
 }

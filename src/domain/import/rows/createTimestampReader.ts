@@ -1,6 +1,11 @@
-import { MS_PER_DAY, toEpochDay } from '../../dates/epochDay';
-import { MS_PER_MINUTE, toEpochMs, type Timestamp, type TimeZone } from '../../dates/timestamp';
-import { createRecordTime, type RecordTime } from '../../duplicates/recordTime';
+import type { EpochDay } from '../../dates/epochDay';
+import { MS_PER_MINUTE, type Timestamp, type TimeZone } from '../../dates/timestamp';
+import {
+  createRecordTime,
+  MINUTES_PER_DAY,
+  toRecordTime,
+  type RecordTime,
+} from '../../duplicates/recordTime';
 import { parseDate } from '../cells/parseDate';
 import { parseTime, parseUtcOffset, type TimeOfDay } from '../cells/parseTime';
 import { findPreset } from '../mapping/findPreset';
@@ -13,7 +18,7 @@ import { createOffsetResolver, createTimestampFormatter } from './cachedTimestam
 import { createCellError, type CellError } from './cellError';
 import { createColumnReader } from './createColumnReader';
 
-const NOON_MS = MS_PER_DAY / 2;
+const NOON_MINUTE = MINUTES_PER_DAY / 2;
 const DIGIT_PATTERN = /[\d０-９]/;
 
 export interface TimeContext {
@@ -39,8 +44,7 @@ export function createTimestampReader(
   { columns, dateOrder }: Mapping,
   { now, timeZone }: TimeContext,
 ): ReadTimestamp {
-  const nowMs = toEpochMs(now);
-  const tomorrowMs = (toEpochDay(now) + 1) * MS_PER_DAY;
+  const currentTime = toRecordTime(now);
   const isUtc =
     findPreset(table)?.isUtc ||
     [columns.date, columns.time].some((column) => column && hasWordFrom(column, UTC_WORDS));
@@ -50,20 +54,17 @@ export function createTimestampReader(
   const formatTimestamp = createTimestampFormatter();
 
   /** A UTC time takes the offset of its row, or else that of the phone. */
-  function resolveLocalTime(
-    row: Row,
-    writtenMs: number,
-    time: TimeOfDay | undefined,
-  ): { wallClockMs: number; offsetMinutes: number } {
+  function resolveRecordTime(row: Row, day: EpochDay, time: TimeOfDay | undefined): RecordTime {
+    const writtenMinute =
+      day * MINUTES_PER_DAY + (time ? Math.floor(time.secondOfDay / 60) : NOON_MINUTE);
     const rowOffset = readRowOffset(row);
     if (time && (time.offsetMinutes === 0 || (isUtc && time.offsetMinutes === undefined))) {
-      const offsetMinutes = rowOffset ?? timeZone.getUtcOffsetMinutes(writtenMs);
-      return { wallClockMs: writtenMs + offsetMinutes * MS_PER_MINUTE, offsetMinutes };
+      const offsetMinutes =
+        rowOffset ?? timeZone.getUtcOffsetMinutes(writtenMinute * MS_PER_MINUTE);
+      return createRecordTime(writtenMinute + offsetMinutes, offsetMinutes, false);
     }
-    return {
-      wallClockMs: writtenMs,
-      offsetMinutes: time?.offsetMinutes ?? rowOffset ?? getPhoneOffset(writtenMs),
-    };
+    const offsetMinutes = time?.offsetMinutes ?? rowOffset ?? getPhoneOffset(day, writtenMinute);
+    return createRecordTime(writtenMinute, offsetMinutes, !time);
   }
 
   return (row, dateCell, timeCell) => {
@@ -80,16 +81,15 @@ export function createTimestampReader(
       return createCellError(timeCell, 'isn’t a time of day.');
     }
 
-    const writtenMs = date.day * MS_PER_DAY + (time ? time.secondOfDay * 1000 : NOON_MS);
-    const { wallClockMs, offsetMinutes } = resolveLocalTime(row, writtenMs, time);
-    if (wallClockMs >= tomorrowMs && wallClockMs - offsetMinutes * MS_PER_MINUTE > nowMs) {
+    const recordTime = resolveRecordTime(row, date.day, time);
+    if (
+      recordTime.localDay > currentTime.localDay &&
+      recordTime.utcMinute > currentTime.utcMinute
+    ) {
       return createCellError(dateCell, 'is in the future.');
     }
-    return {
-      timestamp: formatTimestamp(wallClockMs, offsetMinutes),
-      isDateOnly: !time,
-      recordTime: createRecordTime(wallClockMs, offsetMinutes, !time),
-    };
+    const timestamp = formatTimestamp(recordTime, (time?.secondOfDay ?? 0) % 60);
+    return { timestamp, isDateOnly: !time, recordTime };
   };
 }
 
