@@ -22,7 +22,10 @@ export function toEpochDay(date: string): EpochDay {
 }
 
 export function toLocalDate(day: EpochDay): LocalDate {
-  return new Date(day * MS_PER_DAY).toISOString().slice(0, 10);
+  const date = new Date(day * MS_PER_DAY);
+  const month = String(date.getUTCMonth() + 1).padStart(2, '0');
+  const dayOfMonth = String(date.getUTCDate()).padStart(2, '0');
+  return `${date.getUTCFullYear()}-${month}-${dayOfMonth}`;
 }
 
 export function isDayInRange(day: EpochDay, { startDay, endDay }: DayRange): boolean {
