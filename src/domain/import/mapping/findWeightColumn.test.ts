@@ -72,6 +72,23 @@ it('fails a row whose type is a goal', async () => {
   });
 });
 
+it.each([
+  ['Actual', 'Aim', [91.4]],
+  ['Weight', 'Aim', [91.4]],
+  ['Bluetooth', 'Typed', [91.4, 80]],
+])(
+  'reads from rows of the types %s and %s the weights %j',
+  async (firstType, secondType, expectedKg) => {
+    const { weighIns } = await previewFile([
+      'Date,Type,Kg',
+      `2026-03-14,${firstType},91.4`,
+      `2026-06-01,${secondType},80`,
+    ]);
+
+    expect(weighIns.map(({ weightKg }) => weightKg)).toEqual(expectedKg);
+  },
+);
+
 it('asks which table to read when only the second has a title', async () => {
   expect(await runPipeline('Date,Kg\n2026-03-14,91.4\nAims\nDate,Kg\n2026-06-01,80')).toEqual({
     questions: ['profileName'],

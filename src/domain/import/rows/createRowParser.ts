@@ -1,9 +1,11 @@
 import type { RecordTime } from '../../duplicates/recordTime';
 import { isBlankCell, parseFlag, parseText } from '../cells/cellText';
 import { isDateCell } from '../cells/parseDate';
+import { isBareNumber } from '../cells/parseQuantity';
 import type { ImportedInjection, ImportedWeighIn } from '../importedRecords';
 import type { Mapping } from '../mapping/mapping';
 import { parseLabel } from '../table/columns';
+import { hasNumberPair } from '../table/joinDecimalCommas';
 import { getCell, type Row, type Table } from '../table/table';
 import { isMonthTitle } from '../table/tableTitles';
 import { SUMMARY_WORDS } from '../vocabulary/words';
@@ -14,6 +16,10 @@ import { createCompositionReader } from './createCompositionReader';
 import { createDateError, createTimestampReader, type TimeContext } from './createTimestampReader';
 import { createWeightReader } from './createWeightReader';
 import { readInjections } from './readInjections';
+
+const SHIFTED_CELLS_ERROR: CellError = {
+  message: 'Its numbers seem shifted into the note. A value with a comma needs quotes.',
+};
 
 /** A row can hold a weigh-in and injections, and one of them can fail without the others. */
 interface ParsedRow {
@@ -31,15 +37,26 @@ export function createRowParser(
 ): (row: Row) => ParsedRow {
   const { columns, profileName } = mapping;
   const readTimestamp = createTimestampReader(table, mapping, context);
-  const readWeight = createWeightReader(mapping);
+  const readWeight = createWeightReader(table, mapping);
   const readComposition = createCompositionReader(table, columns);
   const readNote = createColumnReader(columns.note, parseText);
+  const hasNumericNote = createColumnReader(columns.note, isBareNumber);
   const isDeleted = createColumnReader(columns.isDeleted, parseFlag);
 
   function isExcluded(row: Row): boolean {
     const isOtherProfile =
       profileName !== undefined && getCell(row, columns.profile) !== profileName;
     return isOtherProfile || isDeleted(row) === true;
+  }
+
+  /** True if a split decimal before the weight has pushed a number into the note. */
+  function hasShiftedCells(row: Row): boolean {
+    return (
+      hasNumericNote(row) &&
+      table.columns
+        .slice(0, columns.weight?.index ?? 0)
+        .some((column) => hasNumberPair(row, column))
+    );
   }
 
   function isSummaryRow(row: Row): boolean {
@@ -101,6 +118,9 @@ export function createRowParser(
     }
     if (isExcluded(row)) {
       return {};
+    }
+    if (hasShiftedCells(rawRow)) {
+      return { error: SHIFTED_CELLS_ERROR };
     }
     const parsedRow = parseWeighIn(row);
     if (columns.drug) {

@@ -4,11 +4,12 @@ import { convertFromKg, POUNDS_PER_STONE } from '../../weight/units';
 import { isBlankCell, parseFlag } from '../cells/cellText';
 import { getRemainderPounds, parseDottedStones } from '../cells/parseDottedStones';
 import { convertMassToKg, parseQuantity } from '../cells/parseQuantity';
+import { hasQualifier } from '../mapping/findWeightColumn';
 import { getDefaultUnit, type Mapping } from '../mapping/mapping';
-import { parseLabel } from '../table/columns';
-import type { Row } from '../table/table';
+import { hasRole, hasWordFrom, parseLabel } from '../table/columns';
+import { sampleColumn, type Row, type Table } from '../table/table';
 import { toMassUnit, type MassUnit } from '../vocabulary/unitNames';
-import { NON_MEASUREMENT_WORDS } from '../vocabulary/words';
+import { ACTUAL_WORDS, NON_MEASUREMENT_WORDS } from '../vocabulary/words';
 import { createCellError, type CellError } from './cellError';
 import { createColumnReader } from './createColumnReader';
 
@@ -59,16 +60,27 @@ function parseWeight(cell: string, unitCell: string, mapping: Mapping): WeightRe
   return { weightKg, unit };
 }
 
-function validateRowType(cell: string): CellError | undefined {
-  return NON_MEASUREMENT_WORDS.has(parseLabel(cell).words[0] ?? '')
+function isMeasuredType(cell: string): boolean {
+  const label = parseLabel(cell);
+  return hasWordFrom(label, ACTUAL_WORDS) || hasRole(label, 'weight');
+}
+
+/** Beside a type such as `Actual` or `Weight`, an unknown type can be a goal. */
+function validateRowType(cell: string, hasMeasuredType: boolean): CellError | undefined {
+  const label = parseLabel(cell);
+  const isOtherType = hasMeasuredType && !isMeasuredType(cell) && hasQualifier(label);
+  return isOtherType || NON_MEASUREMENT_WORDS.has(label.words[0] ?? '')
     ? createCellError(cell, 'marks a row that isn’t a weigh-in.')
     : undefined;
 }
 
-export function createWeightReader(mapping: Mapping): (row: Row) => WeightResult {
+export function createWeightReader(table: Table, mapping: Mapping): (row: Row) => WeightResult {
   const { columns } = mapping;
   const isEstimated = createColumnReader(columns.isWeightEstimated, parseFlag);
-  const readRowTypeError = createColumnReader(columns.rowType, validateRowType);
+  const hasMeasuredType = sampleColumn(table, columns.rowType).some(isMeasuredType);
+  const readRowTypeError = createColumnReader(columns.rowType, (cell) =>
+    validateRowType(cell, hasMeasuredType),
+  );
   const getReaderForUnit = createColumnReader(columns.unit, (unitCell) =>
     createColumnReader(columns.weight, (cell) => parseWeight(cell, unitCell, mapping)),
   );

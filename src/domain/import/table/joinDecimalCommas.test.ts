@@ -15,6 +15,7 @@ describe.each([
   ['a column with erratic values', buildLines('Kg,Body fat', '91,40', '91,34')],
   ['an unread column', buildLines('Kg,Waist', '91,4', '91.6,101')],
   ['a note column', buildLines('Kg,Note', '91,40', '91.6,tired')],
+  ['the start of a note', buildLines('Kg,Note', '91,4 after a run', '91,6 tired')],
   ['a cell too many', buildLines('Kg,Body fat,Note', '91,40,31.2,tired', '91.6,31.2,')],
   ['a cell too many in every row', buildLines('Kg', '91,40', '91,45')],
   ['the note of a metric', buildLines('Type,Value,Note', 'Weight,91,4 kg')],
@@ -32,6 +33,7 @@ it.each([
   ['steady two-digit values', buildLines('Kg,Body fat', '91,35', '90,30')],
   ['a value like those of other rows', buildLines('Kg,Body fat', '91,40', '91.6,35.0')],
   ['a digit like those of other rows', buildLines('Kg,Mood', '91,3', '91.6,7')],
+  ['a note with a number, among decimals', buildLines('Kg,Note', '91,5 km run', '91.6,')],
   ['a zero', buildLines('Kg,Body fat', '91,0')],
   ['a space', buildLines('Kg,Mood', '91, 4')],
   ['a semicolon', ['Date;Kg;Note', '2026-03-14;91;4']],
@@ -51,6 +53,23 @@ it('rejoins every decimal of a row', async () => {
   const { weighIns } = await previewFile(buildLines('Kg,Fat,Note', '91,4,31,2,tired'), DECIMAL);
 
   expect(weighIns).toMatchObject([{ weightKg: 91.4, bodyFatPct: 31.2, note: 'tired' }]);
+});
+
+it('keeps the note that follows a rejoined decimal', async () => {
+  const { weighIns } = await previewFile(buildLines('Kg,Note', '91,4 kg after a run'), DECIMAL);
+
+  expect(weighIns).toMatchObject([{ weightKg: 91.4, note: 'after a run' }]);
+});
+
+it('fails a row in which a decimal before the weight is split', async () => {
+  const { rowErrors } = await previewFile(buildLines('Waist,Kg,Note', '101,25,91.4', '101,91.6,'));
+
+  expect(rowErrors).toEqual([
+    {
+      rowNumber: 2,
+      message: 'Its numbers seem shifted into the note. A value with a comma needs quotes.',
+    },
+  ]);
 });
 
 it('fails a row that can be rejoined in two ways', async () => {

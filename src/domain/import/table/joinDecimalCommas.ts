@@ -9,6 +9,8 @@ import { getCell, joinWithNextCell, listColumns, type Row, type Table } from './
 const QUANTITY_ROLES = ['bodyFat', 'fatMass', 'ambiguousFat', 'leanMass', 'dose'] as const;
 const INTEGER_PART_PATTERN = /^\s*\d{1,3}$/;
 const FRACTION_PART_PATTERN = /^\d{1,3}(?: ?(?:kg|lbs?|mg|%))?\s*$/i;
+/** The end of `91,4 after a run`. */
+const FRACTION_WITH_NOTE_PATTERN = /^(\d{1,2}(?: ?(?:kg|lbs?|mg|%))?) +(\D.*)$/is;
 const MIN_TWO_DIGIT_AMOUNT = 10;
 /** Three decimals are rare, so such an amount is plausible in any numeric column. */
 const MIN_THREE_DIGIT_AMOUNT = 100;
@@ -22,7 +24,7 @@ export interface SplitNumber {
   fractionPart: string;
 }
 
-function hasNumberPair({ cells }: Row, { index }: Column): boolean {
+export function hasNumberPair({ cells }: Row, { index }: Column): boolean {
   return (
     INTEGER_PART_PATTERN.test(cells[index] ?? '') &&
     FRACTION_PART_PATTERN.test(cells[index + 1] ?? '')
@@ -106,15 +108,39 @@ function listSplitRows(table: Table, column: Column): Row[] {
   );
 }
 
+function hasIntactDecimals({ rows }: Table, column: Column): boolean {
+  return rows.some((row) => /\d[.,]\d/.test(getCell(row, column)));
+}
+
+/** Splits `4 after a run` into two cells where the column before the note has no decimal at all. */
+function splitFractionsFromNotes(table: Table, columns: readonly Column[]): Table {
+  const [note] = listColumns(table, 'note');
+  const column = columns.find(({ index }) => index + 1 === note?.index);
+  if (!column || hasIntactDecimals(table, column)) {
+    return table;
+  }
+  const rows = table.rows.map((row) => {
+    const match = FRACTION_WITH_NOTE_PATTERN.exec(row.cells[column.index + 1] ?? '');
+    if (!match || hasNumberPair(row, column)) {
+      return row;
+    }
+    const cells = row.cells.flatMap((cell, index) =>
+      index === note?.index ? match.slice(1) : cell,
+    );
+    return hasNumberPair({ ...row, cells }, column) ? { ...row, cells } : row;
+  });
+  return { ...table, rows };
+}
+
 /** Among intact decimals, a row with too many cells needs no question, because it fails anyway. */
 function findExample(table: Table, column: Column, splitRows: Row[]): SplitNumber | undefined {
   const dateColumn = findDateColumn(table);
   const [noteColumn] = listColumns(table, 'note');
-  const hasIntactDecimals = table.rows.some((row) => /\d[.,]\d/.test(getCell(row, column)));
+  const isAmongIntactDecimals = splitRows.length > 0 && hasIntactDecimals(table, column);
   const exampleRow = splitRows
     .filter((row) => /\d/.test(getCell(row, dateColumn)))
     .filter((row) => parseFloat(getNextCell(row, column)) > 0)
-    .find((row) => !hasIntactDecimals || 'cells' in alignRow(row, table, noteColumn));
+    .find((row) => !isAmongIntactDecimals || 'cells' in alignRow(row, table, noteColumn));
   return (
     exampleRow && {
       columnTitle: column.title,
@@ -137,13 +163,14 @@ function joinNumberPair(row: Row, column: Column): Row {
 }
 
 /**
- * Reads a comma-separated `table` as if it had unquoted decimal commas, as in `91,4`. Returns
+ * Reads a comma-separated table as if it had unquoted decimal commas, as in `91,4`. Returns
  * undefined if no row suggests that it has.
  */
 export function joinDecimalCommas(
-  table: Table,
+  originalTable: Table,
 ): { table: Table; example: SplitNumber } | undefined {
-  const columns = listQuantityColumns(table);
+  const columns = listQuantityColumns(originalTable);
+  const table = splitFractionsFromNotes(originalTable, columns);
   const splitRows = new Set<Row>();
   let example: SplitNumber | undefined;
   for (const column of columns) {
