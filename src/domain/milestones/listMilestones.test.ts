@@ -97,6 +97,10 @@ describe('weight milestones', () => {
     expect(listWeightTitles([120, 150, 117.5, 115])).toEqual(['2.5 kg down', '5 kg down']);
   });
 
+  it('counts a new low after the return from an implausibly high weigh-in', () => {
+    expect(listWeightTitles([120, 150, 120, 117.5])).toEqual(['2.5 kg down']);
+  });
+
   it('dates a milestone by the first weigh-in that reached it', () => {
     const weighIns = buildWeighInSequence([100, 97.5, 99, 97]);
 

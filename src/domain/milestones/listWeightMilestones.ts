@@ -50,10 +50,9 @@ function listBestWeighIns(
   let secondPrevious = start;
   for (const weighIn of weighIns.slice(weighIns.indexOf(start) + 1)) {
     if ((weighIn.weightKg - bestKg) * direction > 0) {
-      if (isImplausibleJump(secondPrevious, previous)) {
-        previous = secondPrevious;
-      }
-      if (isImplausibleJump(previous, weighIn)) {
+      const followsOutlier =
+        isImplausibleJump(secondPrevious, previous) && !isImplausibleJump(secondPrevious, weighIn);
+      if (isImplausibleJump(previous, weighIn) && !followsOutlier) {
         continue;
       }
       bestWeighIns.push(weighIn);
