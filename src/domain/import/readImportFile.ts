@@ -54,8 +54,8 @@ function decodeText(bytes: Uint8Array): string {
   }
 }
 
-function mapTable(selectedTable: Table): MappedTable {
-  const table = reshapeTable(selectedTable);
+function mapTable(selectedTable: Table, delimiter?: string): MappedTable {
+  const table = { ...reshapeTable(selectedTable), isCommaSeparated: delimiter === ',' };
   return { table, mapping: inferMapping(table) };
 }
 
@@ -64,11 +64,11 @@ async function readCsv(text: string, reportProgress: ReportProgress): Promise<Re
   const table = selectTable(splitIntoTables(rows));
   const joined = delimiter === ',' ? joinDecimalCommas(table) : undefined;
   if (!joined) {
-    return mapTable(table);
+    return mapTable(table, delimiter);
   }
   return {
     splitNumber: joined.example,
-    readings: { decimal: mapTable(joined.table), delimiter: mapTable(table) },
+    readings: { decimal: mapTable(joined.table, delimiter), delimiter: mapTable(table, delimiter) },
   };
 }
 

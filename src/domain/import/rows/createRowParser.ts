@@ -119,7 +119,7 @@ export function createRowParser(
     if (isExcluded(row)) {
       return {};
     }
-    if (hasShiftedCells(rawRow)) {
+    if (table.isCommaSeparated && hasShiftedCells(rawRow)) {
       return { error: SHIFTED_CELLS_ERROR };
     }
     const parsedRow = parseWeighIn(row);

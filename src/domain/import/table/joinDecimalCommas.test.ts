@@ -36,9 +36,16 @@ it.each([
   ['a note with a number, among decimals', buildLines('Kg,Note', '91,5 km run', '91.6,')],
   ['a zero', buildLines('Kg,Body fat', '91,0')],
   ['a space', buildLines('Kg,Mood', '91, 4')],
+  ['a semicolon, after another number', ['Date;Week;Kg;Note', '2026-03-14;3;91;2.5']],
   ['a semicolon', ['Date;Kg;Note', '2026-03-14;91;4']],
 ])('reads a whole number before %s without a question', async (_, lines) => {
   expect((await previewFile(lines)).weighIns[0].weightKg).toBe(91);
+});
+
+it('asks about a split number under stones without a pounds column', async () => {
+  expect(await runPipeline(buildLines('Weight (st),Note', '13,7'))).toEqual({
+    questions: ['commaMeaning'],
+  });
 });
 
 it('keeps two values on request', async () => {

@@ -39,9 +39,9 @@ function listNextAmounts(rows: readonly Row[], column: Column): number[] {
   return rows.flatMap((row) => parseQuantity(getNextCell(row, column))?.amount ?? []);
 }
 
-/** Returns the columns whose numbers can be imported. Under stones, `13,7` is 13 st 7 lb. */
+/** Returns the columns whose numbers can be imported. Under `St,Lb`, `13,7` is two values. */
 function listQuantityColumns(table: Table): readonly Column[] {
-  if (table.columns.some(({ unit }) => unit === 'st')) {
+  if (['st', 'lb'].every((name) => table.columns.some(({ unit }) => unit === name))) {
     return [];
   }
   const weight = findWeightColumn(table) ?? listColumns(table, 'value')[0];

@@ -18,6 +18,8 @@ export interface Table {
   rows: readonly Row[];
   /** Names of the file's other tables, columns and metrics, which this table leaves out. */
   omittedTitles?: readonly string[];
+  /** True if an unquoted comma can have split a cell. */
+  isCommaSeparated?: boolean;
 }
 
 /** Returns the trimmed cell, or an empty string without a column or a cell. */
