@@ -76,6 +76,12 @@ describe('the interval field', () => {
     expect(getIntervalInput(buildValues({ drug: 'Saxenda' }), buildContext())).toBe('1');
   });
 
+  it('shows for a new drug in the latest injection at an earlier time', () => {
+    const values = buildValues({ drug: 'Saxenda', dateTime: earlierTime });
+
+    expect(getIntervalInput(values, buildContext({ initialInjection: LAST_INJECTION }))).toBe('1');
+  });
+
   it('is validated while it shows', () => {
     const values = buildValues({ drug: 'Saxenda', typedInterval: '' });
 

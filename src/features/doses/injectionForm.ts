@@ -74,7 +74,8 @@ function isLatestDrugChanged(
     return true;
   }
   const injectedAt = resolveDateTimeInput(dateTime, initialInjection.injectedAt, timeZone);
-  const isLatest = compareTimestamps(injectedAt, lastInjection.injectedAt) >= 0;
+  const lastOther = injections.findLast(({ id }) => id !== initialInjection.id);
+  const isLatest = !lastOther || compareTimestamps(injectedAt, lastOther.injectedAt) >= 0;
   return isLatest && !isSameDrug(drug, lastInjection.drug);
 }
 
