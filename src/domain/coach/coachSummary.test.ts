@@ -63,6 +63,12 @@ describe('buildTrendTable', () => {
     ]);
   });
 
+  it('omits averages that end more than a week before the last weigh-in', () => {
+    const weighIns = buildWeighInSequence([85, 85, 85, ...Array(14).fill(undefined), 80]);
+
+    expect(summarizeRecords(buildTrendTable, { weighIns })).toBeUndefined();
+  });
+
   it('shows a single body fat value without a comparison', () => {
     const weighIns = [buildWeighIn({ bodyFatPct: 30 })];
 

@@ -2,6 +2,7 @@ import type { ChartPoint } from '../charts/chartLine';
 import { getPaceParts } from '../charts/chartMetrics';
 import { computePace } from '../charts/computePace';
 import { listMetricPoints, toChartPoint } from '../charts/metricSeries';
+import { DAYS_PER_WEEK } from '../dates/epochDay';
 import type { QuantityPart } from '../format/createWeightFormatter';
 import { computePeriodChange } from '../weight/computePeriodChange';
 import { computeWeightChange } from '../weight/units';
@@ -55,7 +56,7 @@ export function listKeyFigures(
 
 /** Compares the first and the last 7-day average, body fat and lean mass. */
 export function buildTrendTable(
-  { averages, weighIns }: CoachRecords,
+  { averages, series, weighIns }: CoachRecords,
   formatter: SummaryFormatter,
 ): SummaryTable | undefined {
   function buildRow(
@@ -78,8 +79,11 @@ export function buildTrendTable(
 
   const { formatDecimal, formatWeight } = formatter;
   const formatPercent = (percent: number): string => `${formatDecimal(percent, 1)}%`;
+  // Averages that end long before the last weigh-in would misstate the trend.
+  const lastDay = series.dailyMeans.at(-1)?.day ?? -Infinity;
+  const isAverageCurrent = averages.some(({ day }) => day >= lastDay - DAYS_PER_WEEK);
   const rows = [
-    buildRow('7-day average', averages.map(toChartPoint), formatWeight),
+    buildRow('7-day average', isAverageCurrent ? averages.map(toChartPoint) : [], formatWeight),
     buildRow('Body fat', listMetricPoints(weighIns, 'bodyFatPct'), formatPercent),
     buildRow('Lean mass', listMetricPoints(weighIns, 'leanKg'), formatWeight),
   ].filter((row) => row !== undefined);
