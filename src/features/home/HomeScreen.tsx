@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AddWeighInButton } from '../../components/AddWeighInButton';
 import { ButtonRow } from '../../components/ButtonRow';
+import { useCurrentTaper } from '../../components/doses/useCurrentTaper';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { SceneFan } from '../../components/photos/SceneFan';
@@ -8,7 +9,8 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TabHeader } from '../../components/TabHeader';
 import { useIsCompactLayout } from '../../components/useIsCompactLayout';
-import { useProfile, useRecords } from '../../database/useJournal';
+import { useRecords } from '../../database/useJournal';
+import { isCheckInOffered, isOffGlp1 } from '../../domain/taper/taperStatus';
 import { useFormatter } from '../../services/useFormatter';
 import { useToday } from '../../services/useToday';
 import { LatestWeightCard } from './LatestWeightCard';
@@ -27,15 +29,16 @@ interface HomeScreenProps {
   closingSections: ReactNode;
 }
 
-/** The medication buttons wrap to the next line together. */
+/** Two medication buttons share the second line. */
 function EntryButtons({
   medicationButtons,
 }: Pick<HomeScreenProps, 'medicationButtons'>): ReactNode {
-  const { glp1Mode } = useProfile();
+  const taper = useCurrentTaper();
+  const hasBothButtons = taper && isCheckInOffered(taper) && !isOffGlp1(taper);
   return (
     <ButtonRow>
       <AddWeighInButton isInRow />
-      {glp1Mode && <ButtonRow isInRow>{medicationButtons}</ButtonRow>}
+      {hasBothButtons ? <ButtonRow>{medicationButtons}</ButtonRow> : medicationButtons}
     </ButtonRow>
   );
 }
