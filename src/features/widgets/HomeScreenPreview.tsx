@@ -69,7 +69,7 @@ function CounterTile({ counter, emptyCounterText }: PreviewContent): ReactNode {
         <EmptyTile
           widgetName="Day counter widget"
           size="small"
-          icon={Sunrise}
+          icon={Syringe}
           message={emptyCounterText}
         />
       )
