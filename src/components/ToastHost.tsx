@@ -49,9 +49,17 @@ export function ToastHost({ children }: PropsWithChildren): ReactNode {
     [clock, toast],
   );
 
+  /** A touch can open a sheet beneath the toast. Returning false leaves the touch to its target. */
+  function dismissToast(): boolean {
+    setToast(undefined);
+    return false;
+  }
+
   return (
     <ToastContext value={showToast}>
-      {children}
+      <View onStartShouldSetResponderCapture={dismissToast} style={styles.content}>
+        {children}
+      </View>
       <View style={[styles.layer, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}>
         {toast && (
           <Animated.View
@@ -71,6 +79,7 @@ export function ToastHost({ children }: PropsWithChildren): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  content: { flex: 1 },
   layer: {
     position: 'absolute',
     left: SPACING.xl,
