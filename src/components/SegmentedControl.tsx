@@ -30,6 +30,7 @@ export function SegmentedControl<Value>({
   const styles = useStyles();
   // In a compact layout, a longer label gets a wider segment.
   const flexBasis = useIsCompactLayout() ? 'auto' : 0;
+  const hasSelection = options.some((option) => option.value === value);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option, index) => {
@@ -42,7 +43,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.target, { flexBasis }]}
           >
-            {index > 0 && value === undefined && <View style={styles.divider} />}
+            {index > 0 && !hasSelection && <View style={styles.divider} />}
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
                 preset="label"

@@ -18,7 +18,7 @@ export type WriteOperation = (transaction: Transaction) => Promise<unknown>;
 type RunWrite = (operation: WriteOperation, successMessage?: string) => Promise<boolean>;
 
 /** Returns the function through which screens write. It reports a failure and offers a retry. */
-export function useWrite(): RunWrite {
+export function useWrite(failureTitle = RETRY_REQUEST.title): RunWrite {
   const database = useDatabase();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
@@ -28,13 +28,14 @@ export function useWrite(): RunWrite {
       try {
         await database.runTransaction(operation);
       } catch {
-        return (await requestConfirmation(RETRY_REQUEST)) && runWrite(operation, successMessage);
+        const shouldRetry = await requestConfirmation({ ...RETRY_REQUEST, title: failureTitle });
+        return shouldRetry && runWrite(operation, successMessage);
       }
       if (successMessage !== undefined) {
         showToast(successMessage);
       }
       return true;
     },
-    [database, requestConfirmation, showToast],
+    [database, failureTitle, requestConfirmation, showToast],
   );
 }

@@ -27,7 +27,7 @@ const DEFAULT_DISCARD_TEXT: DiscardText = {
 
 export interface CurrentModal {
   presentation: ModalPresentation;
-  /** Closes this modal without a question. Calling it twice closes no other modal. */
+  /** Closes this modal without a confirmation. Calling it twice closes no other modal. */
   closeModal: () => void;
   /** Closes this modal, after a confirmation if it has unsaved changes. */
   requestClose: () => void;

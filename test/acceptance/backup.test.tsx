@@ -42,7 +42,7 @@ describe('Acceptance check 10: a backup opens only with its passphrase', () => {
     expect((await readStoredJournal()).weighIns).toMatchObject([{ weightKg: 90.72 }]);
   });
 
-  it('brings the records back with passphrase A', async () => {
+  it('restores the records with passphrase A', async () => {
     const { readStoredJournal } = await openExportedBackup();
     await unlockBackup('passphrase B');
 

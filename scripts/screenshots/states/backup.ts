@@ -167,7 +167,7 @@ export const SCREEN_STATES: ScreenState[] = [
   }),
   defineState(
     'restore-failed',
-    'Couldn’t save',
+    'Couldn’t restore',
     ...PREVIEW_STEPS,
     (page) => page.evaluate(() => window.previewServices.sqlFaults.failNextWrite()),
     submitMerge,

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
-import { SCENARIOS, type Scenario } from '../../../dev/scenarios/scenarios';
+import { SCENARIOS } from '../../../dev/scenarios/scenarios';
 import { openTab, pressButtons } from '../../browser/openPreview';
 import { buildCrowdedScenario } from '../sampleJournals';
 import type { ScreenState } from '../ScreenState';
+import { buildBlurredScenario } from '../storyJournals';
 
 function defineState(
   name: string,
@@ -25,11 +26,6 @@ async function showMissingPhoto(page: Page): Promise<void> {
   });
   await openTab(page, 'Timeline');
 }
-
-const buildBlurredScenario: Scenario = (context) => ({
-  ...SCENARIOS.glp1(context),
-  profile: { blurPhotos: true },
-});
 
 export const SCREEN_STATES: ScreenState[] = [
   defineState('empty', 'empty'),

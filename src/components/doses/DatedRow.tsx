@@ -36,7 +36,7 @@ export function DatedRow({ title, value, detail, ...buttonProps }: DatedRowProps
       <EntryButton description={[title, value, detail].filter(Boolean).join(', ')} {...buttonProps}>
         <View style={styles.text}>
           <View style={styles.titleLine}>
-            <Text preset="bodyStrong" style={styles.title}>
+            <Text preset="bodyStrong" maxScale={1.4} style={styles.title}>
               {title}
             </Text>
             <Chip tone="dose" label={value} />

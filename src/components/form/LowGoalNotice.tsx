@@ -12,7 +12,7 @@ export function LowGoalNotice(goal: Pick<Profile, 'goalKg' | 'heightCm'>): React
     isLowGoal && (
       <Notice
         icon={HeartHandshake}
-        message="This goal is below the usual healthy range for your height, so the journal won’t estimate a date for it. Your provider can help you choose a goal."
+        message="This goal is below the usual healthy range for your height. Your provider can help you choose one."
       />
     )
   );

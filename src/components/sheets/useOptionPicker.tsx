@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { Icon } from '../Icon';
 import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
+import { ListRow, type ListRowProps } from '../ListRow';
 import type { Option } from '../SegmentedControl';
 import { Sheet } from './Sheet';
 import { useSheet } from './SheetHost';
@@ -10,7 +10,8 @@ import { useSheet } from './SheetHost';
 interface OptionRequest<Value> {
   title: string;
   /** Not virtualized, so keep it to a few dozen. */
-  options: readonly (Option<Value> & { description?: string })[];
+  options: readonly (Option<Value> &
+    Pick<ListRowProps, 'icon' | 'tone'> & { description?: string })[];
   selectedValue?: Value;
 }
 
@@ -23,11 +24,13 @@ export function useOptionPicker(): PickOption {
       <Sheet title={title} onDismiss={closeSheet}>
         <View role="radiogroup" aria-label={title}>
           <ListGroup>
-            {options.map(({ value, label, description }, index) => (
+            {options.map(({ value, label, description, icon, tone }, index) => (
               <ListRow
                 key={index}
                 role="radio"
                 aria-checked={value === selectedValue}
+                icon={icon}
+                tone={tone}
                 title={label}
                 subtitle={description}
                 accessory={value === selectedValue && <Icon icon={Check} color="primary" />}

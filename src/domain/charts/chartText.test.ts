@@ -20,7 +20,7 @@ describe('describeViewport', () => {
     );
   });
 
-  it('says so for a past viewport without a weigh-in', () => {
+  it('reports no data for a past viewport without a weigh-in', () => {
     const model = buildModel({ weighIns: buildWeighInSequence([81, 80], 100) });
 
     expect(describeViewport(buildViewport(-60, -50), model, FORMATTER).detail).toBe(

@@ -2,6 +2,7 @@ const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
 const DATE_OR_QUANTITY_PATTERN = new RegExp(
   [
     '\\d (?:st \\d+[.,]\\d )?(?:kg|lb|mg|cm|bpm|AM|PM)\\b',
+    '\\d ft [\\d.,]+ in\\b',
     `${MONTH} \\d{1,2}, \\d{4}`,
     `\\d ${MONTH} \\d{4}`,
     // A full month name with its year can exceed a line, so that year can wrap.

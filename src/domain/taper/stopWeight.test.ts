@@ -39,7 +39,7 @@ describe('compareWithStopWeight', () => {
 });
 
 it.each([
-  [-1, 'At stopping · Dec 8'],
+  [-1, 'Before stopping · Dec 8'],
   [0, 'At stopping · Dec 9'],
   [1, 'After stopping · Dec 10'],
 ])('labels a stop weight %i days from the stop date "%s"', (dayOffset, expectedLabel) => {

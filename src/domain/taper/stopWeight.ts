@@ -43,13 +43,14 @@ export function isRegain(changeKg: number): boolean {
   return changeKg > 0 && !isSteady(changeKg);
 }
 
-/** `At stopping · Dec 16`, or `After stopping · Dec 18` for a weight later than `stopDay`. */
+/** `At stopping · Dec 16`, with `Before` or `After` for a weight from another day. */
 export function formatStopWeightLabel(
   { day }: DailyWeight,
   stopDay: EpochDay,
   { formatDateWithoutYear }: Formatter,
 ): string {
-  return `${day > stopDay ? 'After' : 'At'} stopping · ${formatDateWithoutYear(day)}`;
+  const otherDayPrefix = day < stopDay ? 'Before' : 'After';
+  return `${day === stopDay ? 'At' : otherDayPrefix} stopping · ${formatDateWithoutYear(day)}`;
 }
 
 /** `Within 1.0 lb of your stop weight` or `4.2 lb above your stop weight`. */

@@ -38,7 +38,7 @@ describe('getSevenDayAverage', () => {
     ['three days', [82, 81, 80], 81],
     ['a third day six days ago', [85, GAP, GAP, GAP, GAP, 81, 80], 82],
     ['a third day seven days ago', [85, GAP, GAP, GAP, GAP, GAP, 81, 80], undefined],
-  ])('with %s of data', (_description, weightsKg, expectedKg) => {
+  ])('requires three days in its window, given %s', (_description, weightsKg, expectedKg) => {
     expect(getSevenDayAverage(buildSeries(weightsKg), TODAY)).toBe(expectedKg);
   });
 

@@ -67,7 +67,7 @@ export function RestorePreviewStep({ backup, onRestored }: RestorePreviewStepPro
   const storedWeighInCount = useRecords('weighIns').length;
   const { formatCount, formatDateWithYear, formatTime } = useFormatter();
   const requestConfirmation = useConfirmation();
-  const runWrite = useWrite();
+  const runWrite = useWrite('Couldn’t restore');
   const { isRunning, runTask } = useExclusiveTask();
   const [mode, setMode] = useState<RestoreMode>(isOnboarded ? 'merge' : 'replace');
   const dateText = formatDateWithYear(toEpochDay(backup.createdAt));

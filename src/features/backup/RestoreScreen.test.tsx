@@ -85,7 +85,7 @@ describe('Restore', () => {
     const { readStoredJournal, services } = await openPreview();
     services.sqlFaults.failNextWrite();
     await confirmReplacement();
-    await screen.findByText('Couldn’t save');
+    await screen.findByText('Couldn’t restore');
 
     await pressButtons('Try again');
     await screen.findByText(/photos matched$/);

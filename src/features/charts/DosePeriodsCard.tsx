@@ -64,13 +64,14 @@ function DosePeriodRow({
         <Text
           preset="bodyStrong"
           color={change && isProgress(change.changeKg) ? 'primary' : 'text'}
+          style={styles.trailingText}
         >
           {changeText}
         </Text>
       </View>
       <View style={styles.line}>
         <Text preset="detail">{countsText}</Text>
-        <Text preset="detail" color="textMuted">
+        <Text preset="detail" color="textMuted" style={styles.trailingText}>
           {noteText}
         </Text>
       </View>
@@ -118,6 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  trailingText: { marginLeft: 'auto' },
   wrappingText: { flexShrink: 1 },
   action: { alignItems: 'flex-start', marginVertical: -SPACING.sm },
 }));

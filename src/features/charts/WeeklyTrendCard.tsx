@@ -70,7 +70,7 @@ export const WeeklyTrendCard = memo(({ model, ...range }: WeeklyTrendCardProps):
           <Text preset="caption" color="textMuted">
             {range.weeksPerBar > 1
               ? `Each bar is the average of ${range.weeksPerBar} weeks`
-              : datesText}
+              : `Week of ${datesText}`}
           </Text>
         </View>
       ) : (

@@ -48,7 +48,7 @@ export function ComparisonFigures({ comparison }: { comparison: Comparison }): R
 
   function getBodyFatChangeParts({ before, after }: ValuePair): QuantityPart[] {
     const change = roundToDecimals(after, 1) - roundToDecimals(before, 1);
-    return [{ value: formatSignedDecimal(change, 1), unit: 'points' }];
+    return [{ value: formatSignedDecimal(change, 1), unit: 'pts' }];
   }
 
   function getLeanMassChangeParts({ before, after }: ValuePair): QuantityPart[] {

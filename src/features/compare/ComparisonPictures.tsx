@@ -52,7 +52,8 @@ function useFrameHeight(optionalRowCount: number): number {
 }
 
 function SidePane({ comparison, side }: PicturesProps & { side: ComparisonSide }): ReactNode {
-  const { isPhotoMissing } = usePhotoState();
+  const { isPhotoMissing, permission } = usePhotoState();
+  const unavailableLabel = permission === 'denied' ? 'No access' : 'Missing';
   const { photo } = comparison[side];
   const hasPhoto = photo !== undefined && !isPhotoMissing(photo);
   return (
@@ -66,7 +67,7 @@ function SidePane({ comparison, side }: PicturesProps & { side: ComparisonSide }
         <>
           <TrendLandscape weights={[]} palette={SIDE_PALETTES[side]} groundHeight={GROUND_HEIGHT} />
           <View style={styles.status}>
-            <Chip icon={ImageOff} label={photo ? 'Missing' : 'No photo'} />
+            <Chip icon={ImageOff} label={photo ? unavailableLabel : 'No photo'} />
           </View>
         </>
       )}

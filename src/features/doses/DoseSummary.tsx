@@ -6,7 +6,6 @@ import { ProgressRing, type ProgressRingProps } from '../../components/doses/Pro
 import { Text } from '../../components/Text';
 import { formatDrugAndDose } from '../../domain/doses/doseText';
 import type { Formatter } from '../../domain/format/createFormatter';
-import { getInjectionDay } from '../../domain/records/injection';
 import { useFormatter } from '../../services/useFormatter';
 import { SPACING } from '../../theme/tokens';
 import type { DoseStatus } from './useDoseStatus';
@@ -19,9 +18,7 @@ interface SummaryContent extends ProgressRingProps {
 function getSummaryContent(status: DoseStatus, formatter: Formatter): SummaryContent {
   const { lastInjection, counterText, nextInjectionText } = status;
   if (status.isOffGlp1 || !lastInjection) {
-    const detail = lastInjection
-      ? `Last shot on ${formatter.formatDate(getInjectionDay(lastInjection))}`
-      : 'Your taper is complete';
+    const detail = `Since your stop date, ${formatter.formatDate(status.counterStartDay)}`;
     return { icon: Sunrise, fraction: 1, title: counterText, detail };
   }
   return {

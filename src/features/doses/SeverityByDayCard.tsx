@@ -23,7 +23,7 @@ export function SeverityByDayCard(): ReactNode {
     <Card>
       <View>
         <Text role="heading" preset="bodyStrong">
-          Days after a shot
+          {dayCount === 1 && rows.length > 0 ? 'Side effects on shot days' : 'Days after a shot'}
         </Text>
         <Text preset="detail" color="textMuted">
           {rows.length > 0

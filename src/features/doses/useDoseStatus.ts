@@ -1,5 +1,6 @@
 import { useProfile } from '../../database/useJournal';
 import { useDoseHistory } from '../../database/useVisibleRecords';
+import type { EpochDay } from '../../domain/dates/epochDay';
 import { getDayCounter, getDoseSchedule } from '../../domain/doses/doseSchedule';
 import { formatDayCounter, formatNextInjection } from '../../domain/doses/doseText';
 import { preventLineBreaks } from '../../domain/format/preventLineBreaks';
@@ -12,6 +13,7 @@ export interface DoseStatus {
   /** Undefined for a completed taper without any injection. */
   lastInjection: Injection | undefined;
   counterText: string;
+  counterStartDay: EpochDay;
   nextInjectionText: string | undefined;
   /** The day number divided by the interval. It exceeds 1 after the scheduled date. */
   intervalFraction: number;
@@ -30,6 +32,7 @@ export function useDoseStatus(): DoseStatus | undefined {
       isOffGlp1: counter.kind === 'offGlp1',
       lastInjection: history.injections.at(-1),
       counterText: formatDayCounter(counter, formatter),
+      counterStartDay: counter.startDay,
       nextInjectionText: nextInjectionText && preventLineBreaks(nextInjectionText),
       intervalFraction: counter.dayNumber / schedule.intervalDays,
     }

@@ -48,7 +48,7 @@ export function HealthPreviewScreen({
       footer={<Button label={label} isBusy={isImporting} onPress={() => onImport(changes)} />}
     >
       <ImportSummary sourceName={displayName} records={records} />
-      <Section title="What was found">
+      <Section title="What could be read">
         <HealthDataRows weighIns={changes.weighIns} heartRateDayCount={changes.heartRates.length} />
       </Section>
       {invalidCount + userDeletedCount > 0 && (

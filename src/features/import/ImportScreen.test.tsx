@@ -148,7 +148,7 @@ describe('the preview', () => {
   it('says that shots turn on GLP-1 mode', async () => {
     await openFile(readFixture('shotsy-uk.csv'));
 
-    expect(screen.getByText(/turns on GLP-1 mode/)).toBeOnTheScreen();
+    expect(screen.getByText(/turns on GLP‑1 mode/)).toBeOnTheScreen();
   });
 });
 

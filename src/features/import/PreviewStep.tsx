@@ -58,7 +58,7 @@ export function PreviewStep({
         <Notice
           icon={Syringe}
           tone="dose"
-          message="This file has shots, so importing it turns on GLP-1 mode."
+          message="This file has shots, so importing it turns on GLP‑1 mode."
         />
       )}
       {conversions.length > 0 ? (

@@ -1,3 +1,5 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Syringe from 'lucide-react-native/icons/syringe';
 import { useOptionPicker } from '../../components/sheets/useOptionPicker';
 import { useYearPicker } from '../../components/sheets/useYearPicker';
 import { useWeighInPicker } from '../../components/weighInPicker/useWeighInPicker';
@@ -16,6 +18,11 @@ export const SUBJECT_KINDS: Record<SubjectKind, { label: string; description: st
   comparison: { label: 'Comparison', description: 'Two dates, then and now' },
   year: { label: 'Year', description: 'A calendar year in review' },
 };
+
+const MILESTONE_BADGES = {
+  weight: { icon: Sparkles, tone: 'primary' },
+  medication: { icon: Syringe, tone: 'dose' },
+} as const;
 
 function listAvailableKinds({ milestones, series }: CardSource): SubjectKind[] {
   return [
@@ -39,6 +46,7 @@ export function useSubjectPicker(current: CardSubject, source: CardSource): Pick
         title: 'Choose a milestone',
         options: source.milestones
           .map((milestone) => ({
+            ...MILESTONE_BADGES[milestone.category],
             value: milestone.id,
             label: formatMilestone(milestone, formatter),
             description: formatter.formatDateWithYear(milestone.range.endDay),

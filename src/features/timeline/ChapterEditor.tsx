@@ -26,7 +26,7 @@ export function ChapterEditor(route: ModalProps<'chapterEditor'>): ReactNode {
       <TextField
         label="Title"
         preset="heading"
-        placeholder="A fresh start"
+        placeholder="Add a title"
         autoFocus={isNew}
         maxLength={MAX_TITLE_LENGTH}
         {...form.getFieldProps('title')}

@@ -174,7 +174,7 @@ describe('photos', () => {
   it('removes a missing photo', async () => {
     const { readStoredJournal } = await showMissingPhoto();
 
-    await pressButtons(/^Relink missing/, 'Remove');
+    await pressButtons(/^Relink missing/, 'Remove photo');
 
     expect((await readStoredJournal()).weighIns[0].photos).toEqual([]);
   });

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useRecords } from '../../database/useJournal';
 import { useVisibleTags } from '../../database/useVisibleRecords';
 import { findChapter } from '../../domain/chapters/findChapter';
+import type { Formatter } from '../../domain/format/createFormatter';
 import { selectTagsByIds } from '../../domain/tags/tagRules';
 import type { WeighInEntry } from '../../domain/timeline/buildTimelineEntries';
 import { computeWeightChange } from '../../domain/weight/units';
@@ -23,10 +24,16 @@ interface WeighInRowProps {
   opensChapter: boolean;
 }
 
+/** Omits the unit, which the weight before it shows. An unsigned `0.0` would read as part of it. */
+function formatRowChange(changeKg: number, formatter: Formatter): string | undefined {
+  return changeKg === 0 ? 'no change' : formatter.getWeightChangeParts(changeKg)[0]?.value;
+}
+
 export function WeighInRow({ entry, needsMonth, opensChapter }: WeighInRowProps): ReactNode {
   const { day, weighIn, previousWeightKg, injections } = entry;
   const { openModal } = useNavigation();
-  const { formatDose, formatWeight, getWeightChangeParts, unit } = useFormatter();
+  const formatter = useFormatter();
+  const { formatDose, formatWeight, unit } = formatter;
   const chapters = useRecords('chapters');
   const tags = selectTagsByIds(useVisibleTags(), weighIn.tagIds);
   const hiddenTagCount = tags.length - MAX_VISIBLE_TAG_COUNT;
@@ -34,8 +41,7 @@ export function WeighInRow({ entry, needsMonth, opensChapter }: WeighInRowProps)
   const changeText =
     previousWeightKg === undefined
       ? undefined
-      : getWeightChangeParts(computeWeightChange(previousWeightKg, weighIn.weightKg, unit))[0]
-          ?.value;
+      : formatRowChange(computeWeightChange(previousWeightKg, weighIn.weightKg, unit), formatter);
   const descriptionParts = [
     weightText,
     changeText,

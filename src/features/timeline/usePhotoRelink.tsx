@@ -21,7 +21,11 @@ export function usePhotoRelink(): (item: WeighInPhoto) => Promise<void> {
         footer={
           <>
             <Button label="Relink" onPress={() => closeSheet('relink')} />
-            <Button label="Remove" variant="dangerText" onPress={() => closeSheet('remove')} />
+            <Button
+              label="Remove photo"
+              variant="dangerText"
+              onPress={() => closeSheet('remove')}
+            />
           </>
         }
       >

@@ -217,7 +217,7 @@ describe('a stored weigh-in', () => {
 });
 
 describe('leaving', () => {
-  it('closes an unchanged form without a question', async () => {
+  it('closes an unchanged form without a confirmation', async () => {
     await openNewWeighIn();
 
     await pressButtons('Close');
