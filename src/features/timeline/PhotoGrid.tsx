@@ -18,7 +18,7 @@ function GridCell({ item }: { item: WeighInPhoto }): ReactNode {
   return (
     <View style={styles.cell}>
       <PhotoTile item={item} style={styles.photo} />
-      <Text preset="label" maxScale={1.2}>
+      <Text preset="label" maxScale={1.2} style={styles.weight}>
         {formatWeight(item.weighIn.weightKg)}
       </Text>
       <Text preset="caption" color="textMuted" maxScale={1.2}>
@@ -58,5 +58,6 @@ export function PhotoGrid(): ReactNode {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.xl - SPACING.xs },
   cell: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.lg },
-  photo: { aspectRatio: 3 / 4, marginBottom: 6 },
+  photo: { aspectRatio: 3 / 4 },
+  weight: { marginTop: 6 },
 });
